@@ -1,0 +1,4 @@
+export interface AppConfig {
+  /** The API server's origin, with no trailing slash. */
+  apiUrl: string;
+}

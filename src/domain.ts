@@ -1,0 +1,4 @@
+export * from '../server/src/domain/decimal.ts';
+export * from '../server/src/domain/limits.ts';
+export * from '../server/src/domain/lineKinds.ts';
+export * from '../server/src/domain/units.ts';
