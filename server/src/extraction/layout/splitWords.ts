@@ -1,0 +1,39 @@
+import type {Point, TextBox} from '../pages/types.ts';
+import {getMedian} from './geometry.ts';
+import type {Rectifier} from './rectify.ts';
+import type {Word} from './types.ts';
+
+function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return {x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction};
+}
+
+/** Splits `box` at its spaces, and positions each word by its characters. */
+export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
+  const {text, characterPositions: positions, characterScores} = box;
+  const [topLeft, topRight, bottomRight, bottomLeft] = box.corners;
+  const pitches = positions.slice(1).map((position, index) => position - (positions[index] ?? 0));
+  const halfPitch = (pitches.length > 0 ? getMedian(pitches) : 1) / 2;
+  const height = Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y);
+  return [...text.matchAll(/\S+/g)].map(match => {
+    const endIndex = match.index + match[0].length;
+    const start = Math.max(0, (positions[match.index] ?? 0) - halfPitch);
+    const end = Math.min(1, (positions[endIndex - 1] ?? 1) + halfPitch);
+    const corners: Word['corners'] = [
+      interpolatePoint(topLeft, topRight, start),
+      interpolatePoint(topLeft, topRight, end),
+      interpolatePoint(bottomLeft, bottomRight, end),
+      interpolatePoint(bottomLeft, bottomRight, start),
+    ];
+    const center = rectify(interpolatePoint(corners[0], corners[2], 0.5));
+    const width = Math.hypot(corners[1].x - corners[0].x, corners[1].y - corners[0].y);
+    return {
+      text: match[0],
+      score: Math.min(1, ...characterScores.slice(match.index, endIndex)),
+      corners,
+      left: center.x - width / 2,
+      right: center.x + width / 2,
+      top: center.y - height / 2,
+      bottom: center.y + height / 2,
+    };
+  });
+}
