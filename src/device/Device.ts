@@ -85,7 +85,12 @@ export type NotificationData = Record<string, string>;
 export interface Notifications {
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  showNotification(notification: {id: string; title: string; body: string; data: NotificationData}): Promise<void>;
+  showNotification(notification: {
+    id: string;
+    title: string;
+    body: string;
+    data: NotificationData;
+  }): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /** Also reports the press that launched the app. */
   subscribeToPresses(listener: (data: NotificationData) => void): Unsubscribe;
@@ -116,6 +121,7 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
 }
 
 export interface Links {
