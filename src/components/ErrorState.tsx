@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {EmptyState} from './EmptyState';
+
+interface ErrorStateProps {
+  message: string;
+  onRetry(): void;
+  title?: string;
+  isOffline?: boolean;
+  isRetrying?: boolean;
+  isCompact?: boolean;
+}
+
+export function ErrorState({
+  message,
+  onRetry,
+  isOffline = false,
+  title = isOffline ? 'You’re offline' : 'That didn’t load',
+  isRetrying,
+  isCompact,
+}: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      illustration={isOffline ? 'offline' : 'error'}
+      title={title}
+      message={message}
+      isCompact={isCompact}
+      action={{
+        label: 'Retry',
+        icon: 'refresh',
+        variant: 'secondary',
+        onPress: onRetry,
+        isLoading: isRetrying,
+      }}
+    />
+  );
+}

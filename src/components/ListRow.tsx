@@ -1,0 +1,92 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import type {ColorName} from '../theme/themes';
+import {Card, type CardProps} from './Card';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+interface ListRowProps extends Pick<
+  CardProps,
+  'outline' | 'onPress' | 'onLongPress' | 'aria-label' | 'testID'
+> {
+  /** A card stands alone; a plain row goes inside a DividedCard or a sheet. */
+  variant?: 'card' | 'plain';
+  title: string;
+  titleTone?: ColorName;
+  titleBadge?: ReactNode;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** An amount at the right. */
+  value?: string | null;
+  /** Shown at the right, below value. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  variant = 'card',
+  title,
+  titleTone,
+  titleBadge,
+  subtitle,
+  leading,
+  value,
+  trailing,
+  hasChevron = false,
+  outline,
+  onPress,
+  ...props
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Text variant="title" tone={titleTone} numberOfLines={2} className="shrink">
+            {title}
+          </Text>
+          {titleBadge}
+        </View>
+        {subtitle ? (
+          <Text variant="detail" tone="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value || trailing ? (
+        <View className="max-w-[55%] items-end gap-1">
+          {value ? (
+            <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+              {value}
+            </Text>
+          ) : null}
+          {trailing}
+        </View>
+      ) : null}
+      {hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </>
+  );
+  const rowClassName = 'min-h-[52px] flex-row items-center gap-3';
+  if (variant === 'card') {
+    return (
+      <Card shape="row" outline={outline} onPress={onPress} className={rowClassName} {...props}>
+        {content}
+      </Card>
+    );
+  }
+  if (!onPress)
+    return (
+      <View className={`py-3 ${rowClassName}`} {...props}>
+        {content}
+      </View>
+    );
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`py-3 active:opacity-60 ${rowClassName}`}
+      {...props}>
+      {content}
+    </Pressable>
+  );
+}
