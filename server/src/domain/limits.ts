@@ -10,3 +10,4 @@ export const MAX_INTEGER_DIGITS = 9;
 /** A field or line whose confidence is below this value is flagged in Review. */
 export const CONFIDENCE_THRESHOLD = 0.7;
 export const EXTRACTION_TIMEOUT_MS = 60_000;
+export const MAX_ALERT_THRESHOLD_PCT = 100;

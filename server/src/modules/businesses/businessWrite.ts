@@ -1,0 +1,49 @@
+import type {PoolClient} from 'pg';
+import {runInTransaction} from '../../db/transaction.ts';
+import type {BusinessScope} from '../../http/access.ts';
+import {ApiError} from '../../http/errors.ts';
+import {insertStoredResult, selectStoredResult} from './idempotencyQueries.ts';
+import {lockBusiness, selectBusinessForMember} from './queries.ts';
+import type {Business} from './schemas.ts';
+
+/** `business` is read after the lock is taken, so it can be newer than scope.business. */
+type WriteCallback<Result> = (client: PoolClient, business: Business) => Promise<Result>;
+
+/** Runs a transaction that holds the business's lock. Writes of one business therefore never interleave. */
+export function runWithBusinessLock<Result>(
+  scope: BusinessScope,
+  callback: WriteCallback<Result>,
+): Promise<Result> {
+  return runInTransaction(scope.pool, async client => {
+    await lockBusiness(client, scope.business.id);
+    const business = await selectBusinessForMember(client, scope.business.id, scope.user.id);
+    if (!business)
+      throw new ApiError('business_not_found', 'business or membership was deleted during the request');
+    return callback(client, business);
+  });
+}
+
+/**
+ * Runs a write under the business's lock, at most once for each Idempotency-Key. The result, which must be JSON,
+ * commits with the write; a replay returns it without calling `callback`.
+ */
+export function runBusinessWrite<Result>(
+  scope: BusinessScope,
+  callback: WriteCallback<Result>,
+): Promise<Result> {
+  return runWithBusinessLock(scope, async (client, business) => {
+    if (!scope.idempotency) return callback(client, business);
+    const key = {...scope.idempotency, businessId: business.id, userId: scope.user.id};
+    const stored = await selectStoredResult<Result>(client, key);
+    if (stored && stored.requestTarget !== key.requestTarget) {
+      throw new ApiError(
+        'idempotency_key_reused',
+        `Idempotency-Key was first used for ${stored.requestTarget}`,
+      );
+    }
+    if (stored) return stored.result;
+    const result = await callback(client, business);
+    await insertStoredResult(client, key, result);
+    return result;
+  });
+}
