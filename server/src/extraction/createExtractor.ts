@@ -1,0 +1,49 @@
+import {createProcessClient} from './isolation/createProcessClient.ts';
+import type {ExtractionHints, ExtractionResult, Extractor} from './types.ts';
+
+export interface ExtractionRequest {
+  files: Uint8Array[];
+  hints: ExtractionHints;
+}
+
+export interface ProcessExtractor extends Extractor {
+  /** Resolves when the models are loaded. */
+  waitUntilReady(): Promise<void>;
+}
+
+const CHILD_ENVIRONMENT = {
+  // onnxruntime sends telemetry unless this is set before it loads.
+  ORT_DISABLE_TELEMETRY: '1',
+};
+
+/**
+ * Starts the pipeline in a child process, so that a hang or a native crash fails one document only. Documents are
+ * read one at a time. `reportError` receives the cause of each 'internal_error'.
+ */
+export function createExtractor(reportError: (error: unknown) => void = console.error): ProcessExtractor {
+  const client = createProcessClient<ExtractionRequest, ExtractionResult>(
+    new URL('./extractionProcess', import.meta.url),
+    CHILD_ENVIRONMENT,
+  );
+  let isClosed = false;
+  client.waitUntilReady().catch((error: unknown) => {
+    if (!isClosed) reportError(error);
+  });
+
+  return {
+    waitUntilReady: client.waitUntilReady,
+    async extractInvoice(files, hints, signal) {
+      try {
+        return await client.sendRequest({files, hints}, {signal});
+      } catch (error) {
+        if (signal?.aborted) return {status: 'failed', failureReason: 'timeout', pageImages: []};
+        reportError(error);
+        return {status: 'failed', failureReason: 'internal_error', pageImages: []};
+      }
+    },
+    close() {
+      isClosed = true;
+      return client.close();
+    },
+  };
+}

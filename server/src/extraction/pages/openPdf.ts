@@ -1,0 +1,30 @@
+import {createRequire} from 'node:module';
+import path from 'node:path';
+import {getDocument, VerbosityLevel, type PDFDocumentProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {MAX_IMAGE_PIXELS} from '../../domain/limits.ts';
+import {DocumentError} from '../DocumentError.ts';
+
+const packageDirectory = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+
+/** The caller releases the document with destroy(). */
+export async function openPdf(content: Uint8Array): Promise<PDFDocumentProxy> {
+  const loadingTask = getDocument({
+    // PDF.js detaches the buffer that it is given.
+    data: new Uint8Array(content),
+    cMapUrl: `${packageDirectory}/cmaps/`,
+    standardFontDataUrl: `${packageDirectory}/standard_fonts/`,
+    wasmUrl: `${packageDirectory}/wasm/`,
+    isEvalSupported: false,
+    maxImageSize: MAX_IMAGE_PIXELS,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+  try {
+    return await loadingTask.promise;
+  } catch (error) {
+    await loadingTask.destroy();
+    const isEncrypted = error instanceof Error && error.name === 'PasswordException';
+    throw new DocumentError(isEncrypted ? 'encrypted_pdf' : 'unreadable_file', 'PDF.js cannot open content', {
+      cause: error,
+    });
+  }
+}
