@@ -33,6 +33,7 @@ export interface StubStateStore {
 
 export const APP_SETTINGS_URL = 'app-settings:';
 export const STUB_STATE_STORAGE_KEY = 'stubDevice:state';
+export const KEYCHAIN_KEY_PREFIX = 'keychain:';
 
 export const DEFAULT_STUB_STATE: StubState = {
   cameraPermission: 'undetermined',

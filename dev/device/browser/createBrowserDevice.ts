@@ -1,6 +1,7 @@
 import type {Connectivity, Device, KeyValueStorage, LocaleSettings} from '../../../src/device/Device';
 import {createKeychain} from '../createKeychain';
 import {createRecordingAdapters} from '../createRecordingAdapters';
+import {KEYCHAIN_KEY_PREFIX} from '../stubState';
 import {CameraView} from './CameraView';
 import {filePicker, fileStore, imageCompressor} from './files';
 import {stubStateStore} from './stubStateStore';
@@ -59,7 +60,7 @@ export function createBrowserDevice(): Device {
     PdfView,
     connectivity,
     DatePicker,
-    keychain: createKeychain(createLocalStorage('keychain:')),
+    keychain: createKeychain(createLocalStorage(KEYCHAIN_KEY_PREFIX)),
     storage: createLocalStorage('storage:'),
     getLocaleSettings,
   };
