@@ -34,6 +34,7 @@ async function generateApi(): Promise<void> {
     outputFile: './src/services/generatedApi.ts',
     exportName: 'generatedApi',
     useUnknown: true,
+    prettierConfigFile: './.prettierrc.js',
     // The write queue adds this header.
     endpointOverrides: [{pattern: /.*/, parameterFilter: name => name.toLowerCase() !== 'idempotency-key'}],
   });

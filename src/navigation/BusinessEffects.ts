@@ -1,0 +1,4 @@
+/** Runs the hooks that work in the background for as long as a business is active. */
+export function BusinessEffects(): null {
+  return null;
+}

@@ -1,0 +1,18 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {CreateBusinessScreen} from '../screens/auth/CreateBusinessScreen';
+import {InvitationsScreen} from '../screens/auth/InvitationsScreen';
+import type {StackParamList} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function StackNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
+      <Stack.Screen name="Invitations" component={InvitationsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function useBadgeCounts(): {unreadAlertCount: number; openOrderCount: number} {
+  return {unreadAlertCount: 0, openOrderCount: 0};
+}

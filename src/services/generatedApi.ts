@@ -1,0 +1,740 @@
+import {baseApi as api} from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({url: `/health`}),
+    }),
+    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+      query: queryArg => ({url: `/auth/code`, method: 'POST', body: queryArg.body}),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: queryArg => ({url: `/auth/verify`, method: 'POST', body: queryArg.body}),
+    }),
+    refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+      query: queryArg => ({url: `/auth/refresh`, method: 'POST', body: queryArg.body}),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: queryArg => ({url: `/auth/sign-out`, method: 'POST', body: queryArg.body}),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({url: `/me`}),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: () => ({url: `/me`, method: 'DELETE'}),
+    }),
+    listBusinesses: build.query<ListBusinessesApiResponse, ListBusinessesApiArg>({
+      query: () => ({url: `/businesses`}),
+    }),
+    createBusiness: build.mutation<CreateBusinessApiResponse, CreateBusinessApiArg>({
+      query: queryArg => ({url: `/businesses`, method: 'POST', body: queryArg.body}),
+    }),
+    getBusiness: build.query<GetBusinessApiResponse, GetBusinessApiArg>({
+      query: queryArg => ({url: `/businesses/${queryArg.businessId}`}),
+    }),
+    updateBusiness: build.mutation<UpdateBusinessApiResponse, UpdateBusinessApiArg>({
+      query: queryArg => ({url: `/businesses/${queryArg.businessId}`, method: 'PATCH', body: queryArg.body}),
+    }),
+    deleteBusiness: build.mutation<DeleteBusinessApiResponse, DeleteBusinessApiArg>({
+      query: queryArg => ({url: `/businesses/${queryArg.businessId}`, method: 'DELETE'}),
+    }),
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+      query: queryArg => ({
+        url: `/members`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
+      query: queryArg => ({
+        url: `/members`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: queryArg => ({
+        url: `/members/${queryArg.id}`,
+        method: 'DELETE',
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    acceptInvitation: build.mutation<AcceptInvitationApiResponse, AcceptInvitationApiArg>({
+      query: queryArg => ({url: `/invitations/${queryArg.id}/accept`, method: 'POST'}),
+    }),
+    declineInvitation: build.mutation<DeclineInvitationApiResponse, DeclineInvitationApiArg>({
+      query: queryArg => ({url: `/invitations/${queryArg.id}`, method: 'DELETE'}),
+    }),
+    listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
+      query: queryArg => ({
+        url: `/invoices`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          supplierId: queryArg.supplierId,
+          orderId: queryArg.orderId,
+          from: queryArg['from'],
+          to: queryArg.to,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    createInvoice: build.mutation<CreateInvoiceApiResponse, CreateInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    previewInvoice: build.mutation<PreviewInvoiceApiResponse, PreviewInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices/preview`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${queryArg.id}`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    updateInvoice: build.mutation<UpdateInvoiceApiResponse, UpdateInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    deleteInvoice: build.mutation<DeleteInvoiceApiResponse, DeleteInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${queryArg.id}`,
+        method: 'DELETE',
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    confirmInvoice: build.mutation<ConfirmInvoiceApiResponse, ConfirmInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${queryArg.id}/confirm`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    retryExtraction: build.mutation<RetryExtractionApiResponse, RetryExtractionApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${queryArg.id}/retry`,
+        method: 'POST',
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getInvoiceFile: build.query<GetInvoiceFileApiResponse, GetInvoiceFileApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${queryArg.id}/image/${queryArg.n}`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getInvoicePageImage: build.query<GetInvoicePageImageApiResponse, GetInvoicePageImageApiArg>({
+      query: queryArg => ({
+        url: `/invoices/${queryArg.id}/pages/${queryArg.n}`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export {injectedRtkApi as generatedApi};
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: string;
+};
+export type GetHealthApiArg = void;
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = {
+  body: CodeRequest;
+};
+export type VerifyCodeApiResponse = /** status 200 Success */ TokenPair;
+export type VerifyCodeApiArg = {
+  body: CodeVerification;
+};
+export type RefreshTokensApiResponse = /** status 200 Success */ TokenPair;
+export type RefreshTokensApiArg = {
+  body: RefreshRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  body: RefreshRequest;
+};
+export type GetAccountApiResponse = /** status 200 Success */ Account;
+export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type ListBusinessesApiResponse = /** status 200 Success */ BusinessPage;
+export type ListBusinessesApiArg = void;
+export type CreateBusinessApiResponse = /** status 201 Success */ Business;
+export type CreateBusinessApiArg = {
+  body: BusinessCreation;
+};
+export type GetBusinessApiResponse = /** status 200 Success */ Business;
+export type GetBusinessApiArg = {
+  businessId: string;
+};
+export type UpdateBusinessApiResponse = /** status 200 Success */ Business;
+export type UpdateBusinessApiArg = {
+  businessId: string;
+  body: BusinessUpdate;
+};
+export type DeleteBusinessApiResponse = unknown;
+export type DeleteBusinessApiArg = {
+  businessId: string;
+};
+export type ListMembersApiResponse = /** status 200 Success */ MembershipPage;
+export type ListMembersApiArg = {
+  businessId: string;
+};
+export type InviteMemberApiResponse = /** status 201 Success */ Membership;
+export type InviteMemberApiArg = {
+  businessId: string;
+  body: InvitationRequest;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  id: string;
+  businessId: string;
+};
+export type AcceptInvitationApiResponse = /** status 200 Success */ Membership;
+export type AcceptInvitationApiArg = {
+  id: string;
+};
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  id: string;
+};
+export type ListInvoicesApiResponse = /** status 200 Success */ InvoicePage;
+export type ListInvoicesApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  supplierId?: string;
+  orderId?: string;
+  from?: string;
+  to?: string;
+  status?: InvoiceStatus;
+  businessId: string;
+};
+export type CreateInvoiceApiResponse = /** status 201 Success */ Invoice;
+export type CreateInvoiceApiArg = {
+  businessId: string;
+  body: InvoiceCreation;
+};
+export type PreviewInvoiceApiResponse = /** status 200 Success */ InvoicePreview;
+export type PreviewInvoiceApiArg = {
+  businessId: string;
+  body: InvoiceCreation;
+};
+export type GetInvoiceApiResponse = /** status 200 Success */ Invoice;
+export type GetInvoiceApiArg = {
+  id: string;
+  businessId: string;
+};
+export type UpdateInvoiceApiResponse = /** status 200 Success */ Invoice;
+export type UpdateInvoiceApiArg = {
+  id: string;
+  businessId: string;
+  body: InvoiceUpdate;
+};
+export type DeleteInvoiceApiResponse = unknown;
+export type DeleteInvoiceApiArg = {
+  id: string;
+  businessId: string;
+};
+export type ConfirmInvoiceApiResponse = /** status 200 Success */ Confirmation;
+export type ConfirmInvoiceApiArg = {
+  id: string;
+  businessId: string;
+  body: ConfirmationRequest;
+};
+export type RetryExtractionApiResponse = /** status 200 Success */ Invoice;
+export type RetryExtractionApiArg = {
+  id: string;
+  businessId: string;
+};
+export type GetInvoiceFileApiResponse = /** status 200 Success */ Blob;
+export type GetInvoiceFileApiArg = {
+  id: string;
+  n: number;
+  businessId: string;
+};
+export type GetInvoicePageImageApiResponse = /** status 200 Success */ Blob;
+export type GetInvoicePageImageApiArg = {
+  id: string;
+  n: number;
+  businessId: string;
+};
+export type ErrorCode =
+  | 'malformed_request'
+  | 'unauthenticated'
+  | 'invalid_code'
+  | 'invalid_refresh_token'
+  | 'owner_required'
+  | 'not_found'
+  | 'business_not_found'
+  | 'id_conflict'
+  | 'version_conflict'
+  | 'already_member'
+  | 'name_conflict'
+  | 'record_in_use'
+  | 'invalid_status'
+  | 'currency_locked'
+  | 'owner_not_removable'
+  | 'body_too_large'
+  | 'file_too_large'
+  | 'too_many_pixels'
+  | 'unsupported_file_type'
+  | 'validation_failed'
+  | 'idempotency_key_reused'
+  | 'too_many_pages'
+  | 'unreadable_file'
+  | 'encrypted_pdf'
+  | 'supplier_has_no_email'
+  | 'email_refused'
+  | 'email_limit_reached'
+  | 'email_outcome_unknown'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'mail_unavailable'
+  | 'database_unavailable';
+export type FieldError = {
+  path: string;
+  code: 'required' | 'invalid' | 'too_small' | 'too_large' | 'not_found' | 'duplicate' | 'future_date';
+  message: string;
+};
+export type Problem = {
+  title: string;
+  status: number;
+  code: ErrorCode;
+  detail: string;
+  errors?: FieldError[];
+};
+export type CodeRequest = {
+  email: string;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type CodeVerification = {
+  email: string;
+  code: string;
+};
+export type RefreshRequest = {
+  refreshToken: string;
+};
+export type User = {
+  id: string;
+  email: string;
+};
+export type Role = 'owner' | 'staff';
+export type Business = {
+  id: string;
+  name: string;
+  currency: string;
+  /** True while the business has a confirmed invoice. */
+  isCurrencyLocked: boolean;
+  alertThresholdPct: string;
+  timeZone: string;
+  deliveryAddress: string | null;
+  createdAt: string;
+  role: Role;
+};
+export type Invitation = {
+  id: string;
+  businessName: string;
+  ownerEmail: string;
+  invitedAt: string;
+};
+export type Account = {
+  user: User;
+  businesses: Business[];
+  invitations: Invitation[];
+};
+export type BusinessPage = {
+  items: Business[];
+  nextCursor: string | null;
+};
+export type BusinessCreation = {
+  name: string;
+  currency: string;
+  alertThresholdPct?: string;
+  timeZone?: string;
+  deliveryAddress?: string | null;
+  id?: string;
+};
+export type BusinessUpdate = {
+  name?: string;
+  currency?: string;
+  alertThresholdPct?: string;
+  timeZone?: string;
+  deliveryAddress?: string | null;
+};
+export type Membership = {
+  id: string;
+  businessId: string;
+  /** Null until the invitation is accepted. */
+  userId: string | null;
+  role: Role;
+  email: string;
+  invitedAt: string;
+};
+export type MembershipPage = {
+  items: Membership[];
+  nextCursor: string | null;
+};
+export type InvitationRequest = {
+  email: string;
+};
+export type InvoiceStatus = 'processing' | 'review' | 'confirmed' | 'failed';
+export type FailureReason =
+  | (
+      | 'no_invoice_found'
+      | 'unreadable_file'
+      | 'encrypted_pdf'
+      | 'too_many_pages'
+      | 'too_many_lines'
+      | 'timeout'
+      | 'internal_error'
+      | null
+    )
+  | null;
+export type InvoiceListItem = {
+  id: string;
+  status: InvoiceStatus;
+  failureReason: FailureReason;
+  supplierId: string | null;
+  /** The name on the page while supplierId is null. */
+  supplierName: string | null;
+  number: string | null;
+  date: string | null;
+  currency: string;
+  total: string | null;
+  pageCount: number;
+  alertCount: number;
+  version: number;
+  createdAt: string;
+  /** Per currency, the sum of all confirmed invoices that match the query in this invoice's month. Empty unless confirmed. */
+  monthTotals: {
+    currency: string;
+    total: string;
+  }[];
+};
+export type InvoicePage = {
+  items: InvoiceListItem[];
+  nextCursor: string | null;
+};
+export type TotalsAdjustment = {
+  description: string;
+  amount: string;
+};
+export type HeaderConfidence = {
+  supplier: number;
+  number: number;
+  date: number;
+  currency: number;
+  total: number;
+};
+export type BoundingBox = {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+};
+export type FieldLocation = {
+  pageNumber: number;
+  boundingBox: BoundingBox;
+};
+export type InvoiceFile = {
+  fileNumber: number;
+  mimeType: string;
+  pageCount: number;
+};
+export type InvoicePageImage = {
+  pageNumber: number;
+  width: number;
+  height: number;
+};
+export type InvoiceSupplier = {
+  id: string;
+  name: string;
+} | null;
+export type DuplicateInvoice = {
+  id: string;
+  number: string | null;
+  date: string | null;
+  total: string | null;
+  status: InvoiceStatus;
+} | null;
+export type LineKind = 'product' | 'charge' | 'credit';
+export type Unit = 'kg' | 'g' | 'lb' | 'oz' | 'l' | 'ml' | 'gal' | 'unit' | 'case';
+export type LineProduct = {
+  id: string;
+  name: string;
+  baseUnit: Unit;
+} | null;
+export type PreviousPrice = {
+  /** The net price per the product's baseUnit. */
+  normalizedPrice: string;
+  date: string;
+  invoiceId: string;
+} | null;
+export type LineConfidence = {
+  rawDescription: number;
+  quantity: number;
+  unit: number;
+  unitPrice: number;
+  lineTotal: number;
+};
+export type InvoiceLine = {
+  id: string;
+  rawDescription: string;
+  kind: LineKind;
+  quantity: string;
+  unit: Unit;
+  unitPrice: string;
+  discountPct: string | null;
+  lineTotal: string;
+  productId: string | null;
+  product: LineProduct;
+  /** The product that Confirm creates. */
+  newProduct: {
+    name: string;
+    baseUnit: Unit;
+  } | null;
+  /** Products whose name is similar to newProduct. */
+  suggestedProducts: LineProduct[];
+  /** With packUnit, the accepted content of one `unit`. */
+  packQuantity: string | null;
+  packUnit: Unit & (unknown | null);
+  /** The printed pack size, accepted or not. */
+  proposedPack: {
+    quantity: string;
+    unit: Unit;
+  } | null;
+  previousPrice: PreviousPrice;
+  confidence: number;
+  fieldConfidence: LineConfidence;
+  pageNumber: number | null;
+  boundingBox: BoundingBox & (unknown | null);
+};
+export type CheaperSupplier = {
+  supplierId: string;
+  supplierName: string;
+  normalizedPrice: string;
+  date: string;
+} | null;
+export type PriceAlert = {
+  id: string;
+  businessId: string;
+  productId: string;
+  productName: string;
+  baseUnit: Unit;
+  supplierId: string;
+  supplierName: string;
+  currency: string;
+  includesTax: boolean;
+  invoiceId: string;
+  invoiceNumber: string | null;
+  date: string;
+  previousInvoiceId: string;
+  previousInvoiceNumber: string | null;
+  previousDate: string;
+  /** Per baseUnit. */
+  previousPrice: string;
+  /** Per baseUnit. */
+  newPrice: string;
+  changePct: string;
+  /** The latest prices of the series up to this one, oldest first. */
+  recentPrices: string[];
+  /** Null when the series has no purchase in the last 90 days. */
+  monthlyCost: string | null;
+  cheaperSupplier: CheaperSupplier;
+  read: boolean;
+  createdAt: string;
+};
+export type Invoice = {
+  id: string;
+  businessId: string;
+  status: InvoiceStatus;
+  failureReason: FailureReason;
+  version: number;
+  orderId: string | null;
+  number: string | null;
+  date: string | null;
+  currency: string;
+  /** Set while the page shows another currency than the business's and the user has not chosen. */
+  printedCurrency: string | null;
+  subtotal: string | null;
+  tax: string | null;
+  total: string | null;
+  pricesIncludeTax: boolean;
+  /** Fees (positive) and rebates (negative) of the totals block, which are not lines. */
+  adjustments: TotalsAdjustment[];
+  fieldConfidence: HeaderConfidence;
+  fieldLocations: {
+    supplier?: FieldLocation;
+    number?: FieldLocation;
+    date?: FieldLocation;
+    currency?: FieldLocation;
+    total?: FieldLocation;
+  };
+  imageKeys: string[];
+  /** The uploads, served at /invoices/{id}/image/{fileNumber}. */
+  files: InvoiceFile[];
+  /** The upright JPEG pages, served at /invoices/{id}/pages/{pageNumber} after extraction. */
+  pages: InvoicePageImage[];
+  supplierId: string | null;
+  supplier: InvoiceSupplier;
+  /** The supplier that Confirm creates. */
+  newSupplier: {
+    name: string;
+    taxId?: string | null;
+  } | null;
+  duplicate: DuplicateInvoice;
+  lines: InvoiceLine[];
+  alerts: PriceAlert[];
+  createdBy: string | null;
+  createdAt: string;
+  confirmedAt: string | null;
+};
+export type NewSupplier = {
+  name: string;
+  taxId?: string | null;
+} | null;
+export type NewProduct = {
+  name: string;
+  baseUnit: Unit;
+} | null;
+export type InvoiceLineInput = {
+  /** An existing line's id keeps its box, confidence and proposedPack. */
+  id?: string;
+  rawDescription: string;
+  /** Defaults to product. */
+  kind?: 'product' | 'charge' | 'credit';
+  quantity: string;
+  unit: Unit;
+  unitPrice: string;
+  discountPct?: string | null;
+  lineTotal: string;
+  /** Null without newProduct makes the line untracked. With both omitted, a fetch matches the line. */
+  productId?: string | null;
+  newProduct?: NewProduct;
+  /** Omitted, it is the size that the supplier's alias holds, or a new product's printed size. */
+  packQuantity?: string | null;
+  packUnit?: Unit & (unknown | null);
+  /** True sets every confidence of the line to 1. */
+  isChecked?: boolean;
+};
+export type InvoiceCreation = {
+  supplierId?: string | null;
+  newSupplier?: NewSupplier;
+  orderId?: string | null;
+  number?: string | null;
+  date?: string | null;
+  currency?: string;
+  subtotal?: string | null;
+  tax?: string | null;
+  total?: string | null;
+  pricesIncludeTax?: boolean;
+  /** Replaces all lines. */
+  lines?: InvoiceLineInput[];
+  id?: string;
+};
+export type InvoicePreview = {
+  supplierId: string | null;
+  supplier: InvoiceSupplier;
+  /** The supplier that Confirm creates. */
+  newSupplier: {
+    name: string;
+    taxId?: string | null;
+  } | null;
+  duplicate: DuplicateInvoice;
+  lines: InvoiceLine[];
+};
+export type InvoiceUpdate = {
+  supplierId?: string | null;
+  newSupplier?: NewSupplier;
+  orderId?: string | null;
+  number?: string | null;
+  date?: string | null;
+  currency?: string;
+  subtotal?: string | null;
+  tax?: string | null;
+  total?: string | null;
+  pricesIncludeTax?: boolean;
+  /** Replaces all lines. */
+  lines?: InvoiceLineInput[];
+  version: number;
+};
+export type PricePoint = {
+  id: string;
+  businessId: string;
+  productId: string;
+  supplierId: string;
+  invoiceId: string;
+  date: string;
+  currency: string;
+  includesTax: boolean;
+  /** The net price per `unit`. */
+  unitPrice: string;
+  unit: Unit;
+  /** The net price per the product's baseUnit. */
+  normalizedPrice: string;
+};
+export type Confirmation = {
+  invoice: Invoice;
+  pricePoints: PricePoint[];
+  alerts: PriceAlert[];
+};
+export type ConfirmationRequest = {
+  supplierId?: string | null;
+  newSupplier?: NewSupplier;
+  orderId?: string | null;
+  number?: string | null;
+  date?: string | null;
+  currency?: string;
+  subtotal?: string | null;
+  tax?: string | null;
+  total?: string | null;
+  pricesIncludeTax?: boolean;
+  /** Replaces all lines. */
+  lines?: InvoiceLineInput[];
+  version?: number;
+};

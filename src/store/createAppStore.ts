@@ -1,0 +1,83 @@
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {persistReducer} from 'redux-persist';
+import type {z} from 'zod';
+import type {KeyValueStorage} from '../device/Device';
+import {authSlice, authStateSchema} from '../features/auth/authSlice';
+import {draftsCodec, draftsSlice, storedDraftSchema} from '../features/drafts/draftsSlice';
+import {preferencesSchema, preferencesSlice} from '../features/preferences/preferencesSlice';
+import {api} from '../services/api';
+import type {ThunkExtra} from '../services/baseApi';
+import {syncSlice} from '../sync/syncSlice';
+import {API_CACHE_VERSION, apiCacheReducer, createApiCacheCodec, storedEntrySchema} from './apiCache';
+import {createPersistConfig, createSingleRecordCodec, type SliceCodec} from './createPersistConfig';
+import {RecordStorage} from './RecordStorage';
+import {getUserKeyPrefix, PREFERENCES_KEY_PREFIX} from './storageKeys';
+
+function createRootReducer(storage: KeyValueStorage, userId: string) {
+  function createConfig<State, Value>(
+    keyPrefix: string,
+    version: number,
+    schema: z.ZodType<Value>,
+    codec: SliceCodec<State, Value>,
+  ) {
+    return createPersistConfig(keyPrefix, new RecordStorage({storage, keyPrefix, version, schema}), codec);
+  }
+
+  const preferencesConfig = createConfig(
+    PREFERENCES_KEY_PREFIX,
+    1,
+    preferencesSchema,
+    createSingleRecordCodec(),
+  );
+  const authConfig = createConfig(
+    getUserKeyPrefix(userId, 'auth'),
+    1,
+    authStateSchema,
+    createSingleRecordCodec(),
+  );
+  const draftsConfig = createConfig(getUserKeyPrefix(userId, 'drafts'), 1, storedDraftSchema, draftsCodec);
+  const cacheKeyPrefix = getUserKeyPrefix(userId, 'cache');
+  const cacheConfig = createConfig(
+    cacheKeyPrefix,
+    API_CACHE_VERSION,
+    storedEntrySchema,
+    createApiCacheCodec(),
+  );
+
+  return combineReducers({
+    preferences: persistReducer(preferencesConfig, preferencesSlice.reducer),
+    auth: persistReducer(authConfig, authSlice.reducer),
+    drafts: persistReducer(draftsConfig, draftsSlice.reducer),
+    api: persistReducer({...cacheConfig, whitelist: ['queries']}, apiCacheReducer),
+    // The write queue persists itself, because a write must be in storage before it is sent.
+    sync: syncSlice.reducer,
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & {dispatch: AppDispatch};
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+
+/** A store holds one user's data. Another sign-in gets another store. */
+export function createAppStore(
+  storage: KeyValueStorage,
+  userId: string,
+  extraArgument: ThunkExtra,
+): AppStore {
+  return configureStore({
+    reducer: createRootReducer(storage, userId),
+    middleware: getDefaultMiddleware =>
+      // The two development checks walk the whole cache on each action.
+      getDefaultMiddleware({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false}).concat(
+        api.middleware,
+      ),
+  });
+}

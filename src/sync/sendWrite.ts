@@ -1,0 +1,37 @@
+import type {FileStore, StoredFile} from '../device/Device';
+import {createClientError} from '../services/apiError';
+import type {ApiResult, SendRequest} from '../services/httpClient';
+import {buildRequest, isOperation} from '../services/operations';
+import {logError} from '../utils/logError';
+import type {StoredWrite} from './writeTypes';
+
+/** Five compressed pages take this long at about 20 kB/s. */
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+export type SendWrite = (write: StoredWrite) => Promise<ApiResult>;
+
+async function buildUploadForm(fileStore: FileStore, id: string, pages: StoredFile[]): Promise<FormData> {
+  const formData = new FormData();
+  formData.append('id', id);
+  for (const page of pages) await fileStore.appendToFormData(formData, 'pages', page);
+  return formData;
+}
+
+export function createWriteSender(sendRequest: SendRequest, fileStore: FileStore): SendWrite {
+  return async ({operation, args, businessId, idempotencyKey}) => {
+    const headers = {businessId, idempotencyKey};
+    if (isOperation(operation))
+      return sendRequest({...buildRequest(operation, {...args, businessId}), headers});
+    if (args.pages === undefined || args.body?.id === undefined)
+      return {error: createClientError('client_error')};
+
+    let body: FormData;
+    try {
+      body = await buildUploadForm(fileStore, args.body.id, args.pages);
+    } catch (error) {
+      logError(`Reading the pages of invoice ${args.body.id} failed`, error);
+      return {error: createClientError('page_file_missing')};
+    }
+    return sendRequest({url: '/invoices', method: 'POST', body, headers, timeoutMs: UPLOAD_TIMEOUT_MS});
+  };
+}
