@@ -1,15 +1,28 @@
 import type {PageText} from '../pages/types.ts';
-import {getCenterY, getHeight, getMedian, mergeExtents} from './geometry.ts';
-import {createRectifier} from './rectify.ts';
+import {findMinimum} from './collections.ts';
+import {getCenterY, getHeight, getHorizontalOverlap, getMedian, getWidth, mergeExtents} from './geometry.ts';
+import {createRectifier, selectAlignedBoxes} from './rectify.ts';
 import {splitWords} from './splitWords.ts';
-import type {PageLayout, Phrase, Row, Word} from './types.ts';
+import type {Extent, PageLayout, Phrase, Row, Word} from './types.ts';
+
+/** The words of one text box. */
+interface Run extends Extent {
+  words: Word[];
+  centerY: number;
+  height: number;
+}
+
+interface RunGroup {
+  runs: Run[];
+  centerY: number;
+  height: number;
+}
 
 /** In text heights. */
-const MAX_ROW_OFFSET = 0.45;
+const MAX_ROW_OFFSET = 0.5;
 const MAX_PHRASE_GAP = 0.8;
 
-const joinWords = (words: Word[]): string => words.map(word => word.text).join(' ');
-const getMedianCenterY = (words: Word[]): number => getMedian(words.map(getCenterY));
+export const joinWords = (words: readonly Word[]): string => words.map(word => word.text).join(' ');
 
 function groupPhrases(words: Word[], textHeight: number): Phrase[] {
   const groups: Word[][] = [];
@@ -30,19 +43,54 @@ export function createRow(unorderedWords: Word[], pageIndex: number): Row {
   return {...mergeExtents(words), pageIndex, text: joinWords(words), words, phrases, textHeight};
 }
 
+function createRun(words: Word[]): Run {
+  return {
+    ...mergeExtents(words),
+    words,
+    centerY: getMedian(words.map(getCenterY)),
+    height: getMedian(words.map(getHeight)),
+  };
+}
+
+/** The distance of `run` from `group` in text heights; Infinity when one is printed above the other. */
+function getRowOffset(run: Run, group: RunGroup): number {
+  const offset = Math.abs(run.centerY - group.centerY) / Math.min(run.height, group.height);
+  if (offset > MAX_ROW_OFFSET) return Infinity;
+  const isStacked = group.runs.some(
+    other =>
+      getHorizontalOverlap(run, other) > 0.6 * Math.min(getWidth(run), getWidth(other)) &&
+      Math.abs(run.centerY - other.centerY) > 0.25 * run.height,
+  );
+  return isStacked ? Infinity : offset;
+}
+
+/** Wide runs found the rows, because their position is the most accurate; each other run joins the nearest row. */
+function groupRuns(runs: Run[]): RunGroup[] {
+  const groups: RunGroup[] = [];
+  for (const run of runs.toSorted((first, second) => getWidth(second) - getWidth(first))) {
+    const group = findMinimum(groups, candidate => getRowOffset(run, candidate));
+    if (group) {
+      group.runs.push(run);
+      group.centerY = getMedian(group.runs.map(member => member.centerY));
+    } else {
+      groups.push({runs: [run], centerY: run.centerY, height: run.height});
+    }
+  }
+  return groups.sort((first, second) => first.centerY - second.centerY);
+}
+
 export function buildRows(page: PageText, pageIndex: number): PageLayout {
   const rectify = createRectifier(page);
-  const runs = page.boxes
+  const runs = selectAlignedBoxes(page)
     .map(box => splitWords(box, rectify))
     .filter(words => words.length > 0)
-    .sort((first, second) => getMedianCenterY(first) - getMedianCenterY(second));
-  const groups: Word[][] = [];
-  for (const run of runs) {
-    const group = groups.at(-1);
-    const tolerance = MAX_ROW_OFFSET * getMedian(run.map(getHeight));
-    if (group && getMedianCenterY(run) - getMedianCenterY(group) < tolerance) group.push(...run);
-    else groups.push([...run]);
-  }
+    .map(createRun);
+  const rows = groupRuns(runs).map(group =>
+    createRow(
+      group.runs.flatMap(run => run.words),
+      pageIndex,
+    ),
+  );
   const {source, width, height} = page;
-  return {pageIndex, source, width, height, rows: groups.map(words => createRow(words, pageIndex))};
+  return {pageIndex, source, width, height, rows};
 }

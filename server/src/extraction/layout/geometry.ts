@@ -1,3 +1,4 @@
+import type {Point} from '../pages/types.ts';
 import type {FieldLocation} from '../types.ts';
 import type {Extent, PageLayout, Word} from './types.ts';
 
@@ -5,6 +6,14 @@ export const getCenterX = (extent: Extent): number => (extent.left + extent.righ
 export const getCenterY = (extent: Extent): number => (extent.top + extent.bottom) / 2;
 export const getWidth = (extent: Extent): number => extent.right - extent.left;
 export const getHeight = (extent: Extent): number => extent.bottom - extent.top;
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return {x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction};
+}
 
 /** The length of the shared x range; negative by the size of the gap when there is none. */
 export function getHorizontalOverlap(

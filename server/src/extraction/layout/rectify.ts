@@ -1,78 +1,69 @@
 import type {PageText, Point, TextBox} from '../pages/types.ts';
-import {getMedian} from './geometry.ts';
+import {createColumnRectifier} from './rectifyColumns.ts';
+import {createRowRectifier, type Baseline} from './rectifyRows.ts';
+import {getDistance, getMedian, interpolatePoint} from './geometry.ts';
 
 /** Maps a point of the upright page image to rectified page pixels. */
 export type Rectifier = (point: Point) => Point;
 
-interface SlopeSample extends Point {
-  slope: number;
-  weight: number;
-}
-
 const MIN_ASPECT_RATIO = 2.5;
-const INTEGRATION_STEP_COUNT = 8;
-/** Standard deviations of the smoothing kernel, as fractions of the page width. */
-const KERNEL_WIDTH = 0.3;
-const KERNEL_HEIGHT = 0.12;
+/** In radians. Text at a larger angle to the page is a watermark, a stamp or a margin note. */
+const MAX_ANGLE_DEVIATION = 0.25;
+const INVERSION_STEP_COUNT = 12;
 
-const getDistance = (first: Point, second: Point): number =>
-  Math.hypot(second.x - first.x, second.y - first.y);
-
-function rotatePoint({x, y}: Point, center: Point, angle: number): Point {
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+function getBaseline({corners: [topLeft, topRight, bottomRight, bottomLeft]}: TextBox): Baseline {
   return {
-    x: center.x + (x - center.x) * cosine + (y - center.y) * sine,
-    y: center.y - (x - center.x) * sine + (y - center.y) * cosine,
+    start: interpolatePoint(topLeft, bottomLeft, 0.5),
+    end: interpolatePoint(topRight, bottomRight, 0.5),
+    height: Math.max(1, getDistance(topLeft, bottomLeft)),
   };
 }
 
-function getAspectRatio({corners: [topLeft, topRight, , bottomLeft]}: TextBox): number {
-  return getDistance(topLeft, topRight) / Math.max(1, getDistance(topLeft, bottomLeft));
+const getAngle = ({start, end}: Baseline): number => Math.atan2(end.y - start.y, end.x - start.x);
+const isLong = ({start, end, height}: Baseline): boolean =>
+  getDistance(start, end) >= MIN_ASPECT_RATIO * height;
+const getPageAngle = (baselines: Baseline[]): number => getMedian(baselines.filter(isLong).map(getAngle));
+
+function mapBaselines(baselines: Baseline[], rectify: Rectifier): Baseline[] {
+  return baselines.map(({start, end, height}) => ({start: rectify(start), end: rectify(end), height}));
 }
 
-function getAngle({corners: [topLeft, topRight]}: TextBox): number {
-  return Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x);
+function createRotation(center: Point, angle: number): Rectifier {
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  return ({x, y}) => ({
+    x: center.x + (x - center.x) * cosine + (y - center.y) * sine,
+    y: center.y - (x - center.x) * sine + (y - center.y) * cosine,
+  });
 }
 
-function interpolateSlope(samples: SlopeSample[], {x, y}: Point, pageWidth: number): number {
-  let weightSum = 1e-6;
-  let slopeSum = 0;
-  for (const sample of samples) {
-    const distanceSquared =
-      ((sample.x - x) / (KERNEL_WIDTH * pageWidth)) ** 2 +
-      ((sample.y - y) / (KERNEL_HEIGHT * pageWidth)) ** 2;
-    const weight = sample.weight * Math.exp(-distanceSquared / 2);
-    weightSum += weight;
-    slopeSum += weight * sample.slope;
-  }
-  return slopeSum / weightSum;
+/** The boxes that run in the page's text direction. The angle of a short OCR box is noise, so it stays. */
+export function selectAlignedBoxes(page: PageText): TextBox[] {
+  const pageAngle = getPageAngle(page.boxes.map(getBaseline));
+  return page.boxes.filter(box => {
+    const baseline = getBaseline(box);
+    const isAligned = Math.abs(getAngle(baseline) - pageAngle) <= MAX_ANGLE_DEVIATION;
+    return isAligned || (page.source === 'ocr' && !isLong(baseline));
+  });
 }
 
-/** Removes the page's rotation, then follows the local text direction to the page's vertical centre line. */
+/** Removes the rotation of a photographed page, then the bending of its rows and the slant of its columns. */
 export function createRectifier(page: PageText): Rectifier {
   if (page.source === 'textLayer') return point => point;
   const center = {x: page.width / 2, y: page.height / 2};
-  const longBoxes = page.boxes.filter(box => getAspectRatio(box) >= MIN_ASPECT_RATIO);
-  const pageAngle = getMedian(longBoxes.map(getAngle));
-  const samples = longBoxes
-    .map(box => {
-      const [topLeft, , bottomRight] = box.corners;
-      const boxCenter = {x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2};
-      const slope = Math.tan(getAngle(box) - pageAngle);
-      return {
-        ...rotatePoint(boxCenter, center, pageAngle),
-        slope,
-        weight: Math.min(getAspectRatio(box), 15) ** 2,
-      };
-    })
-    .filter(sample => Math.abs(sample.slope) < 0.2);
-  return point => {
-    const rotated = rotatePoint(point, center, pageAngle);
-    const step = (center.x - rotated.x) / INTEGRATION_STEP_COUNT;
-    let y = rotated.y;
-    for (let index = 0; index < INTEGRATION_STEP_COUNT; index++) {
-      y += step * interpolateSlope(samples, {x: rotated.x + (index + 0.5) * step, y}, page.width);
-    }
-    return {x: rotated.x, y};
-  };
+  const baselines = selectAlignedBoxes(page).map(getBaseline);
+  const rotate = createRotation(center, getPageAngle(baselines));
+  const rotatedBaselines = mapBaselines(baselines, rotate);
+  const rectifyRows = createRowRectifier(rotatedBaselines, page);
+  const rectifyColumns = createColumnRectifier(mapBaselines(rotatedBaselines, rectifyRows), center);
+  return point => rectifyColumns(rectifyRows(rotate(point)));
+}
+
+/** The point of the page image that `rectify` maps to `target`, by fixed-point iteration. */
+export function invertRectifier(rectify: Rectifier, target: Point): Point {
+  let point = target;
+  for (let step = 0; step < INVERSION_STEP_COUNT; step++) {
+    const mapped = rectify(point);
+    point = {x: point.x + target.x - mapped.x, y: point.y + target.y - mapped.y};
+  }
+  return point;
 }

@@ -1,11 +1,7 @@
-import type {Point, TextBox} from '../pages/types.ts';
-import {getMedian} from './geometry.ts';
+import type {TextBox} from '../pages/types.ts';
+import {getDistance, getMedian, interpolatePoint} from './geometry.ts';
 import type {Rectifier} from './rectify.ts';
 import type {Word} from './types.ts';
-
-function interpolatePoint(start: Point, end: Point, fraction: number): Point {
-  return {x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction};
-}
 
 /** Splits `box` at its spaces, and positions each word by its characters. */
 export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
@@ -13,7 +9,7 @@ export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
   const [topLeft, topRight, bottomRight, bottomLeft] = box.corners;
   const pitches = positions.slice(1).map((position, index) => position - (positions[index] ?? 0));
   const halfPitch = (pitches.length > 0 ? getMedian(pitches) : 1) / 2;
-  const height = Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y);
+  const height = getDistance(topLeft, bottomLeft);
   return [...text.matchAll(/\S+/g)].map(match => {
     const endIndex = match.index + match[0].length;
     const start = Math.max(0, (positions[match.index] ?? 0) - halfPitch);
@@ -25,7 +21,7 @@ export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
       interpolatePoint(bottomLeft, bottomRight, start),
     ];
     const center = rectify(interpolatePoint(corners[0], corners[2], 0.5));
-    const width = Math.hypot(corners[1].x - corners[0].x, corners[1].y - corners[0].y);
+    const width = getDistance(corners[0], corners[1]);
     return {
       text: match[0],
       score: Math.min(1, ...characterScores.slice(match.index, endIndex)),

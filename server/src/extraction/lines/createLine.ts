@@ -1,0 +1,46 @@
+import {AMOUNT_SCALE, Decimal, QUANTITY_SCALE, UNIT_PRICE_SCALE} from '../../domain/decimal.ts';
+import {MAX_DESCRIPTION_LENGTH} from '../../domain/limits.ts';
+import type {LineKind} from '../../domain/lineKinds.ts';
+import {joinWords} from '../layout/buildRows.ts';
+import {locateWords} from '../layout/geometry.ts';
+import type {ExtractedLine} from '../types.ts';
+import {getFieldConfidence} from '../validation/confidence.ts';
+import {isChargeText} from '../vocabulary/rowLabels.ts';
+import {findItemUnit} from './itemUnit.ts';
+import type {Item} from './types.ts';
+
+function formatDecimal(value: number, minScale: number, maxScale: number): string {
+  const decimal = new Decimal(value.toFixed(10)).toDecimalPlaces(maxScale);
+  return decimal.toFixed(Math.max(minScale, decimal.decimalPlaces()));
+}
+
+function getLineKind(description: string, lineTotal: number): LineKind {
+  if (lineTotal < 0) return 'credit';
+  return isChargeText(description) ? 'charge' : 'product';
+}
+
+/** `sign` is -1 on a credit note that prints its amounts without a minus sign. */
+export function createLine(item: Item, sign: number, isSumConfirmed: boolean): ExtractedLine {
+  const {quantity, unitPrice, discountPct} = item.amounts;
+  const lineTotal = sign * item.amounts.lineTotal;
+  const rawDescription = joinWords(item.descriptionWords).slice(0, MAX_DESCRIPTION_LENGTH);
+  const {unit, isCertain, packSize} = findItemUnit(item);
+  const fieldConfidence = getFieldConfidence(item, isCertain, isSumConfirmed);
+  return {
+    rawDescription,
+    kind: getLineKind(rawDescription, lineTotal),
+    quantity: formatDecimal(quantity, 0, QUANTITY_SCALE),
+    unit,
+    unitPrice: formatDecimal(unitPrice, AMOUNT_SCALE, UNIT_PRICE_SCALE),
+    discountPct: discountPct > 0 ? formatDecimal(discountPct, 0, 4) : null,
+    lineTotal: formatDecimal(lineTotal, AMOUNT_SCALE, 4),
+    packQuantity: packSize && formatDecimal(packSize.count * packSize.size, 0, QUANTITY_SCALE),
+    packUnit: packSize?.unit ?? null,
+    confidence: Math.min(...Object.values(fieldConfidence)),
+    fieldConfidence,
+    ...locateWords(
+      item.table.page,
+      item.rows.flatMap(row => row.words),
+    ),
+  };
+}

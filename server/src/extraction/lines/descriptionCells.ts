@@ -1,0 +1,89 @@
+import {findMaximum, getFraction, sumBy} from '../layout/collections.ts';
+import {findColumn, selectWordsInSpan, type Column, type Span} from '../layout/columns.ts';
+import {getHorizontalOverlap} from '../layout/geometry.ts';
+import type {Row, Word} from '../layout/types.ts';
+import {parseUnit} from './units.ts';
+import type {Table} from './types.ts';
+
+export interface DescriptionZone {
+  span: Span;
+  /** The columns that hold something else. */
+  otherColumns: Column[];
+  /** Most descriptions start with an item code that no gutter separates from them. */
+  hasLeadingCode: boolean;
+}
+
+const isCode = (text: string): boolean =>
+  /^[A-Z#]{0,4}[-./]?\d[\d./-]{2,}[A-Z]?$/i.test(text) && !/^\d+([./]\d+)?[GLK]$/i.test(text);
+const isBarcode = (text: string): boolean => /^\d{8,}$/.test(text);
+
+/** The count of letters in words that could belong to a product's name. */
+export function countNameLetters(words: readonly Word[]): number {
+  const nameWords = words.filter(word => /\p{L}{3}/u.test(word.text) && !parseUnit(word.text));
+  return sumBy(nameWords, word => word.text.replace(/\P{L}/gu, '').length);
+}
+
+function findDescriptionColumns(table: Table, rows: Row[]): Column[] {
+  const countLetters = (column: Column): number =>
+    sumBy(rows, row => countNameLetters(selectWordsInSpan(row, column)));
+  const textColumns = table.columns.filter(
+    column => column !== table.totalColumn && countLetters(column) > 0,
+  );
+  const mainColumn = findMaximum(
+    textColumns,
+    column => countLetters(column) * (column.role === 'description' ? 3 : column.role ? 0.5 : 1),
+  );
+  if (!mainColumn) return [];
+  // Some layouts print a product's name and its details in two adjacent columns.
+  const isNameColumn = (column: Column): boolean =>
+    column.role === 'description' &&
+    Math.abs(table.columns.indexOf(column) - table.columns.indexOf(mainColumn)) === 1 &&
+    getFraction(rows, row =>
+      selectWordsInSpan(row, column)
+        .slice(0, 1)
+        .some(word => /^\P{N}{3,}$/u.test(word.text)),
+    ) > 0.6;
+  return textColumns.filter(column => column === mainColumn || isNameColumn(column));
+}
+
+/** Where `table` prints descriptions, judged by its item rows. */
+export function findDescriptionZone(table: Table, itemRows: Row[]): DescriptionZone {
+  const columns = findDescriptionColumns(table, itemRows);
+  const span = {left: columns[0]?.left ?? 0, right: columns.at(-1)?.right ?? table.totalColumn.left};
+  const isOtherColumn = (column: Column): boolean =>
+    [table.totalColumn, table.priceColumn, table.quantityColumn].includes(column) ||
+    (column.role !== null && column.role !== 'description') ||
+    getFraction(itemRows, row => selectWordsInSpan(row, column).length > 0) > (itemRows.length > 2 ? 0.6 : 1);
+  const otherColumns = table.columns.filter(column => !columns.includes(column) && isOtherColumn(column));
+  const zone = {
+    span,
+    otherColumns: columns.length > 0 ? otherColumns : [table.totalColumn],
+    hasLeadingCode: false,
+  };
+  const firstWords = itemRows.flatMap(row => readDescriptionCell(row, zone, []).slice(0, 1));
+  return {...zone, hasLeadingCode: getFraction(firstWords, word => isCode(word.text)) > 0.6};
+}
+
+/** The row's words in the description zone, with the rest of their phrases, less codes and `usedSpans`. */
+export function readDescriptionCell(row: Row, zone: DescriptionZone, usedSpans: Span[]): Word[] {
+  const isUsed = (word: Word): boolean =>
+    usedSpans.some(span => getHorizontalOverlap(span, word) > 0.3 * (word.right - word.left));
+  const zoneWords = selectWordsInSpan(row, zone.span);
+  const phrases = row.phrases.filter(phrase => phrase.words.some(word => zoneWords.includes(word)));
+  const words = phrases
+    .flatMap(phrase => phrase.words)
+    .filter(
+      word =>
+        zoneWords.includes(word) ||
+        !findColumn(zone.otherColumns, word) ||
+        (word.left > zone.span.left && countNameLetters([word]) > 3),
+    )
+    .filter(word => !isUsed(word) && !isBarcode(word.text));
+  const startIndex = words.findIndex(
+    word =>
+      /[\p{L}\p{N}]/u.test(word.text) &&
+      !/^[x×]$/i.test(word.text) &&
+      !(zone.hasLeadingCode && isCode(word.text)),
+  );
+  return startIndex < 0 ? [] : words.slice(startIndex);
+}

@@ -1,0 +1,62 @@
+import {findMinimum} from '../layout/collections.ts';
+import {getEquationCost} from './equationCost.ts';
+import {findEquations} from './equations.ts';
+import {listPackMultipliers} from './packSize.ts';
+import type {Equation, Operand, TableRow} from './types.ts';
+
+export interface RankedEquation {
+  equation: Equation;
+  cost: number;
+}
+
+/** The cost reduction when every other row uses the same columns. */
+const SUPPORT_WEIGHT = 4;
+/** An equation with a higher cost is taken for a coincidence. */
+export const MAX_EQUATION_COST = 4.5;
+
+export function findRowEquations(tableRows: TableRow[], totals: Operand[]): RankedEquation[] {
+  const operands = tableRows.flatMap(tableRow => tableRow.operands);
+  const packMultipliers = tableRows.flatMap(({row}) => listPackMultipliers(row.text));
+  return findEquations(operands, totals, packMultipliers).map(equation => ({
+    equation,
+    cost: getEquationCost(equation),
+  }));
+}
+
+function getColumnKeys({quantity, price, total, adjustment, multiplier, divisor}: Equation): string[] {
+  const priceKey = `${price.column?.left}:${total.column?.left}`;
+  const formulaKey = `${adjustment?.kind}:${adjustment?.operands[0]?.column?.left}:${multiplier !== null}:${divisor}`;
+  return [
+    priceKey,
+    `${priceKey}:${quantity.column?.left}`,
+    `${priceKey}:${quantity.column?.left}:${formulaKey}`,
+  ];
+}
+
+/** Returns a function that picks a row's equation, preferring the columns and formulas that also fit other rows. */
+export function createEquationSelector(
+  equationsByRow: RankedEquation[][],
+): (candidates: RankedEquation[]) => RankedEquation | undefined {
+  const rowCountsByKey = new Map<string, number>();
+  const keySets = equationsByRow
+    .map(candidates =>
+      candidates.filter(({equation, cost}) => equation.total.value > 0 && cost <= MAX_EQUATION_COST + 2),
+    )
+    .filter(candidates => candidates.length > 0)
+    .map(candidates => new Set(candidates.flatMap(({equation}) => getColumnKeys(equation))));
+  for (const key of keySets.flatMap(keys => [...keys]))
+    rowCountsByKey.set(key, (rowCountsByKey.get(key) ?? 0) + 1);
+  const getSupport = (equation: Equation): number => {
+    const keys = getColumnKeys(equation);
+    const otherRowCount = keys.reduce((sum, key) => sum + Math.max(0, (rowCountsByKey.get(key) ?? 0) - 1), 0);
+    return otherRowCount / keys.length / Math.max(1, keySets.length - 1);
+  };
+  return candidates => {
+    const supported = candidates.map(({equation, cost}) => ({
+      equation,
+      cost: cost - SUPPORT_WEIGHT * getSupport(equation),
+    }));
+    const best = findMinimum(supported, candidate => candidate.cost);
+    return best && best.cost <= MAX_EQUATION_COST ? best : undefined;
+  };
+}

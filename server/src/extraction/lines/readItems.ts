@@ -1,0 +1,90 @@
+import {getCenterY} from '../layout/geometry.ts';
+import {attachDescriptions, type AmountRow} from './descriptions.ts';
+import {listVariantOperands} from './equations.ts';
+import {isSummaryRow} from './findTableRegions.ts';
+import {convertEquation, readAmountsByColumn} from './lineAmounts.ts';
+import {isAmountOperand} from './operands.ts';
+import {createEquationSelector, findRowEquations, type RankedEquation} from './rankEquations.ts';
+import type {Item, Operand, Table, TableRow} from './types.ts';
+
+/** The cost of an equation that takes a number from another row. */
+const NEIGHBOR_COST = 1;
+/** In text heights. */
+const MAX_NEIGHBOR_DISTANCE = 4;
+
+/** The readings of the row's cell in the total column. A bare integer counts only beside other numbers. */
+function selectTotals({operands}: TableRow, table: Table): Operand[] {
+  const cellOperands = operands.filter(
+    operand => operand.column === table.totalColumn && !operand.token.isPercentage,
+  );
+  const hasPrice = operands.some(operand => operand.column === table.priceColumn && operand.column !== null);
+  const amounts = cellOperands.filter(isAmountOperand);
+  return amounts.length > 0 ? amounts : hasPrice ? cellOperands : [];
+}
+
+/** The equations whose factors are printed on a row next to the total's: `2 x 1.49`, or a catch weight. */
+function findNeighborEquations(
+  table: Table,
+  index: number,
+  isFree: (row: TableRow) => boolean,
+): RankedEquation[] {
+  const tableRow = table.rows[index];
+  if (!tableRow) return [];
+  const [above, below, secondBelow] = [-1, 1, 2].map(offset => table.rows[index + offset]);
+  return [below, above, below && isFree(below) ? secondBelow : undefined]
+    .filter(neighbor => neighbor !== undefined)
+    .filter(
+      neighbor =>
+        Math.abs(getCenterY(neighbor.row) - getCenterY(tableRow.row)) <
+        MAX_NEIGHBOR_DISTANCE * tableRow.row.textHeight,
+    )
+    .filter(isFree)
+    .flatMap(neighbor => findRowEquations([neighbor, tableRow], selectTotals(tableRow, table)))
+    .filter(({equation}) => equation.total.value > 0)
+    .map(({equation, cost}) => ({equation, cost: cost + NEIGHBOR_COST}));
+}
+
+function readAmountRows(table: Table): AmountRow[] {
+  const totalsByRow = table.rows.map(tableRow => selectTotals(tableRow, table));
+  const equationsByRow = table.rows.map((tableRow, index) =>
+    findRowEquations([tableRow], totalsByRow[index] ?? []),
+  );
+  const selectEquation = createEquationSelector(
+    equationsByRow.filter((_, index) => !table.rows[index]?.isAfterEnd),
+  );
+  const usedRows = new Set(table.rows.filter((_, index) => totalsByRow[index]?.length).map(({row}) => row));
+  const amountRows = new Map<TableRow, AmountRow>();
+  table.rows.forEach((tableRow, index) => {
+    const isSummary = isSummaryRow(tableRow.row);
+    if (!totalsByRow[index]?.length) return;
+    const ranked =
+      selectEquation(equationsByRow[index] ?? []) ??
+      (isSummary
+        ? undefined
+        : selectEquation(findNeighborEquations(table, index, ({row}) => !usedRows.has(row))));
+    if (!ranked || (isSummary && (tableRow.isAfterEnd || ranked.equation.price.column !== table.priceColumn)))
+      return;
+    const {quantity, price} = ranked.equation;
+    const rows = [
+      ...new Set([
+        tableRow.row,
+        ...[quantity, price, ...listVariantOperands(ranked.equation)].map(operand => operand.row),
+      ]),
+    ];
+    rows.forEach(row => usedRows.add(row));
+    amountRows.set(tableRow, {tableRow, amounts: convertEquation(ranked), rows});
+  });
+  return table.rows.flatMap((tableRow, index) => {
+    const totals = totalsByRow[index] ?? [];
+    const amountRow = amountRows.get(tableRow);
+    if (amountRow) return [amountRow];
+    if (isSummaryRow(tableRow.row) || (totals.length === 0 && usedRows.has(tableRow.row))) return [];
+    const amounts = readAmountsByColumn(tableRow, table, totals);
+    return amounts ? [{tableRow, amounts, rows: [tableRow.row]}] : [];
+  });
+}
+
+/** The candidate lines of `table`, top to bottom. */
+export function readItems(table: Table): Item[] {
+  return attachDescriptions(table, readAmountRows(table));
+}

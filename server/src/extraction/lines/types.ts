@@ -1,0 +1,80 @@
+import type {Column} from '../layout/columns.ts';
+import type {NumberToken} from '../layout/findNumbers.ts';
+import type {NumberReading} from '../layout/parseNumber.ts';
+import type {PageLayout, Row, Word} from '../layout/types.ts';
+
+/** One reading of a printed number. Costs rank hypotheses: lower is more plausible, and 0 is neutral. */
+export interface Operand extends NumberReading {
+  token: NumberToken;
+  row: Row;
+  column: Column | null;
+  /** Positive for a reading that assumes an OCR error or an unusual number format. */
+  cost: number;
+}
+
+export type AdjustmentKind =
+  'percentDiscount' | 'unitDiscount' | 'lineDiscount' | 'unitSurcharge' | 'lineSurcharge' | 'taxRate';
+
+/** quantity × multiplier × price ÷ divisor, adjusted, equals total. */
+export interface Equation {
+  quantity: Operand;
+  price: Operand;
+  total: Operand;
+  /** The count or weight per pack when the price is per piece or per kg; otherwise null. */
+  multiplier: {value: number; operand: Operand | null} | null;
+  /** 100 for a price per hundred. */
+  divisor: number;
+  adjustment: {kind: AdjustmentKind; operands: Operand[]} | null;
+  /** False when the equation holds only if the printed price is a rounded one. */
+  isExact: boolean;
+}
+
+export interface TableRow {
+  row: Row;
+  operands: Operand[];
+  /** The row follows the label that seems to end the table, so only the invoice's sum can admit it. */
+  isAfterEnd: boolean;
+}
+
+export interface Table {
+  page: PageLayout;
+  rows: TableRow[];
+  hasHeading: boolean;
+  columns: Column[];
+  totalColumn: Column;
+  priceColumn: Column | null;
+  quantityColumn: Column | null;
+}
+
+/** How a line's numbers were obtained, from the strongest evidence to the weakest. */
+export type AmountCheck =
+  | 'equation'
+  | 'unusualEquation'
+  | 'derivedQuantity'
+  | 'derivedPrice'
+  | 'totalOnly'
+  | 'derivedTotal'
+  | 'mismatch';
+
+export interface LineAmounts {
+  check: AmountCheck;
+  quantity: number;
+  unitPrice: number;
+  discountPct: number;
+  /** Negative when printed as a credit. */
+  lineTotal: number;
+  /** Null for a value that is not printed or was not read. */
+  operands: {quantity: Operand | null; price: Operand | null; total: Operand | null};
+  equation: Equation | null;
+}
+
+/** An invoice line as it lies on the page. */
+export interface Item {
+  table: Table;
+  /** The row that holds the line's total. */
+  tableRow: TableRow;
+  amounts: LineAmounts;
+  descriptionWords: Word[];
+  /** Every row that contributes to the line. */
+  rows: Row[];
+}
