@@ -11,3 +11,7 @@ export * from '../server/src/domain/prices.ts';
 export * from '../server/src/domain/newProduct.ts';
 export * from '../server/src/domain/invoiceChecks.ts';
 export * from '../server/src/domain/confirmation.ts';
+export * from '../server/src/domain/orderComparison.ts';
+export * from '../server/src/domain/orderEstimate.ts';
+export * from '../server/src/domain/orderStatus.ts';
+export * from '../server/src/domain/orderText.ts';

@@ -170,6 +170,86 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+      query: queryArg => ({
+        url: `/orders`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          status: queryArg.status,
+          supplierId: queryArg.supplierId,
+        },
+      }),
+    }),
+    createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders/${queryArg.id}`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    updateOrder: build.mutation<UpdateOrderApiResponse, UpdateOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    deleteOrder: build.mutation<DeleteOrderApiResponse, DeleteOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders/${queryArg.id}`,
+        method: 'DELETE',
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    sendOrderEmail: build.mutation<SendOrderEmailApiResponse, SendOrderEmailApiArg>({
+      query: queryArg => ({
+        url: `/orders/${queryArg.id}/send-email`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getOrderGuide: build.query<GetOrderGuideApiResponse, GetOrderGuideApiArg>({
+      query: queryArg => ({
+        url: `/suppliers/${queryArg.id}/order-guide`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    sendPriceInquiry: build.mutation<SendPriceInquiryApiResponse, SendPriceInquiryApiArg>({
+      query: queryArg => ({
+        url: `/suppliers/${queryArg.id}/price-inquiries`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -300,6 +380,53 @@ export type GetInvoicePageImageApiArg = {
   n: number;
   businessId: string;
 };
+export type ListOrdersApiResponse = /** status 200 Success */ OrderPage;
+export type ListOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  status?: OrderStatus;
+  supplierId?: string;
+  businessId: string;
+};
+export type CreateOrderApiResponse = /** status 201 Success */ PurchaseOrder;
+export type CreateOrderApiArg = {
+  businessId: string;
+  body: OrderCreation;
+};
+export type GetOrderApiResponse = /** status 200 Success */ PurchaseOrder;
+export type GetOrderApiArg = {
+  id: string;
+  businessId: string;
+};
+export type UpdateOrderApiResponse = /** status 200 Success */ PurchaseOrder;
+export type UpdateOrderApiArg = {
+  id: string;
+  businessId: string;
+  body: OrderUpdate;
+};
+export type DeleteOrderApiResponse = unknown;
+export type DeleteOrderApiArg = {
+  id: string;
+  businessId: string;
+};
+export type SendOrderEmailApiResponse = /** status 200 Success */ PurchaseOrder;
+export type SendOrderEmailApiArg = {
+  id: string;
+  businessId: string;
+  body: OrderEmailRequest;
+};
+export type GetOrderGuideApiResponse = /** status 200 Success */ OrderGuide;
+export type GetOrderGuideApiArg = {
+  id: string;
+  businessId: string;
+};
+export type SendPriceInquiryApiResponse = unknown;
+export type SendPriceInquiryApiArg = {
+  id: string;
+  businessId: string;
+  body: PriceInquiry;
+};
 export type ErrorCode =
   | 'malformed_request'
   | 'unauthenticated'
@@ -423,22 +550,21 @@ export type InvitationRequest = {
   email: string;
 };
 export type InvoiceStatus = 'processing' | 'review' | 'confirmed' | 'failed';
-export type FailureReason =
-  | (
-      | 'no_invoice_found'
-      | 'unreadable_file'
-      | 'encrypted_pdf'
-      | 'too_many_pages'
-      | 'too_many_lines'
-      | 'timeout'
-      | 'internal_error'
-      | null
-    )
-  | null;
 export type InvoiceListItem = {
   id: string;
   status: InvoiceStatus;
-  failureReason: FailureReason;
+  failureReason:
+    | (
+        | 'no_invoice_found'
+        | 'unreadable_file'
+        | 'encrypted_pdf'
+        | 'too_many_pages'
+        | 'too_many_lines'
+        | 'timeout'
+        | 'internal_error'
+        | null
+      )
+    | null;
   supplierId: string | null;
   /** The name on the page while supplierId is null. */
   supplierName: string | null;
@@ -491,30 +617,12 @@ export type InvoicePageImage = {
   width: number;
   height: number;
 };
-export type InvoiceSupplier = {
-  id: string;
-  name: string;
-} | null;
-export type DuplicateInvoice = {
-  id: string;
-  number: string | null;
-  date: string | null;
-  total: string | null;
-  status: InvoiceStatus;
-} | null;
-export type LineKind = 'product' | 'charge' | 'credit';
 export type Unit = 'kg' | 'g' | 'lb' | 'oz' | 'l' | 'ml' | 'gal' | 'unit' | 'case';
 export type LineProduct = {
   id: string;
   name: string;
   baseUnit: Unit;
-} | null;
-export type PreviousPrice = {
-  /** The net price per the product's baseUnit. */
-  normalizedPrice: string;
-  date: string;
-  invoiceId: string;
-} | null;
+};
 export type LineConfidence = {
   rawDescription: number;
   quantity: number;
@@ -525,14 +633,18 @@ export type LineConfidence = {
 export type InvoiceLine = {
   id: string;
   rawDescription: string;
-  kind: LineKind;
+  kind: 'product' | 'charge' | 'credit';
   quantity: string;
   unit: Unit;
   unitPrice: string;
   discountPct: string | null;
   lineTotal: string;
   productId: string | null;
-  product: LineProduct;
+  product: {
+    id: string;
+    name: string;
+    baseUnit: Unit;
+  } | null;
   /** The product that Confirm creates. */
   newProduct: {
     name: string;
@@ -542,17 +654,27 @@ export type InvoiceLine = {
   suggestedProducts: LineProduct[];
   /** With packUnit, the accepted content of one `unit`. */
   packQuantity: string | null;
-  packUnit: Unit & (unknown | null);
+  packUnit: ('kg' | 'g' | 'lb' | 'oz' | 'l' | 'ml' | 'gal' | 'unit' | 'case' | null) | null;
   /** The printed pack size, accepted or not. */
   proposedPack: {
     quantity: string;
     unit: Unit;
   } | null;
-  previousPrice: PreviousPrice;
+  previousPrice: {
+    /** The net price per the product's baseUnit. */
+    normalizedPrice: string;
+    date: string;
+    invoiceId: string;
+  } | null;
   confidence: number;
   fieldConfidence: LineConfidence;
   pageNumber: number | null;
-  boundingBox: BoundingBox & (unknown | null);
+  boundingBox: {
+    x: number;
+    y: number;
+    width: number;
+    height: number;
+  } | null;
 };
 export type CheaperSupplier = {
   supplierId: string;
@@ -593,7 +715,18 @@ export type Invoice = {
   id: string;
   businessId: string;
   status: InvoiceStatus;
-  failureReason: FailureReason;
+  failureReason:
+    | (
+        | 'no_invoice_found'
+        | 'unreadable_file'
+        | 'encrypted_pdf'
+        | 'too_many_pages'
+        | 'too_many_lines'
+        | 'timeout'
+        | 'internal_error'
+        | null
+      )
+    | null;
   version: number;
   orderId: string | null;
   number: string | null;
@@ -621,27 +754,28 @@ export type Invoice = {
   /** The upright JPEG pages, served at /invoices/{id}/pages/{pageNumber} after extraction. */
   pages: InvoicePageImage[];
   supplierId: string | null;
-  supplier: InvoiceSupplier;
+  supplier: {
+    id: string;
+    name: string;
+  } | null;
   /** The supplier that Confirm creates. */
   newSupplier: {
     name: string;
     taxId?: string | null;
   } | null;
-  duplicate: DuplicateInvoice;
+  duplicate: {
+    id: string;
+    number: string | null;
+    date: string | null;
+    total: string | null;
+    status: InvoiceStatus;
+  } | null;
   lines: InvoiceLine[];
   alerts: PriceAlert[];
   createdBy: string | null;
   createdAt: string;
   confirmedAt: string | null;
 };
-export type NewSupplier = {
-  name: string;
-  taxId?: string | null;
-} | null;
-export type NewProduct = {
-  name: string;
-  baseUnit: Unit;
-} | null;
 export type InvoiceLineInput = {
   /** An existing line's id keeps its box, confidence and proposedPack. */
   id?: string;
@@ -655,16 +789,22 @@ export type InvoiceLineInput = {
   lineTotal: string;
   /** Null without newProduct makes the line untracked. With both omitted, a fetch matches the line. */
   productId?: string | null;
-  newProduct?: NewProduct;
+  newProduct?: {
+    name: string;
+    baseUnit: Unit;
+  } | null;
   /** Omitted, it is the size that the supplier's alias holds, or a new product's printed size. */
   packQuantity?: string | null;
-  packUnit?: Unit & (unknown | null);
+  packUnit?: ('kg' | 'g' | 'lb' | 'oz' | 'l' | 'ml' | 'gal' | 'unit' | 'case' | null) | null;
   /** True sets every confidence of the line to 1. */
   isChecked?: boolean;
 };
 export type InvoiceCreation = {
   supplierId?: string | null;
-  newSupplier?: NewSupplier;
+  newSupplier?: {
+    name: string;
+    taxId?: string | null;
+  } | null;
   orderId?: string | null;
   number?: string | null;
   date?: string | null;
@@ -679,18 +819,30 @@ export type InvoiceCreation = {
 };
 export type InvoicePreview = {
   supplierId: string | null;
-  supplier: InvoiceSupplier;
+  supplier: {
+    id: string;
+    name: string;
+  } | null;
   /** The supplier that Confirm creates. */
   newSupplier: {
     name: string;
     taxId?: string | null;
   } | null;
-  duplicate: DuplicateInvoice;
+  duplicate: {
+    id: string;
+    number: string | null;
+    date: string | null;
+    total: string | null;
+    status: InvoiceStatus;
+  } | null;
   lines: InvoiceLine[];
 };
 export type InvoiceUpdate = {
   supplierId?: string | null;
-  newSupplier?: NewSupplier;
+  newSupplier?: {
+    name: string;
+    taxId?: string | null;
+  } | null;
   orderId?: string | null;
   number?: string | null;
   date?: string | null;
@@ -725,7 +877,10 @@ export type Confirmation = {
 };
 export type ConfirmationRequest = {
   supplierId?: string | null;
-  newSupplier?: NewSupplier;
+  newSupplier?: {
+    name: string;
+    taxId?: string | null;
+  } | null;
   orderId?: string | null;
   number?: string | null;
   date?: string | null;
@@ -737,4 +892,107 @@ export type ConfirmationRequest = {
   /** Replaces all lines. */
   lines?: InvoiceLineInput[];
   version?: number;
+};
+export type OrderStatus = 'draft' | 'sent' | 'received' | 'cancelled';
+export type Channel = 'whatsapp' | 'email';
+export type OrderSummary = {
+  id: string;
+  businessId: string;
+  supplierId: string;
+  supplierName: string;
+  number: string;
+  status: OrderStatus;
+  channel: Channel | (unknown | null);
+  note: string | null;
+  deliveryDate: string | null;
+  currency: string;
+  estimatedTotal: string;
+  lineCount: number;
+  unpricedLineCount: number;
+  version: number;
+  sentAt: string | null;
+  createdBy: string | null;
+  createdAt: string;
+};
+export type OrderPage = {
+  items: OrderSummary[];
+  nextCursor: string | null;
+};
+export type OrderLine = {
+  id: string;
+  orderId: string;
+  productId: string;
+  productName: string;
+  baseUnit: Unit;
+  quantity: string;
+  unit: Unit;
+  /** The supplier's last price per `unit` when the line was saved. */
+  lastKnownPrice: string | null;
+};
+export type PurchaseOrder = {
+  id: string;
+  businessId: string;
+  supplierId: string;
+  supplierName: string;
+  number: string;
+  status: OrderStatus;
+  channel: Channel | (unknown | null);
+  note: string | null;
+  deliveryDate: string | null;
+  currency: string;
+  estimatedTotal: string;
+  lineCount: number;
+  unpricedLineCount: number;
+  version: number;
+  sentAt: string | null;
+  createdBy: string | null;
+  createdAt: string;
+  lines: OrderLine[];
+  invoices: {
+    id: string;
+    number: string | null;
+    date: string | null;
+  }[];
+};
+export type OrderLineInput = {
+  productId: string;
+  quantity: string;
+  unit: Unit;
+};
+export type OrderCreation = {
+  supplierId: string;
+  note?: string | null;
+  deliveryDate?: string | null;
+  lines: OrderLineInput[];
+  id?: string;
+};
+export type OrderUpdate = {
+  supplierId?: string;
+  note?: string | null;
+  deliveryDate?: string | null;
+  lines?: OrderLineInput[];
+  version: number;
+  /** Changing a draft to `sent` records a WhatsApp hand-off. */
+  status?: 'draft' | 'sent' | 'received' | 'cancelled';
+};
+export type OrderEmailRequest = {
+  version?: number;
+};
+export type OrderGuideItem = {
+  productId: string;
+  productName: string;
+  baseUnit: Unit;
+  /** The unit of the last purchase. */
+  unit: 'kg' | 'g' | 'lb' | 'oz' | 'l' | 'ml' | 'gal' | 'unit' | 'case';
+  unitPrice: string;
+  normalizedPrice: string;
+  date: string;
+  /** In `unit`. Null when no recent invoice has the product. */
+  medianQuantity: string | null;
+};
+export type OrderGuide = {
+  items: OrderGuideItem[];
+};
+export type PriceInquiry = {
+  text: string;
 };

@@ -1,0 +1,28 @@
+import {describe, expect, it} from 'vitest';
+import {estimateOrder, getPriceInUnit} from './orderEstimate.ts';
+
+describe('getPriceInUnit', () => {
+  const caseOf15Kg = {unit: 'case', unitPrice: '27', baseUnit: 'kg', normalizedPrice: '1.8'};
+
+  it.each([
+    ['case', '27'],
+    ['kg', '1.8'],
+    ['g', '0.0018'],
+    ['l', null],
+    ['unit', null],
+  ])('prices a 15 kg case at 27.00 per %s as %s', (unit, expectedPrice) => {
+    expect(getPriceInUnit(caseOf15Kg, unit)).toBe(expectedPrice);
+  });
+});
+
+describe('estimateOrder', () => {
+  it('sums the priced lines and counts the others', () => {
+    const lines = [
+      {quantity: '12', lastKnownPrice: '2.10'},
+      {quantity: '2', lastKnownPrice: '8.40'},
+      {quantity: '1', lastKnownPrice: null},
+    ];
+
+    expect(estimateOrder(lines)).toEqual({estimatedTotal: '42.00', unpricedLineCount: 1});
+  });
+});
