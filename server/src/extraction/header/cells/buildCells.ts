@@ -1,0 +1,134 @@
+import {findNumbers, getAmount, type NumberToken} from '../../layout/findNumbers.ts';
+import {getHeight, getWidth, mergeExtents} from '../../layout/geometry.ts';
+import type {PageLayout, Row, Word} from '../../layout/types.ts';
+import {findDates} from '../date/findDates.ts';
+import {hasAny, readMeaning} from './concepts.ts';
+import type {Cell, CellPage} from './types.ts';
+
+/** In text heights. */
+const MAX_WORD_GAP = 0.8;
+const SEPARATOR_PATTERN = /^[|·•●▪*=_~.…–—-]+$/;
+/** Letters in front of a value, in one word: "No.4471", "Total12.50". */
+const LABEL_PREFIX_PATTERN =
+  /^(?:[\p{L}.-]{3,}[\p{L}.]|n[or]\.|n\.?[°º]\.?|n\.)(?=[#€£$]?\d)|^[\p{L}.]*[#°º](?=\w)/iu;
+
+export const joinWords = (words: readonly Word[]): string => words.map(word => word.text).join(' ');
+
+export function areAdjacent(first: Word, second: Word): boolean {
+  return second.left - first.right < MAX_WORD_GAP * Math.min(getHeight(first), getHeight(second));
+}
+
+/** Splits words wherever isBoundary holds for two neighbours. */
+export function splitRuns(
+  words: readonly Word[],
+  isBoundary: (first: Word, second: Word) => boolean,
+): Word[][] {
+  const runs: Word[][] = [];
+  words.forEach((word, index) => {
+    const previousWord = words[index - 1];
+    if (previousWord && !isBoundary(previousWord, word)) runs.at(-1)?.push(word);
+    else runs.push([word]);
+  });
+  return runs;
+}
+
+function getLabelLength(text: string): number {
+  const colonMatch = /^\D*:(?=.)/.exec(text);
+  if (colonMatch) return colonMatch[0].length;
+  const prefix = LABEL_PREFIX_PATTERN.exec(text)?.[0] ?? '';
+  return prefix && readMeaning(prefix).unknownCount === 0 ? prefix.length : 0;
+}
+
+/** Separates a label from a value that follows it without a space. Both parts keep the word's corners. */
+function splitLabelFromValue(word: Word): Word[] {
+  const labelLength = getLabelLength(word.text);
+  if (labelLength === 0) return [word];
+  const x = word.left + (getWidth(word) * labelLength) / word.text.length;
+  const label = {...word, text: word.text.slice(0, labelLength), right: x};
+  return [label, ...splitLabelFromValue({...word, text: word.text.slice(labelLength), left: x})];
+}
+
+function createBaseCell(words: Word[], row: Row) {
+  return {...mergeExtents(words), text: joinWords(words), words, row};
+}
+
+function findDateCells(words: Word[], row: Row): Cell[] {
+  const offsets = words.map((_, index) => joinWords(words.slice(0, index + 1)).length);
+  return findDates(joinWords(words)).flatMap(({start, end, ...date}) => {
+    const dateWords = words.filter((word, index) => {
+      const wordEnd = offsets[index] ?? 0;
+      return wordEnd > start && wordEnd - word.text.length < end;
+    });
+    const isPartOfCode =
+      /^[A-Z]+[-/]?\d+[-/]/.test(joinWords(dateWords)) && date.dayFirst !== date.monthFirst;
+    return isPartOfCode ? [] : [{...createBaseCell(dateWords, row), kind: 'date', date}];
+  });
+}
+
+function readCents(token: NumberToken): number | null {
+  const wholeReading = token.readings.find(reading => reading.scale === 0);
+  const isWholeAmount = wholeReading && (/[€£$]/.test(token.currencyMark) || /[.,]--?$/.test(token.text));
+  const amount =
+    getAmount(token) ?? (isWholeAmount ? wholeReading.value * (token.isNegative ? -1 : 1) : null);
+  return amount === null || /^(kg|lbs?|lt?|g)$/i.test(token.suffix) ? null : Math.round(amount * 100);
+}
+
+function findNumberCells(words: Word[], row: Row): Cell[] {
+  return findNumbers(words).flatMap((token): Cell[] => {
+    if (token.isPercentage) return [{...createBaseCell(token.words, row), kind: 'percentage'}];
+    const cents = readCents(token);
+    return cents === null ? [] : [{...createBaseCell(token.words, row), kind: 'amount', cents}];
+  });
+}
+
+const isCode = (word: Word): boolean => /\d/.test(word.text.replace(/(?<=\p{L})[01](?=\p{L}{2})/gu, ''));
+
+/** Separates labels that are printed with only a space between them: "Invoice date Due date". */
+function splitJoinedLabels(words: Word[]): Word[][] {
+  const heads = words.filter(word => hasAny(readMeaning(word.text), 'date', 'number'));
+  if (heads.length < 2 || joinWords(words).includes('/')) return [words];
+  const isHeadFirst = heads[0] === words[0];
+  return splitRuns(words, (first, second) => heads.includes(isHeadFirst ? second : first));
+}
+
+function buildRowCells(row: Row, isOcr: boolean): Cell[] {
+  const words = row.words.flatMap(splitLabelFromValue);
+  const dateCells = findDateCells(words, row);
+  const dateWords = new Set(dateCells.flatMap(cell => cell.words));
+  const numberCells = findNumberCells(
+    words.filter(word => !dateWords.has(word)),
+    row,
+  );
+  const valueWords = new Set([...dateWords, ...numberCells.flatMap(cell => cell.words)]);
+  const isText = (word: Word): boolean =>
+    !valueWords.has(word) && !isCode(word) && !SEPARATOR_PATTERN.test(word.text);
+  const codeCells = words
+    .filter(word => !valueWords.has(word) && isCode(word))
+    .map((word): Cell => ({
+      ...createBaseCell([word], row),
+      kind: word.text.includes('%') ? 'percentage' : 'code',
+    }));
+  const textCells = splitRuns(
+    words,
+    (first, second) =>
+      !isText(first) || !isText(second) || !areAdjacent(first, second) || first.text.endsWith(':'),
+  )
+    .filter(run => run.every(isText) && /[\p{L}#]/u.test(joinWords(run)))
+    .flatMap(splitJoinedLabels)
+    .map((run): Cell => ({...createBaseCell(run, row), kind: 'text', ...readMeaning(joinWords(run), isOcr)}));
+  return [...dateCells, ...numberCells, ...codeCells, ...textCells].sort(
+    (first, second) => first.left - second.left,
+  );
+}
+
+const cellPagesByLayout = new WeakMap<PageLayout, CellPage>();
+
+/** Divides each row into labels and values. The result is cached, since several stages need it. */
+export function buildCells(page: PageLayout): CellPage {
+  const cellPage = cellPagesByLayout.get(page) ?? {
+    ...page,
+    cellRows: page.rows.map(row => buildRowCells(row, page.source === 'ocr')),
+  };
+  cellPagesByLayout.set(page, cellPage);
+  return cellPage;
+}

@@ -1,0 +1,98 @@
+import {normalizeText} from '../../layout/normalizeText.ts';
+import {LABEL_TERMS, type Concept} from '../../vocabulary/labelTerms.ts';
+
+export interface Meaning {
+  concepts: ReadonlySet<Concept>;
+  /** The number of words that are not in the vocabulary. */
+  unknownCount: number;
+}
+
+const MAX_TERM_LENGTH = 24;
+const MIN_MISSPELLED_LENGTH = 6;
+/** Shorter words are never read as compounds, which would turn "and" into a + n + d. */
+const MIN_COMPOUND_LENGTH = 6;
+const MISSPELLING_COST = 2.5;
+const UNKNOWN_WORD_COST = 10;
+
+/** Splits text into runs of letters, with the characters that OCR confuses (i, l, 1; o, 0) made equal. */
+function splitTokens(text: string): string[] {
+  const tokens = normalizeText(text).match(/[a-z]+(?:[01][a-z]+)*|#/g) ?? [];
+  return tokens.map(token => token.replace(/[l1]/g, 'i').replaceAll('0', 'o'));
+}
+
+function listDeletions(term: string): string[] {
+  return [...term].map((_, index) => term.slice(0, index) + term.slice(index + 1));
+}
+
+const conceptsByTerm = new Map<string, Concept[]>();
+for (const [concept, terms] of Object.entries(LABEL_TERMS) as [Concept, string][]) {
+  for (const term of terms.split(',').map(text => splitTokens(text).join(''))) {
+    conceptsByTerm.set(term, [...(conceptsByTerm.get(term) ?? []), concept]);
+  }
+}
+
+/** Two words are within one edit of each other when they share a variant with at most one deletion each. */
+const conceptsByVariant = new Map(
+  [...conceptsByTerm]
+    .filter(([term]) => term.length >= MIN_MISSPELLED_LENGTH)
+    .flatMap(([term, concepts]) =>
+      [term, ...listDeletions(term)].map(variant => [variant, concepts] as const),
+    ),
+);
+
+function findMisspelledTerm(token: string): Concept[] | undefined {
+  if (token.length < MIN_MISSPELLED_LENGTH) return undefined;
+  return [token, ...listDeletions(token)].map(variant => conceptsByVariant.get(variant)).find(Boolean);
+}
+
+interface Segmentation {
+  cost: number;
+  concepts: Concept[];
+  unknownCount: number;
+}
+
+/**
+ * Reads text as the cheapest sequence of vocabulary terms and unknown words. Terms may span spaces and
+ * share a word, which covers letter-spaced text, spaces that OCR lost, and compounds.
+ */
+export function readMeaning(text: string, allowsMisspelling = false): Meaning {
+  const tokens = splitTokens(text);
+  const letters = tokens.join('');
+  const best: (Segmentation | undefined)[] = [{cost: 0, concepts: [], unknownCount: 0}];
+  const extend = (start: number, end: number, cost: number, concepts?: Concept[]): void => {
+    const prefix = best[start];
+    if (!prefix || prefix.cost + cost >= (best[end]?.cost ?? Infinity)) return;
+    const unknownCount = prefix.unknownCount + (concepts ? 0 : 1);
+    best[end] = {cost: prefix.cost + cost, concepts: [...prefix.concepts, ...(concepts ?? [])], unknownCount};
+  };
+  let tokenStart = 0;
+  for (const token of tokens) {
+    const tokenEnd = tokenStart + token.length;
+    const lastStart = token.length >= MIN_COMPOUND_LENGTH ? tokenEnd - 1 : tokenStart;
+    for (let start = tokenStart; start <= lastStart; start++) {
+      const lastEnd = best[start] ? Math.min(letters.length, start + MAX_TERM_LENGTH) : start;
+      for (let end = start + 1; end <= lastEnd; end++) {
+        const concepts = conceptsByTerm.get(letters.slice(start, end));
+        const isShortPart = end - start < 3 && end < tokenEnd && start === tokenStart && token.length < 8;
+        const isInnerLetter = end - start === 1 && end < tokenEnd;
+        if (concepts && !isShortPart && !isInnerLetter) extend(start, end, 1, concepts);
+      }
+    }
+    const similarConcepts = allowsMisspelling ? findMisspelledTerm(token) : undefined;
+    extend(tokenStart, tokenEnd, similarConcepts ? MISSPELLING_COST : UNKNOWN_WORD_COST, similarConcepts);
+    tokenStart = tokenEnd;
+  }
+  const {concepts = [], unknownCount = 0} = best[letters.length] ?? {};
+  return {concepts: new Set(concepts.filter(concept => concept !== 'filler')), unknownCount};
+}
+
+export function hasAny(meaning: Meaning | undefined, ...concepts: Concept[]): boolean {
+  return concepts.some(concept => meaning?.concepts.has(concept));
+}
+
+export function mergeMeanings(meanings: readonly Meaning[]): Meaning {
+  return {
+    concepts: new Set(meanings.flatMap(meaning => [...meaning.concepts])),
+    unknownCount: meanings.reduce((sum, meaning) => sum + meaning.unknownCount, 0),
+  };
+}

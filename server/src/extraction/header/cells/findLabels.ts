@@ -1,0 +1,148 @@
+import {getCenterX, getCenterY, getHeight, getHorizontalOverlap} from '../../layout/geometry.ts';
+import type {PageLayout} from '../../layout/types.ts';
+import {buildCells} from './buildCells.ts';
+import {hasAny, mergeMeanings, type Meaning} from './concepts.ts';
+import type {Cell, CellPage, LabelledCell, TextCell} from './types.ts';
+
+/** In text heights. */
+const MAX_INLINE_GAP = 1.5;
+const MAX_ROW_OFFSET = 1;
+const MAX_LABEL_GAP = 2.6;
+const MAX_STACK_GAP = 0.7;
+const MAX_COLUMN_OFFSET = 4;
+
+const MAX_COLUMN_DEPTH = 5;
+const MAX_SEARCHED_ROW_COUNT = 10;
+
+const isText = (cell: Cell | undefined): cell is TextCell => cell?.kind === 'text';
+export const isLabel = (cell: Cell | undefined): cell is TextCell => isText(cell) && cell.concepts.size > 0;
+
+/** A rate, a currency or a series letter, which may stand between a label and its value. */
+function isTransparent(cell: Cell): boolean {
+  return (
+    cell.kind === 'percentage' ||
+    (isText(cell) && cell.concepts.size === 0 && (cell.unknownCount === 0 || cell.text.length <= 4))
+  );
+}
+
+/** True when the next cell of the row is a value that is printed directly after label. */
+function hasInlineValue(label: TextCell, cells: Cell[]): boolean {
+  const nextCell = cells.slice(cells.indexOf(label) + 1).find(cell => !isTransparent(cell));
+  return (
+    nextCell !== undefined &&
+    !isText(nextCell) &&
+    nextCell.left - label.right < MAX_INLINE_GAP * getHeight(label)
+  );
+}
+
+/** The labels of the neighbouring rows that are level with cell, as when a label has two rows. */
+function findOffsetLabel(cell: Cell, page: CellPage, rowIndex: number): Meaning | undefined {
+  const labels = [rowIndex - 1, rowIndex + 1].flatMap(index => {
+    const lastCell = page.cellRows[index]?.findLast(other => other.left < cell.right);
+    const isLevel =
+      lastCell && Math.abs(getCenterY(lastCell) - getCenterY(cell)) < MAX_ROW_OFFSET * getHeight(cell);
+    return isLevel && isLabel(lastCell) && lastCell.right < cell.left ? [lastCell] : [];
+  });
+  return labels.length > 0 ? mergeMeanings(labels) : undefined;
+}
+
+function findLeftLabel(cell: Cell, cellsBefore: Cell[]): Pick<LabelledCell, 'leftLabel' | 'isInline'> {
+  const index = cellsBefore.findIndex(other => !isTransparent(other));
+  const label = cellsBefore[index];
+  if (!isLabel(label)) return {leftLabel: undefined, isInline: false};
+  // A rate or a column gap can divide a label: "Total 6% supplies", "Invoice    No.".
+  const [second, third] = cellsBefore.slice(index + 1);
+  const isNumberSign = label.concepts.size === 1 && hasAny(label, 'number');
+  const isNearSecond = second && label.left - second.right < MAX_COLUMN_OFFSET * getHeight(label);
+  const firstPart = second?.kind === 'percentage' ? third : isNumberSign && isNearSecond ? second : undefined;
+  const gap = cell.left - (cellsBefore[0] ?? label).right;
+  return {
+    leftLabel: isLabel(firstPart) ? mergeMeanings([firstPart, label]) : label,
+    isInline: gap < MAX_INLINE_GAP * getHeight(cell),
+  };
+}
+
+/** The cell of a row that is in the column of cell. A heading may be offset when the row has only headings. */
+function findCellInColumn(cell: Cell, cells: Cell[]): Cell | undefined {
+  const isHeadingRow = cells.filter(isLabel).length >= 2 && cells.every(other => other.kind !== 'amount');
+  const minOverlap = isHeadingRow ? -MAX_COLUMN_OFFSET * getHeight(cell) : 0;
+  const getRank = (other: Cell): number =>
+    getHorizontalOverlap(cell, other) +
+    (isHeadingRow && getCenterX(other) < getCenterX(cell) ? getHeight(cell) : 0);
+  return cells
+    .filter(other => other.kind !== 'percentage' && getHorizontalOverlap(cell, other) > minOverlap)
+    .sort((first, second) => getRank(second) - getRank(first))[0];
+}
+
+const isLineTableHeading = (cells: Cell[]): boolean =>
+  cells.some(cell => isText(cell) && hasAny(cell, 'price', 'item') && !hasAny(cell, 'total')) &&
+  cells.some(cell => isText(cell) && hasAny(cell, 'quantity', 'price'));
+
+/** Adds the row above label when the two form one heading: "INVOICE" over "DATE". */
+function extendLabelUpwards(label: TextCell, page: CellPage, rowIndex: number): Meaning {
+  const upperCells = page.cellRows
+    .slice(Math.max(0, rowIndex - 2), rowIndex)
+    .flatMap(cells =>
+      cells.filter(
+        cell => isLabel(cell) && !hasInlineValue(cell, cells) && getHorizontalOverlap(cell, label) > 0,
+      ),
+    );
+  const upperCell = upperCells.at(-1);
+  const isStacked = isText(upperCell) && label.top - upperCell.bottom < MAX_STACK_GAP * getHeight(label);
+  return isStacked && label.words.length === 1 ? mergeMeanings([upperCell, label]) : label;
+}
+
+function findUpperLabel(
+  cell: Cell,
+  page: CellPage,
+  rowIndex: number,
+): Pick<LabelledCell, 'upperLabel' | 'columnDepth'> {
+  let columnDepth = 0;
+  let top = cell.top;
+  for (let index = rowIndex - 1; index >= Math.max(0, rowIndex - MAX_SEARCHED_ROW_COUNT); index--) {
+    const cells = page.cellRows[index] ?? [];
+    const upperCell = findCellInColumn(cell, cells);
+    if (!upperCell) continue;
+    if (top - upperCell.bottom > MAX_LABEL_GAP * getHeight(cell)) break;
+    if (isLabel(upperCell)) {
+      if (hasInlineValue(upperCell, cells) || (cell.kind === 'amount' && isLineTableHeading(cells))) break;
+      return {upperLabel: extendLabelUpwards(upperCell, page, index), columnDepth};
+    }
+    // Only amounts form columns below one heading, as in a table of tax rates.
+    const isColumnValue =
+      cell.kind === 'amount' && upperCell.kind === 'amount' && columnDepth < MAX_COLUMN_DEPTH;
+    if (!isColumnValue && !isTransparent(upperCell)) break;
+    columnDepth += isColumnValue ? 1 : 0;
+    top = upperCell.top;
+  }
+  return {upperLabel: undefined, columnDepth};
+}
+
+function labelPage(page: CellPage): LabelledCell[] {
+  return page.cellRows.flatMap((cells, rowIndex) =>
+    cells.flatMap((cell, index) => {
+      if (cell.kind === 'text' || cell.kind === 'percentage') return [];
+      const cellsBefore = cells.slice(0, index).reverse();
+      const {leftLabel, isInline} = findLeftLabel(cell, cellsBefore);
+      return {
+        cell,
+        page,
+        cellsBefore,
+        cellsAfter: cells.slice(index + 1),
+        leftLabel: leftLabel ?? findOffsetLabel(cell, page, rowIndex),
+        isInline,
+        ...findUpperLabel(cell, page, rowIndex),
+      };
+    }),
+  );
+}
+
+/** Returns every date, amount and code of pages in reading order, with the labels beside and above it. */
+export function findLabelledCells(pages: readonly PageLayout[]): LabelledCell[] {
+  return pages.map(buildCells).flatMap(labelPage);
+}
+
+/** The labels that may describe a value. An inline label excludes the one above. */
+export function getLabels({leftLabel, upperLabel, isInline}: LabelledCell): Meaning[] {
+  return [leftLabel, isInline ? undefined : upperLabel].filter(label => label !== undefined);
+}

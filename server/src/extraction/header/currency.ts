@@ -1,0 +1,45 @@
+import type {PageLayout} from '../layout/types.ts';
+import type {ExtractionHints} from '../types.ts';
+import {CURRENCY_MARKS, REGION_MARKS} from '../vocabulary/regions.ts';
+import {CONFIDENCE, createReading, getDocumentText, type FieldReading} from './fields.ts';
+
+const DOLLAR_PATTERN = /\$ ?\d/g;
+const DOLLAR_CURRENCIES = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN', 'ARS', 'CLP', 'COP'];
+/** A currency has to be named this many times more often than any other. */
+const MIN_DOMINANCE = 2;
+
+/** A bare "$" is the business's own dollar; otherwise the page's addresses and taxes say which one it is. */
+function identifyDollar(documentText: string, {businessCurrency}: ExtractionHints): string | null {
+  if (businessCurrency && DOLLAR_CURRENCIES.includes(businessCurrency)) return businessCurrency;
+  if (REGION_MARKS.australia.test(documentText)) return 'AUD';
+  if (REGION_MARKS.canada.test(documentText)) return 'CAD';
+  return REGION_MARKS.unitedStates.test(documentText) ? 'USD' : null;
+}
+
+/** Returns the currency that the pages name by a code or a symbol, or null. It is never inferred from the language. */
+export function findCurrency(pages: readonly PageLayout[], hints: ExtractionHints): FieldReading | null {
+  const documentText = getDocumentText(pages);
+  const countMarks = ([currency, pattern]: [string, RegExp]) => ({
+    currency,
+    pattern,
+    count: documentText.match(pattern)?.length ?? 0,
+  });
+  const namedMarks = Object.entries(CURRENCY_MARKS)
+    .map(countMarks)
+    .filter(({count}) => count > 0);
+  const namedDollar = namedMarks.find(({currency}) => DOLLAR_CURRENCIES.includes(currency));
+  const dollar = namedDollar ? null : identifyDollar(documentText, hints);
+  const marks = dollar ? [...namedMarks, countMarks([dollar, DOLLAR_PATTERN])] : namedMarks;
+  const [best, second] = marks.sort((first, other) => other.count - first.count);
+  if (!best || best.count < Math.max(1, MIN_DOMINANCE * (second?.count ?? 0))) return null;
+
+  const occurrences = pages.flatMap(page =>
+    page.rows.flatMap(row =>
+      row.phrases.filter(phrase => phrase.text.match(best.pattern)).map(phrase => ({page, phrase})),
+    ),
+  );
+  const occurrence = occurrences.findLast(({phrase}) => /\d[.,]\d\d/.test(phrase.text)) ?? occurrences[0];
+  return occurrence
+    ? createReading(best.currency, CONFIDENCE.clear, occurrence.page, occurrence.phrase.words)
+    : {value: best.currency, confidence: CONFIDENCE.clear, location: undefined};
+}

@@ -1,0 +1,103 @@
+import type {Row} from '../../layout/types.ts';
+import type {ExtractionHints} from '../../types.ts';
+import {hasAny, type Meaning} from '../cells/concepts.ts';
+import {getLabels, isLabel} from '../cells/findLabels.ts';
+import type {LabelledCell} from '../cells/types.ts';
+import {
+  CONFIDENCE,
+  createReading,
+  getRelativeY,
+  isReadReliably,
+  selectBest,
+  type FieldReading,
+} from '../fields.ts';
+import {resolveDate} from './dateOrder.ts';
+import {parseCompactDate, type PrintedDate} from './findDates.ts';
+
+const UNLABELLED_SCORE = 2.6;
+const MIN_CLEAR_SCORE = 2;
+const MIN_CLEAR_MARGIN = 1;
+const MIN_SCORE = 0.3;
+
+/** How strongly label announces the date of issue; null when it says nothing about dates. */
+function scoreLabel(label: Meaning): number | null {
+  const isDocument = hasAny(label, 'invoice', 'creditNote', 'document', 'receipt');
+  if (hasAny(label, 'original', 'previous')) return -1;
+  if (hasAny(label, 'due', 'payable', 'payment')) return -1;
+  if (hasAny(label, 'otherDate')) return 0.8;
+  if (hasAny(label, 'delivery', 'deliveryNote')) return isDocument ? 4.5 : 2;
+  if (hasAny(label, 'order')) return 1.4;
+  if (hasAny(label, 'issue') || (isDocument && hasAny(label, 'date')))
+    return 6 - Math.min(2, label.unknownCount / 2);
+  if (isDocument) return 4;
+  return hasAny(label, 'date') ? 4.6 - Math.min(2.4, 1.2 * label.unknownCount) : null;
+}
+
+/** In "Invoice 204 of 3 May" and "Order 17, date 2 May", the date belongs to the document before it. */
+function scoreOwner({cellsBefore}: LabelledCell): number | null {
+  const [first, ...others] = cellsBefore;
+  const isConnector =
+    isLabel(first) && [...first.concepts].every(concept => concept === 'on' || concept === 'date');
+  const [number, ...owners] = isConnector ? others : cellsBefore;
+  const owner = owners.find(isLabel);
+  if (number?.kind !== 'code' || !owner) return null;
+  if (hasAny(owner, 'invoice', 'creditNote') && !hasAny(owner, 'original', 'previous')) return 5.2;
+  const isOwnField = isConnector && hasAny(first, 'date');
+  return hasAny(owner, 'order', 'deliveryNote', 'otherNumber')
+    ? isOwnField
+      ? 3.4
+      : scoreLabel(owner)
+    : null;
+}
+
+function scoreCell(labelled: LabelledCell): number {
+  const labelScores = getLabels(labelled)
+    .map(scoreLabel)
+    .filter(score => score !== null);
+  const labelScore = labelScores.length > 0 ? Math.max(...labelScores) : null;
+  const hasOwnLabel = labelled.upperLabel && !labelled.isInline && labelScore !== null;
+  const score = (hasOwnLabel ? labelScore : (scoreOwner(labelled) ?? labelScore)) ?? UNLABELLED_SCORE;
+  return (
+    score - 0.6 * getRelativeY(labelled.page, labelled.cell.top) - (labelled.page.pageIndex > 0 ? 0.3 : 0)
+  );
+}
+
+function getPrintedDate(labelled: LabelledCell): PrintedDate | null {
+  const {cell} = labelled;
+  if (cell.kind === 'date') return cell.date;
+  const hasDateLabel = getLabels(labelled).some(label => hasAny(label, 'date') && !hasAny(label, 'number'));
+  return cell.kind === 'code' && hasDateLabel ? parseCompactDate(cell.text) : null;
+}
+
+export function findInvoiceDate(
+  cells: LabelledCell[],
+  tableRows: ReadonlySet<Row>,
+  documentText: string,
+  hints: ExtractionHints,
+): FieldReading | null {
+  const datedCells = cells.flatMap(labelled => {
+    const printedDate = getPrintedDate(labelled);
+    return printedDate ? [{labelled, printedDate}] : [];
+  });
+  const context = {dates: datedCells.map(({printedDate}) => printedDate), documentText, hints};
+  const candidates = datedCells.flatMap(({labelled, printedDate}) => {
+    const resolved = resolveDate(printedDate, context);
+    if (!resolved) return [];
+    const penalty = (resolved.date > hints.today ? 1.5 : 0) + (tableRows.has(labelled.cell.row) ? 1.5 : 0);
+    return [
+      {...labelled, ...resolved, isRepaired: printedDate.isRepaired, score: scoreCell(labelled) - penalty},
+    ];
+  });
+  const best = selectBest(candidates, (first, second) => first.date === second.date);
+  if (!best || best.score < MIN_SCORE) return null;
+  const isRepeated = candidates.filter(candidate => candidate.date === best.date).length > 1;
+  const isReliable = isRepeated || (!best.isRepaired && isReadReliably(best.cell.words));
+  const isClear =
+    best.isCertain && isReliable && best.score >= MIN_CLEAR_SCORE && best.margin >= MIN_CLEAR_MARGIN;
+  return createReading(
+    best.date,
+    isClear ? CONFIDENCE.clear : CONFIDENCE.uncertain,
+    best.page,
+    best.cell.words,
+  );
+}

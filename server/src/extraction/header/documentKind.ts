@@ -1,0 +1,87 @@
+import {normalizeText} from '../layout/normalizeText.ts';
+import type {PageLayout} from '../layout/types.ts';
+import type {TableSummary} from './types.ts';
+import type {ExtractedHeader} from '../types.ts';
+import {NON_INVOICE_TITLE} from '../vocabulary/documentTitles.ts';
+import type {Concept} from '../vocabulary/labelTerms.ts';
+import {buildCells} from './cells/buildCells.ts';
+import {hasAny} from './cells/concepts.ts';
+import type {TextCell} from './cells/types.ts';
+import {getHeight} from '../layout/geometry.ts';
+import {CONFIDENCE, getRelativeY} from './fields.ts';
+
+const MAX_TITLE_Y = 0.5;
+const MAX_TITLE_WORD_COUNT = 5;
+const MIN_EVIDENCE_SCORE = 3;
+const PURCHASE_CONCEPTS: Concept[] = ['invoice', 'creditNote', 'receipt', 'deliveryNote'];
+
+/** The short texts in the upper half of the first page. */
+function listTitleCells([firstPage]: readonly PageLayout[]): TextCell[] {
+  if (!firstPage) return [];
+  return buildCells(firstPage)
+    .cellRows.flat()
+    .filter(cell => cell.kind === 'text')
+    .filter(
+      cell => cell.words.length <= MAX_TITLE_WORD_COUNT && getRelativeY(firstPage, cell.top) < MAX_TITLE_Y,
+    );
+}
+
+const getMaxHeight = (cells: TextCell[]): number => Math.max(0, ...cells.map(getHeight));
+
+/** A form may print "Invoice / Credit note" on both kinds, so the credit title has to be the larger or stand alone. */
+export function isCreditNote(pages: readonly PageLayout[]): boolean {
+  const titles = listTitleCells(pages).filter(cell => cell.unknownCount <= 1);
+  const creditTitles = titles.filter(
+    cell =>
+      hasAny(cell, 'creditNote') &&
+      !(hasAny(cell, 'invoice') && cell.text.includes('/')) &&
+      !hasAny(cell, 'payment', 'account'),
+  );
+  const invoiceTitles = titles.filter(cell => hasAny(cell, 'invoice') && cell.concepts.size === 1);
+  return creditTitles.length > 0 && getMaxHeight(creditTitles) >= 0.8 * getMaxHeight(invoiceTitles);
+}
+
+/** True when the most prominent title calls the document a menu, a price list, a statement or a quotation. */
+function hasNonInvoiceTitle(pages: readonly PageLayout[]): boolean {
+  const titles = listTitleCells(pages);
+  const otherTitles = titles.filter(
+    cell =>
+      NON_INVOICE_TITLE.test(normalizeText(cell.text)) &&
+      !hasAny(cell, 'number', 'reference') &&
+      !cell.text.endsWith(':'),
+  );
+  const purchaseTitles = titles.filter(cell => hasAny(cell, ...PURCHASE_CONCEPTS) && cell.unknownCount <= 1);
+  const [largestTitle] = otherTitles.toSorted((first, second) => getHeight(second) - getHeight(first));
+  if (!largestTitle) return false;
+  // A statement lists invoices below its title, in the same or smaller type.
+  return purchaseTitles.every(
+    cell => getHeight(cell) < getHeight(largestTitle) * (cell.top > largestTitle.bottom ? 1.15 : 0.8),
+  );
+}
+
+/** Decides whether the pages record a purchase: an invoice, a credit note, a priced delivery note or a receipt. */
+export function isInvoice(
+  pages: readonly PageLayout[],
+  table: TableSummary,
+  header: ExtractedHeader,
+): boolean {
+  const textCells = pages
+    .flatMap(page => buildCells(page).cellRows.flat())
+    .filter(cell => cell.kind === 'text');
+  const labels = textCells.filter(cell => cell.unknownCount <= 1);
+  const hasLabel = (...concepts: Concept[]): boolean => labels.some(cell => hasAny(cell, ...concepts));
+  const hasVerifiedTotal = header.fieldConfidence.total >= CONFIDENCE.verified;
+  // A receipt may sell a "menu", and an invoice may quote a "purchase order"; both still add up with a tax.
+  const isTaxedSale = hasVerifiedTotal && header.tax !== null && hasLabel(...PURCHASE_CONCEPTS, 'payment');
+  if (hasNonInvoiceTitle(pages) && !isTaxedSale) return false;
+
+  const evidence = [
+    {isPresent: hasLabel(...PURCHASE_CONCEPTS), score: 1.5},
+    {isPresent: header.total !== null, score: hasVerifiedTotal ? 3 : 2},
+    {isPresent: table.verifiedLineCount > 0, score: table.verifiedLineCount >= 2 ? 2 : 1},
+    {isPresent: header.number !== null, score: 1},
+    {isPresent: header.date !== null, score: 0.5},
+    {isPresent: hasLabel('quantity') && hasLabel('amount', 'total') && hasLabel('price'), score: 1.5},
+  ];
+  return evidence.reduce((sum, {isPresent, score}) => sum + (isPresent ? score : 0), 0) >= MIN_EVIDENCE_SCORE;
+}

@@ -1,0 +1,113 @@
+import {getHeight} from '../layout/geometry.ts';
+import type {Row, Word} from '../layout/types.ts';
+import {areAdjacent, joinWords} from './cells/buildCells.ts';
+import {hasAny, readMeaning, type Meaning} from './cells/concepts.ts';
+import {getLabels} from './cells/findLabels.ts';
+import type {LabelledCell} from './cells/types.ts';
+import {
+  CONFIDENCE,
+  createReading,
+  getRelativeY,
+  isReadReliably,
+  selectBest,
+  type FieldReading,
+} from './fields.ts';
+
+const MIN_CLEAR_SCORE = 3.8;
+const MIN_CLEAR_MARGIN = 0.7;
+const MIN_SCORE = 1.2;
+const MAX_LENGTH = 32;
+const SERIES_PATTERN = /^[A-Z]{1,4}[-/]?$/;
+
+/** How strongly label announces this document's number; negative when it announces another number. */
+function scoreLabel(label: Meaning): number {
+  const isInvoice = hasAny(label, 'invoice', 'creditNote');
+  const numberScore = hasAny(label, 'number', 'reference') ? 1.5 : 0;
+  const unknownPenalty = Math.min(3, 0.6 * label.unknownCount);
+  if (hasAny(label, 'taxId', 'due', 'total', 'amount', 'previous', 'original', 'quantity', 'item', 'price'))
+    return -2;
+  if (hasAny(label, 'date') && !hasAny(label, 'number')) return -2;
+  if (hasAny(label, 'customer', 'account', 'otherNumber', 'tax', 'delivery'))
+    return isInvoice && numberScore ? 3 : -2;
+  if (hasAny(label, 'order')) return numberScore - 0.4 - unknownPenalty;
+  if (isInvoice) return (hasAny(label, 'creditNote') ? 5 : 4.2) + numberScore - unknownPenalty;
+  if (hasAny(label, 'receipt', 'document')) return 3 + numberScore - unknownPenalty;
+  if (hasAny(label, 'deliveryNote')) return 2.4 + numberScore / 2 - unknownPenalty;
+  if (hasAny(label, 'number')) return 3.6 - 3 * unknownPenalty;
+  return hasAny(label, 'reference') ? 2.2 - 2 * unknownPenalty : 0;
+}
+
+/** Adds a series in front ("FT 2026/14") and parts that a spaced separator joins ("2026 / 14"). */
+function collectWords({cell, cellsBefore}: LabelledCell): Word[] {
+  const words = [...cell.words];
+  const wordBefore = cellsBefore[0]?.words.at(-1);
+  const isSeries =
+    wordBefore &&
+    SERIES_PATTERN.test(wordBefore.text) &&
+    !isLabelWord(wordBefore, cellsBefore[0]?.words.length);
+  if (isSeries && words[0] && areAdjacent(wordBefore, words[0])) words.unshift(wordBefore);
+  for (const word of cell.row.words.filter(other => other.left > cell.right)) {
+    const lastWord = words.at(-1) ?? word;
+    const isJoined = /[-/]$/.test(lastWord.text) ? /\d/.test(word.text) : /^([-/]\d|\/$)/.test(word.text);
+    if (!isJoined || !areAdjacent(lastWord, word)) break;
+    words.push(word);
+  }
+  return words;
+}
+
+function isLabelWord(word: Word, labelWordCount = 1): boolean {
+  const meaning = readMeaning(word.text);
+  // After a complete label, a short form of "invoice" is the series: "Invoice no. INV 204".
+  const isSeries = labelWordCount > 2 && word.text.length <= 3 && hasAny(meaning, 'invoice');
+  return meaning.concepts.size > 0 && !isSeries;
+}
+
+function cleanNumber(text: string, labels: Meaning[]): string {
+  const number = text.replace(/^[^\p{L}\d]+|[^\p{L}0-9]+$/gu, '');
+  // The recogniser drops the degree sign of "N°4471".
+  const lacksNumberSign = labels.length > 0 && !labels.some(label => hasAny(label, 'number'));
+  return lacksNumberSign ? number.replace(/^N[o°]?(?=\d)/, '') : number;
+}
+
+function scoreShape(value: string): number {
+  if (value.length > MAX_LENGTH || /@|^\d\d?:\d\d|^\d\d?\/\d\d?$|^\d+[.,]\d{1,2}$/.test(value)) return -5;
+  if (value.length <= 2) return -1.5;
+  return /\p{Ll}{4}/u.test(value) ? -0.5 : 0;
+}
+
+function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
+  const {cell, page, cellsAfter} = labelled;
+  const labels = getLabels(labelled);
+  const words = collectWords(labelled);
+  const value = cleanNumber(joinWords(words), labels);
+  const labelScores = labels.map(scoreLabel);
+  const repeats = codes.filter(
+    other => other !== labelled && other.cell.text === cell.text && value.length > 3,
+  );
+  const isDated = cellsAfter
+    .slice(0, 2)
+    .some(other => other.kind === 'date' && other.left - cell.right < 8 * getHeight(cell));
+  const prefixScore = /^(INV|FAC|FA|RE|RG|FT|CN)[-/ ]?\d/.test(value) ? 2.5 : 0;
+  const labelScore = labels.length > 0 ? Math.max(...labelScores) + Math.min(0, ...labelScores) / 4 : 0;
+  const evidence = (repeats.length > 0 ? 0.3 : 0) + (isDated ? 0.5 : 0) + prefixScore / 5;
+  const positionPenalty = 0.6 * getRelativeY(page, cell.top) + (page.pageIndex > 0 ? 0.3 : 0);
+  const score =
+    (labelScore === 0 ? prefixScore : labelScore) + scoreShape(value) + evidence - positionPenalty;
+  return {value, words, page, score, isRepeated: repeats.length > 0};
+}
+
+export function findInvoiceNumber(cells: LabelledCell[], tableRows: ReadonlySet<Row>): FieldReading | null {
+  const codes = cells.filter(({cell}) => cell.kind === 'code' && !tableRows.has(cell.row));
+  const candidates = codes.map(labelled => createCandidate(labelled, codes));
+  const best = selectBest(candidates, (first, second) => first.value === second.value);
+  if (!best || best.score < MIN_SCORE) return null;
+  const isClear =
+    best.score >= MIN_CLEAR_SCORE - (best.margin > 2.5 ? 1 : 0) && best.margin >= MIN_CLEAR_MARGIN;
+  const isReliable = best.isRepeated || isReadReliably(best.words);
+  return createReading(
+    best.value,
+    isClear && isReliable ? CONFIDENCE.clear : CONFIDENCE.uncertain,
+    best.page,
+    best.words,
+  );
+}

@@ -1,0 +1,146 @@
+import {getMedian} from '../../layout/geometry.ts';
+import {normalizeText} from '../../layout/normalizeText.ts';
+import {
+  CONTACT,
+  CUSTOMER_TRADE,
+  MAIL_PROVIDER,
+  REGISTRATION,
+  STREET,
+  SUPPLIER_TRADE,
+} from '../../vocabulary/parties.ts';
+import {getRelativeY} from '../fields.ts';
+import {areRelatedKeys, getNameKey, parseName, type PrintedName} from './names.ts';
+import type {findLabelledParties} from './partyLabels.ts';
+import {createSegment, findSegmentAbove, listSegmentsBelow, type Segment} from './segments.ts';
+import {parseTaxId} from './taxIds.ts';
+
+export interface NameCandidate extends PrintedName {
+  key: string;
+  segment: Segment;
+  /** The rows below the name. */
+  block: Segment[];
+  score: number;
+}
+
+type Parties = ReturnType<typeof findLabelledParties>;
+
+const MAX_BLOCK_ROW_COUNT = 7;
+const LARGE_TEXT_RATIO = 1.25;
+const POSTCODE_PATTERN = /(?<![\d.,])\d{4,5}(?![\d.,])|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b/;
+
+/** The names of the web and mail domains on the pages: "hartley" for orders@hartley.co.uk. */
+export function listDomainKeys(segments: Segment[], parties: Parties): string[] {
+  return segments
+    .filter(segment => parties.get(segment)?.party !== 'customer')
+    .flatMap(({normalizedText}) => [
+      ...normalizedText.matchAll(/(?:@|www\.|\/\/(?!www))([a-z0-9-]{3,})\.[a-z]{2}/g),
+    ])
+    .map(match => match[1] ?? '')
+    .filter(domain => !MAIL_PROVIDER.test(domain))
+    .map(domain => domain.replaceAll('-', ''));
+}
+
+function matchesDomain({name}: PrintedName, domainKey: string): boolean {
+  const key = getNameKey(name);
+  const words = name.split(/[\s-]/).map(getNameKey);
+  const isDistinctive = (word: string): boolean => word.length >= 5 && !SUPPLIER_TRADE.test(word);
+  return (
+    areRelatedKeys(key, domainKey) ||
+    words.some(word => word === domainKey || (isDistinctive(word) && domainKey.includes(word)))
+  );
+}
+
+/** Joins a name that is set on two rows in the same type. */
+function joinSecondRow(segment: Segment, second: Segment | undefined, isLarge: boolean): Segment {
+  const [firstName, secondName] = [parseName(segment.text), second && parseName(second.text)];
+  if (!second || !firstName || firstName.hasLegalForm || firstName.remainder || !secondName) return segment;
+  const hasSameSize = Math.abs(second.textHeight / segment.textHeight - 1) < 0.12;
+  const isContinuation = isLarge || (secondName.hasLegalForm && second.words.length <= 2);
+  const isRepetition = areRelatedKeys(getNameKey(firstName.name), getNameKey(secondName.name));
+  if (!hasSameSize || !isContinuation || isRepetition) return segment;
+  return createSegment([...segment.words, ...second.words], segment.row, segment.page);
+}
+
+/** Evidence from the text that follows a name: a supplier prints contact and registration details. */
+function scoreDetails(remainder: string, block: Segment[]): number {
+  const details = [remainder, ...block.map(({text}) => text)].join('\n');
+  const normalizedDetails = normalizeText(details);
+  const hasAddress = (text: string): boolean => STREET.test(text) || POSTCODE_PATTERN.test(text);
+  return (
+    (hasAddress(normalizedDetails) ? 1 : 0) +
+    (hasAddress(normalizeText(remainder)) ? 1.2 : 0) +
+    (CONTACT.test(normalizedDetails) ? 1.2 : 0) +
+    (REGISTRATION.test(normalizedDetails) ? 1 : parseTaxId(details) ? 0.6 : 0)
+  );
+}
+
+function scoreWording({name, hasLegalForm}: PrintedName, domainKeys: string[]): number {
+  const normalizedName = normalizeText(name);
+  const isSupplierTrade = SUPPLIER_TRADE.test(normalizedName);
+  return (
+    (hasLegalForm ? 2 : 0) +
+    (isSupplierTrade ? 0.8 : 0) +
+    (domainKeys.some(domainKey => matchesDomain({name, hasLegalForm, remainder: ''}, domainKey)) ? 2.5 : 0) -
+    (CUSTOMER_TRADE.test(normalizedName) && !isSupplierTrade ? 1.5 : 0) -
+    (STREET.test(normalizedName) && !hasLegalForm ? 1.5 : 0) -
+    (/^\p{Ll}/u.test(name) ? 1 : 0) -
+    (getNameKey(name).length < 5 ? 1 : 0)
+  );
+}
+
+function scorePosition(segment: Segment, sizeRatio: number, isBlockStart: boolean): number {
+  const y = getRelativeY(segment.page, segment.top);
+  const topScore = segment.page.pageIndex === 0 ? Math.max(0, 2 - 10 * y) : 0;
+  const sizeScore = Math.min(3, Math.max(0, 4 * (sizeRatio - 1.1))) * (y < 0.35 ? 1 : 0.3);
+  return topScore + sizeScore + (isBlockStart ? 0.5 : -1) - (y > 0.35 && y < 0.75 ? 1 : 0);
+}
+
+/** Scores each possible business name on the pages as the supplier's. Names of the customer are left out. */
+export function listNameCandidates(
+  segments: Segment[],
+  parties: Parties,
+  businessName?: string,
+): NameCandidate[] {
+  const domainKeys = listDomainKeys(segments, parties);
+  const bodyHeight = getMedian(segments.map(segment => segment.textHeight));
+  const candidates = segments.flatMap(firstRow => {
+    if (!parseName(firstRow.text)) return [];
+    const block = listSegmentsBelow(firstRow, segments, MAX_BLOCK_ROW_COUNT);
+    const sizeRatio = firstRow.textHeight / bodyHeight;
+    const segment = joinSecondRow(firstRow, block[0], sizeRatio > LARGE_TEXT_RATIO);
+    const printedName = parseName(segment.text);
+    if (!printedName) return [];
+    const above = findSegmentAbove(firstRow, segments);
+    const continuesBlock = above && (parseName(above.text) ?? STREET.test(above.normalizedText));
+    const labelled = parties.get(firstRow);
+    const score =
+      scoreWording(printedName, domainKeys) +
+      scoreDetails(printedName.remainder, block) +
+      scorePosition(firstRow, sizeRatio, !continuesBlock) +
+      (labelled?.party === 'supplier' && labelled.rowIndex === 0 ? 4 : 0) -
+      (labelled?.party === 'customer' ? 5 : 0);
+    const isCustomer = labelled?.party === 'customer' && labelled.rowIndex === 0;
+    return [{...printedName, key: getNameKey(printedName.name), segment, block, score, isCustomer}];
+  });
+
+  const customerKeys = candidates.filter(({isCustomer}) => isCustomer).map(({key}) => key);
+  const businessKey = getNameKey(businessName ?? '');
+  return candidates
+    .filter(({key}) => !isBusinessKey(key, businessKey))
+    .map(candidate => {
+      const isRepeated = candidates.some(
+        other =>
+          other.segment.page === candidate.segment.page &&
+          other !== candidate &&
+          areRelatedKeys(other.key, candidate.key),
+      );
+      const isCustomer = customerKeys.some(key => areRelatedKeys(key, candidate.key));
+      return {...candidate, score: candidate.score + (isCustomer ? -4 : isRepeated ? 0.8 : 0)};
+    });
+}
+
+/** A short business name such as "Olive" does not exclude the supplier "Olive Grove Imports". */
+function isBusinessKey(key: string, businessKey: string): boolean {
+  const lengthRatio = Math.min(key.length, businessKey.length) / Math.max(key.length, businessKey.length);
+  return areRelatedKeys(key, businessKey) && lengthRatio >= 0.5;
+}

@@ -1,0 +1,62 @@
+import {getHorizontalOverlap} from '../../layout/geometry.ts';
+import {CUSTOMER_LABEL, SHORT_CUSTOMER_LABEL, SUPPLIER_LABEL} from '../../vocabulary/parties.ts';
+import {hasAny, readMeaning} from '../cells/concepts.ts';
+import {parseName} from './names.ts';
+import {listSegmentsBelow, type Segment} from './segments.ts';
+
+export type Party = 'supplier' | 'customer';
+
+/** In text heights. */
+const MAX_VERTICAL_GAP = 3;
+const MAX_HORIZONTAL_GAP = 8;
+const MAX_INDENT = 6;
+
+const MAX_BLOCK_ROW_COUNT = 5;
+
+function readPartyLabel({text, normalizedText}: Segment): Party | null {
+  const [labelText = ''] = text.split(':');
+  const meaning = readMeaning(labelText);
+  const isOtherField =
+    hasAny(meaning, 'number', 'reference', 'order', 'date', 'account') ||
+    /cod|signat|copy|servi/i.test(labelText);
+  if (SUPPLIER_LABEL.test(normalizedText))
+    return isOtherField && !/name|zahlbar/i.test(labelText) ? null : 'supplier';
+  if (isOtherField) return null;
+  return CUSTOMER_LABEL.test(normalizedText) || SHORT_CUSTOMER_LABEL.test(normalizedText) ? 'customer' : null;
+}
+
+/** The segment with the name that label announces: the label itself, the next one in its row, or the one below. */
+function findNamedSegment(label: Segment, segments: Segment[]): Segment | undefined {
+  if (parseName(label.text)) return label;
+  if (/\d/.test(label.text)) return undefined;
+  const followers = segments.slice(segments.indexOf(label) + 1).filter(other => other.page === label.page);
+  const below = followers.find(other => {
+    const isInColumn =
+      getHorizontalOverlap(label, other) > 0 ||
+      Math.abs(other.left - label.left) < MAX_INDENT * label.textHeight;
+    return (
+      other.row !== label.row &&
+      isInColumn &&
+      other.top - label.bottom < MAX_VERTICAL_GAP * label.textHeight &&
+      !readPartyLabel(other)
+    );
+  });
+  const [next] = followers;
+  const isBeside = next?.row === label.row && next.left - label.right < MAX_HORIZONTAL_GAP * label.textHeight;
+  const isBelowAligned =
+    below && Math.abs(below.left - label.left) < label.textHeight && parseName(below.text);
+  return isBeside && !isBelowAligned && !readPartyLabel(next) ? next : below;
+}
+
+/** Maps each segment of a block with a label such as "Bill to" or "Remit to" to its party and its row in the block. */
+export function findLabelledParties(segments: Segment[]): Map<Segment, {party: Party; rowIndex: number}> {
+  const parties = new Map<Segment, {party: Party; rowIndex: number}>();
+  for (const label of segments) {
+    const party = readPartyLabel(label);
+    const namedSegment = party && findNamedSegment(label, segments);
+    if (!party || !namedSegment) continue;
+    const block = [namedSegment, ...listSegmentsBelow(namedSegment, segments, MAX_BLOCK_ROW_COUNT)];
+    block.forEach((segment, rowIndex) => parties.set(segment, {party, rowIndex}));
+  }
+  return parties;
+}

@@ -1,0 +1,65 @@
+import {getCenterX, getHeight, getHorizontalOverlap, getMedian, mergeExtents} from '../../layout/geometry.ts';
+import {normalizeText} from '../../layout/normalizeText.ts';
+import type {Extent, PageLayout, Row, Word} from '../../layout/types.ts';
+import {LEGAL_FORM_SUFFIX} from '../../vocabulary/parties.ts';
+import {areAdjacent, joinWords, splitRuns} from '../cells/buildCells.ts';
+
+/** One row of a block of text: a name, an address line or a label. */
+export interface Segment extends Extent {
+  text: string;
+  normalizedText: string;
+  words: Word[];
+  textHeight: number;
+  row: Row;
+  page: PageLayout;
+}
+
+/** In text heights. */
+const MAX_BLOCK_GAP = 1.6;
+const MAX_ALIGNMENT_OFFSET = 2;
+const MAX_LEGAL_FORM_GAP = 4;
+
+function isDetachedLegalForm(first: Word, second: Word): boolean {
+  const isLegalForm = normalizeText(`name ${second.text}`).replace(LEGAL_FORM_SUFFIX, '') === 'name ';
+  return isLegalForm && second.left - first.right < MAX_LEGAL_FORM_GAP * getHeight(first);
+}
+
+export function createSegment(words: Word[], row: Row, page: PageLayout): Segment {
+  const text = joinWords(words);
+  const textHeight = getMedian(words.map(getHeight));
+  return {...mergeExtents(words), text, normalizedText: normalizeText(text), words, textHeight, row, page};
+}
+
+/** Returns the segments of page in reading order. */
+export function splitSegments(page: PageLayout, tableRows: ReadonlySet<Row>): Segment[] {
+  return page.rows
+    .filter(row => !tableRows.has(row))
+    .flatMap(row =>
+      splitRuns(
+        row.words,
+        (first, second) => !areAdjacent(first, second) && !isDetachedLegalForm(first, second),
+      ).map(words => createSegment(words, row, page)),
+    );
+}
+
+function isDirectlyBelow(upper: Segment, lower: Segment): boolean {
+  const textHeight = Math.min(upper.textHeight, lower.textHeight);
+  const offsets = [upper.left - lower.left, upper.right - lower.right, getCenterX(upper) - getCenterX(lower)];
+  const isAligned = offsets.some(offset => Math.abs(offset) < MAX_ALIGNMENT_OFFSET * textHeight);
+  const isNear =
+    lower.row !== upper.row && lower.top > upper.top && lower.top - upper.bottom < MAX_BLOCK_GAP * textHeight;
+  return isNear && isAligned && getHorizontalOverlap(upper, lower) > 0;
+}
+
+/** The segments that continue the block of `segment` downwards, nearest first. */
+export function listSegmentsBelow(segment: Segment, segments: Segment[], maxCount: number): Segment[] {
+  const next =
+    maxCount > 0
+      ? segments.find(other => other.page === segment.page && isDirectlyBelow(segment, other))
+      : undefined;
+  return next ? [next, ...listSegmentsBelow(next, segments, maxCount - 1)] : [];
+}
+
+export function findSegmentAbove(segment: Segment, segments: Segment[]): Segment | undefined {
+  return segments.findLast(other => other.page === segment.page && isDirectlyBelow(other, segment));
+}

@@ -1,0 +1,94 @@
+import {isReadReliably, selectBest, CONFIDENCE} from '../fields.ts';
+import type {Amount, AmountRole} from './amountRoles.ts';
+import {areEqualCents, createBreakdownFinder, type Breakdown} from './breakdown.ts';
+
+export interface TotalCandidate {
+  amount: Amount;
+  breakdown: Breakdown | null;
+  score: number;
+}
+
+const MIN_SCORE = 2.4;
+const MIN_CLEAR_STRENGTH = 4;
+const MIN_CLEAR_MARGIN = 1;
+
+/** The score of an amount whose label does not call it the total. */
+const OTHER_ROLE_SCORES: Partial<Record<AmountRole, number>> = {subtotal: 0.5, payment: 1, other: 0};
+
+function scoreLabel({role, strength}: Amount): number {
+  if (role === 'total' || role === 'payable') return strength;
+  if (role === 'other' && strength >= 3) return -3;
+  return OTHER_ROLE_SCORES[role] ?? -strength / 2;
+}
+
+const addsToBase = (breakdown: Breakdown | null): breakdown is Breakdown =>
+  breakdown !== null && (breakdown.taxCents > 0 || breakdown.adjustments.length > 0);
+
+/** True when amount is another total plus an earlier balance, or less a payment. */
+function isAccountBalance(amount: Amount, amounts: Amount[]): boolean {
+  const totals = amounts.filter(
+    other => other.role === 'total' && other.strength >= 3 && other.cents !== amount.cents,
+  );
+  const differences = amounts.filter(
+    other => other.role === 'balance' || (other.role === 'payment' && amount.role === 'payable'),
+  );
+  return totals.some(total =>
+    differences.some(({cents, role}) => {
+      const difference = amount.cents - total.cents;
+      return (
+        cents > 0 &&
+        (difference === -cents ||
+          (role === 'balance' && difference === cents && amount.strength <= total.strength + 0.5))
+      );
+    }),
+  );
+}
+
+/** Ranks each amount as the invoice's total, by its label and by the sums that it takes part in. */
+export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandidate[] {
+  const findBreakdown = createBreakdownFinder(amounts, lineSumCents);
+  const entries = amounts
+    .filter(({cents}) => cents > 0)
+    .map(amount => ({amount, breakdown: findBreakdown(amount)}));
+  const sums = entries.filter(({amount, breakdown}) => addsToBase(breakdown) && scoreLabel(amount) >= 0);
+  const largestSumCents = Math.max(0, ...sums.map(({amount}) => amount.cents));
+
+  return entries.map(({amount, breakdown}, index) => {
+    const isBaseOfTotal = sums.some(
+      sum =>
+        sum.breakdown?.baseCents === amount.cents &&
+        (sum.breakdown.taxCents > 0 || scoreLabel(sum.amount) >= MIN_CLEAR_STRENGTH),
+    );
+    const isRepeated = amounts.some(
+      other => other !== amount && other.cents === amount.cents && scoreLabel(other) >= 1,
+    );
+    const sumScore = addsToBase(breakdown) ? (amount.cents === largestSumCents ? 3.2 : 2) : breakdown ? 2 : 0;
+    const score =
+      scoreLabel(amount) +
+      sumScore +
+      (isRepeated ? 0.5 : 0) +
+      (0.4 * index) / entries.length -
+      (isBaseOfTotal ? 3 : 0) -
+      (!breakdown && isAccountBalance(amount, amounts) ? 3 : 0) -
+      (amount.cents < 0.6 * lineSumCents ? 2 : 0);
+    return {amount, breakdown, score};
+  });
+}
+
+export function selectTotal(
+  amounts: Amount[],
+  lineSumCents: number,
+): (TotalCandidate & {confidence: number}) | null {
+  const best = selectBest(
+    rankTotals(amounts, lineSumCents),
+    (first, second) => first.amount.cents === second.amount.cents,
+  );
+  if (!best || best.score < MIN_SCORE) return null;
+  const {amount, breakdown, margin} = best;
+  const isLabelled = scoreLabel(amount) >= MIN_CLEAR_STRENGTH;
+  const matchesLines = breakdown !== null && areEqualCents(breakdown.baseCents, lineSumCents);
+  const isVerified = isLabelled ? breakdown !== null : matchesLines && addsToBase(breakdown);
+  const isClear = isLabelled && amount.page.source === 'textLayer' && isReadReliably(amount.cell.words);
+  const confidence = isVerified ? CONFIDENCE.verified : isClear ? CONFIDENCE.clear : CONFIDENCE.uncertain;
+  return {...best, confidence: margin >= MIN_CLEAR_MARGIN ? confidence : CONFIDENCE.uncertain};
+}

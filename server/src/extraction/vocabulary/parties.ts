@@ -1,0 +1,91 @@
+import {createPrefixPattern, createTermPattern, createTermSource} from './termPattern.ts';
+
+// Every pattern applies to text that normalizeText has returned.
+
+const LEGAL_FORMS = `ltd., limited, plc, llp, l.l.c., inc., incorporated, corp., corporation, company, & co., co., pty ltd.,
+  pte ltd., sdn. bhd., s/b, bhd., s.l., s.l.u., s.l.l., s.a., s.a.u., s.a. de c.v., c.b., s.c., s. coop., s.a.r.l.,
+  s.a.s., s.a.s.u., e.u.r.l., s.n.c., earl, gaec, scea, gmbh, gmbh & co. kg, mbh, ag, kg, ohg, gbr, ug, e.k., e.g.,
+  s.r.l., s.r.l.s., s.p.a., soc. coop., lda., ltda., unipessoal lda., b.v., n.v., v.o.f., bvba, sprl`;
+
+/** A legal form that follows at least one other word. */
+export const LEGAL_FORM_SUFFIX = new RegExp(
+  `(?<=[a-z).][ ,]{1,2})${createTermSource(LEGAL_FORMS)}(?![a-z0-9&'-])`,
+  'g',
+);
+export const LEGAL_FORM_PREFIX = createPrefixPattern(
+  'sarl, sas, sasu, eurl, earl, gaec, scea, ets, etablissements',
+);
+
+export const CUSTOMER_LABEL =
+  createPrefixPattern(`bill to, billed to, billing address, invoice to, invoiced to,
+  invoice address, sold to, ship to, shipped to, shipping address, deliver to, delivered to, delivery to,
+  delivery address, issued to, customer, client, buyer, consignee, recipient, attn, attention, cliente, facturar a,
+  facturado a, datos del cliente, datos cliente, datos de facturacion, direccion de entrega, direccion de envio,
+  direccion de facturacion, enviar a, destinatario, receptor, comprador, facture a, facturer a, livre a, livrer a,
+  adresse de facturation, adresse de livraison, destinataire, acheteur, a l'attention de, kunde, kaufer,
+  rechnungsempfanger, rechnungsadresse, rechnungsanschrift, rechnung an, lieferadresse, lieferanschrift, empfanger,
+  warenempfanger, zahlbar durch, herrn, herr, frau, z.hd., spett.le, spettabile, spett., intestatario, destinazione,
+  cessionario, luogo di consegna, exmo, exmos, adquirente, morada de entrega, factuuradres, afleveradres, factuur aan,
+  klant, debiteur, t.a.v., messrs`);
+/** Labels that are too common as words to count as a prefix. */
+export const SHORT_CUSTOMER_LABEL = /^(to|for|bill|ship|sold|name|aan|an|para|firma|livre|doit)\s*(:|$)/;
+
+export const SUPPLIER_LABEL =
+  createPrefixPattern(`from, bill from, sold by, issued by, supplier, vendor, seller,
+  remit to, remit, please remit to, remit payment to, pay to, payable to, make checks payable to,
+  make all checks payable to, cheques payable to, account name, proveedor, emisor, datos del emisor, fournisseur,
+  emetteur, vendeur, vendu par, lieferant, verkaufer, rechnungssteller, konto / zahlbar an, zahlbar an, kontoinhaber,
+  fornitore, mittente, cedente, fornecedor, emitente, leverancier, afzender, t.n.v., ten name van`);
+
+/** A label in front of the name of either party. */
+export const NAME_LABEL =
+  /^(company|name|nombre|nombre empresa|empresa|razon social|raison sociale|societe|nom|ragione sociale|denominazione|nome|naam)\s*:/;
+
+/** Stems of the trades that supply restaurants. */
+export const SUPPLIER_TRADE = new RegExp(
+  createTermSource(`food, wholesale, suppl, distrib, produce, farm, dairy, creamer, meats, butcher, fisher, baker, brew,
+    roaster, wines, beverage, trading, import, market, merchant, & sons, brothers, enterprise, fruta, carnic, pescado,
+    bodega, bebida, comercial, aliment, mayorista, hermanos, hijos, suministro, boucherie, primeur, maree, domaine,
+    fromage, grossiste, & fils, freres, handel, getranke, metzgerei, backerei, brauerei, molkerei, weingut, ingrosso,
+    caseificio, salumi, cantin, fratelli, f.lli, & figl, torrefaz, comercio, irmaos, & filhos, slagerij, bakkerij`),
+);
+
+/** The businesses that use the app, and so are the customer. */
+export const CUSTOMER_TRADE =
+  createTermPattern(`restaurant, restaurante, ristorante, bistro, bistrot, brasserie, cafe,
+  caffe, cafeteria, eetcafe, bar, pub, inn, tavern, taberna, tasca, meson, asador, hotel, kitchen, grill, diner, eatery,
+  pizzeria, trattoria, osteria, gasthof, gasthaus, gaststatte, wirtshaus, auberge, hospitality, cervejaria`);
+
+export const BANK_NAME =
+  /bank|banque|banco|banca|sparkasse|caixa|credit (agricole|mutuel)|paribas|\biban\b|\bbic\b|swift/;
+
+export const STREET = new RegExp(
+  createTermPattern(`street, st., road, rd., avenue, ave., lane, drive, way, blvd., boulevard, highway, suite, unit, floor,
+    p.o. box, industrial estate, industrial park, business park, jalan, lot, calle, c/, avda., avenida, av., plaza, paseo,
+    camino, ctra., carretera, poligono, pol. ind., nave, rue, chemin, allee, route, quai, cours, place, impasse, z.i.,
+    z.a., cedex, postfach, via, viale, piazza, corso, rua, largo, estrada, travessa, praca, postbus`).source +
+    '|(strasse|str\\.|weg|platz|gasse|straat|laan|plein|kade)(?![a-z])',
+);
+
+export const COUNTRY =
+  createPrefixPattern(`united kingdom, united states, usa, uk, england, scotland, wales, ireland,
+  australia, canada, spain, espana, france, germany, deutschland, osterreich, schweiz, suisse, switzerland, italy, italia,
+  portugal, netherlands, the netherlands, nederland, belgie, belgique, belgium`);
+
+export const CONTACT = new RegExp(
+  `@|www\\.|https?:|${createTermPattern('tel, telephone, phone, fax, telefono, telf, tlf, tfno, telefon, telefone, telefoon, e-mail, email').source}`,
+);
+
+export const REGISTRATION =
+  createTermPattern(`registered, reg. no, company no, inscrita, registro mercantil, siret,
+  siren, rcs, capital, hrb, hra, amtsgericht, geschaftsfuhrer, rea, cap. soc., capital social, conservatoria, kvk, abn`);
+
+/** Sentences and stamps that are printed where a name could be. */
+export const COURTESY =
+  createTermPattern(`thank, thanks, welcome, please, copy, original, duplicate, paid, powered by,
+  signature, gracias, bienvenido, copia, merci, bienvenue, duplicata, exemplaire, danke, dank, willkommen, geehrte, grazie,
+  obrigado, duplicado, processado, bedankt, welkom, logo`);
+
+/** Domains that say nothing about their user's name. */
+export const MAIL_PROVIDER =
+  /^(gmail|googlemail|hotmail|outlook|live|yahoo|icloud|aol|gmx|web|t-online|orange|wanadoo|free|libero|sapo|btinternet|mail|email|example|pec|legalmail)$/;
