@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
+  'exifreader',
   'gifted-charts-core',
   'immer',
   'nativewind',

@@ -82,3 +82,8 @@ textarea:focus {
   color: #4f46e5;
   text-align: left;
 }
+
+/* react-native-web paints the thumb of an active Switch teal; on phones it is white. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: white !important;
+}

@@ -1,0 +1,17 @@
+import NetInfo from '@react-native-community/netinfo';
+import {createConnectivity} from './connectivity';
+
+jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn(), addEventListener: jest.fn()}));
+
+it.each([
+  [true, true],
+  [null, true],
+  [false, false],
+])('reports isConnected %s as %s', (isConnected, expected) => {
+  const listener = jest.fn();
+  NetInfo.addEventListener.mockImplementation(nativeListener => nativeListener({isConnected}));
+
+  createConnectivity().subscribe(listener);
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});
