@@ -1,9 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import type {ColorName} from '../theme/themes';
 import {Card, type CardProps} from './Card';
 import {Icon} from './Icon';
 import {Text} from './Text';
+
+/** Of the title and of the subtitle, at the default text size. */
+const MAX_LINE_COUNT = 3;
 
 interface ListRowProps extends Pick<
   CardProps,
@@ -37,18 +40,19 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactElement {
+  const maxLineCount = Math.ceil(MAX_LINE_COUNT * useWindowDimensions().fontScale);
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text variant="title" tone={titleTone} numberOfLines={2} className="shrink">
+          <Text variant="title" tone={titleTone} numberOfLines={maxLineCount} className="shrink">
             {title}
           </Text>
           {titleBadge}
         </View>
         {subtitle ? (
-          <Text variant="detail" tone="muted" numberOfLines={2}>
+          <Text variant="detail" tone="muted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {Easing, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {ThemeScope} from '../../theme/ThemeScope';
 import {ContentInsetContext} from '../ContentInsetContext';
+import {ScrollIntoViewContext} from '../ScrollContent';
 import {LayerIdContext, useOverlayState} from './OverlayContext';
 import {EXIT_DURATION_MS, useModalLayer} from './useModalLayer';
 
@@ -82,7 +83,10 @@ export function AppModal({
                 />
               </Animated.View>
               <Animated.View pointerEvents="box-none" style={[styles.open, contentStyle]}>
-                <ContentInsetContext value={0}>{children}</ContentInsetContext>
+                {/* The scrolling view that contains this modal's element does not contain its content. */}
+                <ContentInsetContext value={0}>
+                  <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
+                </ContentInsetContext>
               </Animated.View>
             </View>
             {renderOverlays(id)}
