@@ -37,6 +37,7 @@ CREATE TABLE supplier_categories (
   FOREIGN KEY (business_id, category_id) REFERENCES categories ON DELETE CASCADE
 );
 
+-- merged_into_id always refers to a product that is not merged itself, so one lookup resolves an old id.
 CREATE TABLE products (
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
   id uuid NOT NULL,
@@ -47,24 +48,29 @@ CREATE TABLE products (
   archived boolean NOT NULL DEFAULT false,
   merged_into_id uuid,
   PRIMARY KEY (business_id, id),
-  FOREIGN KEY (business_id, category_id) REFERENCES categories,
+  FOREIGN KEY (business_id, category_id) REFERENCES categories DEFERRABLE,
   FOREIGN KEY (business_id, merged_into_id) REFERENCES products ON DELETE CASCADE
 );
 CREATE INDEX ON products (business_id, normalized_name, id);
-CREATE INDEX ON products (business_id, category_id);
+CREATE INDEX ON products (business_id, category_id, normalized_name, id);
 CREATE INDEX ON products (business_id, merged_into_id) WHERE merged_into_id IS NOT NULL;
 CREATE INDEX ON products USING gin (business_id, normalized_name gin_trgm_ops);
 
 -- supplier_id is null for an alias that the user typed on the product.
 CREATE TABLE product_aliases (
   business_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
   product_id uuid NOT NULL,
   supplier_id uuid,
   text text NOT NULL,
   alias_key text NOT NULL,
   pack_quantity numeric(18, 4),
   pack_unit measurement_unit,
+  billed_unit measurement_unit,
+  printed_pack_quantity numeric(18, 4),
+  printed_pack_unit measurement_unit,
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (business_id, id),
   FOREIGN KEY (business_id, product_id) REFERENCES products ON DELETE CASCADE,
   FOREIGN KEY (business_id, supplier_id) REFERENCES suppliers ON DELETE CASCADE
 );

@@ -70,6 +70,323 @@ const injectedRtkApi = api.injectEndpoints({
     declineInvitation: build.mutation<DeclineInvitationApiResponse, DeclineInvitationApiArg>({
       query: queryArg => ({url: `/invitations/${queryArg.id}`, method: 'DELETE'}),
     }),
+    listCategories: build.query<ListCategoriesApiResponse, ListCategoriesApiArg>({
+      query: queryArg => ({
+        url: `/categories`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    createCategory: build.mutation<CreateCategoryApiResponse, CreateCategoryApiArg>({
+      query: queryArg => ({
+        url: `/categories`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    createCategories: build.mutation<CreateCategoriesApiResponse, CreateCategoriesApiArg>({
+      query: queryArg => ({
+        url: `/categories/batch`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getCategory: build.query<GetCategoryApiResponse, GetCategoryApiArg>({
+      query: queryArg => ({
+        url: `/categories/${queryArg.id}`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    updateCategory: build.mutation<UpdateCategoryApiResponse, UpdateCategoryApiArg>({
+      query: queryArg => ({
+        url: `/categories/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    deleteCategory: build.mutation<DeleteCategoryApiResponse, DeleteCategoryApiArg>({
+      query: queryArg => ({
+        url: `/categories/${queryArg.id}`,
+        method: 'DELETE',
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    listSuppliers: build.query<ListSuppliersApiResponse, ListSuppliersApiArg>({
+      query: queryArg => ({
+        url: `/suppliers`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          archived: queryArg.archived,
+        },
+      }),
+    }),
+    createSupplier: build.mutation<CreateSupplierApiResponse, CreateSupplierApiArg>({
+      query: queryArg => ({
+        url: `/suppliers`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getSupplier: build.query<GetSupplierApiResponse, GetSupplierApiArg>({
+      query: queryArg => ({
+        url: `/suppliers/${queryArg.id}`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    updateSupplier: build.mutation<UpdateSupplierApiResponse, UpdateSupplierApiArg>({
+      query: queryArg => ({
+        url: `/suppliers/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    deleteSupplier: build.mutation<DeleteSupplierApiResponse, DeleteSupplierApiArg>({
+      query: queryArg => ({
+        url: `/suppliers/${queryArg.id}`,
+        method: 'DELETE',
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+      query: queryArg => ({
+        url: `/products`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          archived: queryArg.archived,
+          categoryId: queryArg.categoryId,
+          supplierId: queryArg.supplierId,
+        },
+      }),
+    }),
+    createProduct: build.mutation<CreateProductApiResponse, CreateProductApiArg>({
+      query: queryArg => ({
+        url: `/products`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    assignCategory: build.mutation<AssignCategoryApiResponse, AssignCategoryApiArg>({
+      query: queryArg => ({
+        url: `/products/assign-category`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+      query: queryArg => ({
+        url: `/products/${queryArg.id}`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    updateProduct: build.mutation<UpdateProductApiResponse, UpdateProductApiArg>({
+      query: queryArg => ({
+        url: `/products/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    deleteProduct: build.mutation<DeleteProductApiResponse, DeleteProductApiArg>({
+      query: queryArg => ({
+        url: `/products/${queryArg.id}`,
+        method: 'DELETE',
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    mergeProduct: build.mutation<MergeProductApiResponse, MergeProductApiArg>({
+      query: queryArg => ({
+        url: `/products/${queryArg.id}/merge`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    listProductPrices: build.query<ListProductPricesApiResponse, ListProductPricesApiArg>({
+      query: queryArg => ({
+        url: `/products/${queryArg.id}/prices`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listProductAliases: build.query<ListProductAliasesApiResponse, ListProductAliasesApiArg>({
+      query: queryArg => ({
+        url: `/products/${queryArg.id}/aliases`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    createProductAlias: build.mutation<CreateProductAliasApiResponse, CreateProductAliasApiArg>({
+      query: queryArg => ({
+        url: `/products/${queryArg.id}/aliases`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    deleteProductAlias: build.mutation<DeleteProductAliasApiResponse, DeleteProductAliasApiArg>({
+      query: queryArg => ({
+        url: `/products/${queryArg.id}/aliases/${queryArg.aliasId}`,
+        method: 'DELETE',
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+      query: queryArg => ({
+        url: `/alerts`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          unread: queryArg.unread,
+          sort: queryArg.sort,
+        },
+      }),
+    }),
+    markAllAlertsRead: build.mutation<MarkAllAlertsReadApiResponse, MarkAllAlertsReadApiArg>({
+      query: queryArg => ({
+        url: `/alerts/mark-all-read`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getAlert: build.query<GetAlertApiResponse, GetAlertApiArg>({
+      query: queryArg => ({
+        url: `/alerts/${queryArg.id}`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    updateAlert: build.mutation<UpdateAlertApiResponse, UpdateAlertApiArg>({
+      query: queryArg => ({
+        url: `/alerts/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+      query: queryArg => ({
+        url: `/home`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+      }),
+    }),
+    getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+      query: queryArg => ({
+        url: `/reports`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+          supplierId: queryArg.supplierId,
+          categoryId: queryArg.categoryId,
+          currency: queryArg.currency,
+          group: queryArg.group,
+        },
+      }),
+    }),
+    exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+      query: queryArg => ({
+        url: `/reports/export`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+          supplierId: queryArg.supplierId,
+          categoryId: queryArg.categoryId,
+          currency: queryArg.currency,
+          group: queryArg.group,
+          locale: queryArg.locale,
+        },
+      }),
+    }),
+    exportInvoiceLines: build.query<ExportInvoiceLinesApiResponse, ExportInvoiceLinesApiArg>({
+      query: queryArg => ({
+        url: `/reports/invoice-lines`,
+        headers: {
+          businessId: queryArg.businessId,
+        },
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+          supplierId: queryArg.supplierId,
+          categoryId: queryArg.categoryId,
+          currency: queryArg.currency,
+          locale: queryArg.locale,
+        },
+      }),
+    }),
     listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
       query: queryArg => ({
         url: `/invoices`,
@@ -319,6 +636,209 @@ export type DeclineInvitationApiResponse = unknown;
 export type DeclineInvitationApiArg = {
   id: string;
 };
+export type ListCategoriesApiResponse = /** status 200 Success */ CategoryPage;
+export type ListCategoriesApiArg = {
+  businessId: string;
+};
+export type CreateCategoryApiResponse = /** status 201 Success */ Category;
+export type CreateCategoryApiArg = {
+  businessId: string;
+  body: CategoryCreation;
+};
+export type CreateCategoriesApiResponse = /** status 201 Success */ CategoryPage;
+export type CreateCategoriesApiArg = {
+  businessId: string;
+  body: CategoryBatch;
+};
+export type GetCategoryApiResponse = /** status 200 Success */ Category;
+export type GetCategoryApiArg = {
+  id: string;
+  businessId: string;
+};
+export type UpdateCategoryApiResponse = /** status 200 Success */ Category;
+export type UpdateCategoryApiArg = {
+  id: string;
+  businessId: string;
+  body: CategoryUpdate;
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  id: string;
+  businessId: string;
+};
+export type ListSuppliersApiResponse = /** status 200 Success */ SupplierPage;
+export type ListSuppliersApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  /** true lists only archived records; the default lists the others. */
+  archived?: 'true' | 'false';
+  businessId: string;
+};
+export type CreateSupplierApiResponse = /** status 201 Success */ Supplier;
+export type CreateSupplierApiArg = {
+  businessId: string;
+  body: SupplierCreation;
+};
+export type GetSupplierApiResponse = /** status 200 Success */ SupplierDetail;
+export type GetSupplierApiArg = {
+  id: string;
+  businessId: string;
+};
+export type UpdateSupplierApiResponse = /** status 200 Success */ Supplier;
+export type UpdateSupplierApiArg = {
+  id: string;
+  businessId: string;
+  body: SupplierUpdate;
+};
+export type DeleteSupplierApiResponse = unknown;
+export type DeleteSupplierApiArg = {
+  id: string;
+  businessId: string;
+};
+export type ListProductsApiResponse = /** status 200 Success */ ProductPage;
+export type ListProductsApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  /** true lists only archived records; the default lists the others. */
+  archived?: 'true' | 'false';
+  /** A category's id, or "uncategorized". */
+  categoryId?: string | 'uncategorized';
+  /** Lists the products with a price from this supplier; lastPrice is this supplier's. */
+  supplierId?: string;
+  businessId: string;
+};
+export type CreateProductApiResponse = /** status 201 Success */ Product;
+export type CreateProductApiArg = {
+  businessId: string;
+  body: ProductCreation;
+};
+export type AssignCategoryApiResponse = unknown;
+export type AssignCategoryApiArg = {
+  businessId: string;
+  body: CategoryAssignment;
+};
+export type GetProductApiResponse = /** status 200 Success */ ProductDetail;
+export type GetProductApiArg = {
+  id: string;
+  businessId: string;
+};
+export type UpdateProductApiResponse = /** status 200 Success */ Product;
+export type UpdateProductApiArg = {
+  id: string;
+  businessId: string;
+  body: ProductUpdate;
+};
+export type DeleteProductApiResponse = unknown;
+export type DeleteProductApiArg = {
+  id: string;
+  businessId: string;
+};
+export type MergeProductApiResponse = /** status 200 Success */ Product;
+export type MergeProductApiArg = {
+  id: string;
+  businessId: string;
+  body: ProductMerge;
+};
+export type ListProductPricesApiResponse = /** status 200 Success */ PriceEntryPage;
+export type ListProductPricesApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+  businessId: string;
+};
+export type ListProductAliasesApiResponse = /** status 200 Success */ ProductAliasPage;
+export type ListProductAliasesApiArg = {
+  id: string;
+  businessId: string;
+};
+export type CreateProductAliasApiResponse = /** status 201 Success */ ProductAlias;
+export type CreateProductAliasApiArg = {
+  id: string;
+  businessId: string;
+  body: ProductAliasCreation;
+};
+export type DeleteProductAliasApiResponse = unknown;
+export type DeleteProductAliasApiArg = {
+  id: string;
+  aliasId: string;
+  businessId: string;
+};
+export type ListAlertsApiResponse = /** status 200 Success */ PriceAlertPage;
+export type ListAlertsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** true lists only unread alerts. */
+  unread?: 'true' | 'false';
+  /** date (the default) is newest first. cost is by monthlyCost, over the alerts of the last 90 days. */
+  sort?: 'date' | 'cost';
+  businessId: string;
+};
+export type MarkAllAlertsReadApiResponse = unknown;
+export type MarkAllAlertsReadApiArg = {
+  businessId: string;
+  body: MarkAllAlertsRead;
+};
+export type GetAlertApiResponse = /** status 200 Success */ PriceAlert;
+export type GetAlertApiArg = {
+  id: string;
+  businessId: string;
+};
+export type UpdateAlertApiResponse = /** status 200 Success */ PriceAlert;
+export type UpdateAlertApiArg = {
+  id: string;
+  businessId: string;
+  body: PriceAlertUpdate;
+};
+export type GetHomeApiResponse = /** status 200 Success */ Home;
+export type GetHomeApiArg = {
+  businessId: string;
+};
+export type GetReportApiResponse = /** status 200 Success */ Report;
+export type GetReportApiArg = {
+  /** Inclusive. Without it, the period has no start. */
+  from?: string;
+  /** Inclusive. Without it, the period has no end. */
+  to?: string;
+  supplierId?: string;
+  /** A category's id, or "uncategorized". */
+  categoryId?: string | 'uncategorized';
+  currency?: string;
+  /** The default is month. */
+  group?: 'supplier' | 'category' | 'month' | 'year';
+  businessId: string;
+};
+export type ExportReportApiResponse = /** status 200 Success */ Blob;
+export type ExportReportApiArg = {
+  /** Inclusive. Without it, the period has no start. */
+  from?: string;
+  /** Inclusive. Without it, the period has no end. */
+  to?: string;
+  supplierId?: string;
+  /** A category's id, or "uncategorized". */
+  categoryId?: string | 'uncategorized';
+  currency?: string;
+  /** The default is month. */
+  group?: 'supplier' | 'category' | 'month' | 'year';
+  /** A BCP 47 tag. A locale with a decimal comma gives semicolons and decimal commas. */
+  locale?: string;
+  businessId: string;
+};
+export type ExportInvoiceLinesApiResponse = /** status 200 Success */ Blob;
+export type ExportInvoiceLinesApiArg = {
+  /** Inclusive. Without it, the period has no start. */
+  from?: string;
+  /** Inclusive. Without it, the period has no end. */
+  to?: string;
+  supplierId?: string;
+  /** A category's id, or "uncategorized". */
+  categoryId?: string | 'uncategorized';
+  currency?: string;
+  /** A BCP 47 tag. A locale with a decimal comma gives semicolons and decimal commas. */
+  locale?: string;
+  businessId: string;
+};
 export type ListInvoicesApiResponse = /** status 200 Success */ InvoicePage;
 export type ListInvoicesApiArg = {
   cursor?: string;
@@ -549,7 +1069,453 @@ export type MembershipPage = {
 export type InvitationRequest = {
   email: string;
 };
+export type Category = {
+  id: string;
+  businessId: string;
+  name: string;
+  productCount: number;
+};
+export type CategoryPage = {
+  items: Category[];
+  nextCursor: string | null;
+};
+export type CategoryCreation = {
+  id?: string;
+  name: string;
+};
+export type CategoryBatch = {
+  categories: CategoryCreation[];
+};
+export type CategoryUpdate = {
+  name: string;
+};
+export type Channel = 'whatsapp' | 'email';
+export type Supplier = {
+  id: string;
+  businessId: string;
+  name: string;
+  contactName: string | null;
+  phone: string | null;
+  email: string | null;
+  taxId: string | null;
+  preferredChannel: Channel;
+  categoryIds: string[];
+  archived: boolean;
+  /** The date of the latest confirmed invoice. */
+  lastInvoiceDate: string | null;
+};
+export type SupplierPage = {
+  items: Supplier[];
+  nextCursor: string | null;
+};
+export type SupplierCreation = {
+  name: string;
+  contactName?: string | null;
+  phone?: string | null;
+  email?: string | null;
+  taxId?: string | null;
+  preferredChannel?: Channel;
+  categoryIds?: string[];
+  archived?: boolean;
+  id?: string;
+};
+export type SupplierSpend = {
+  currency: string;
+  total: string;
+  invoiceCount: number;
+  /** Every YYYY-MM, oldest first. */
+  months: {
+    month: string;
+    total: string;
+  }[];
+};
+export type Unit = 'kg' | 'g' | 'lb' | 'oz' | 'l' | 'ml' | 'gal' | 'unit' | 'case';
+export type Product = {
+  id: string;
+  businessId: string;
+  name: string;
+  categoryId: string | null;
+  categoryName: string | null;
+  baseUnit: Unit;
+  aliases: string[];
+  archived: boolean;
+  lastPrice: {
+    /** Equal for prices of one supplier, currency and tax basis. */
+    seriesKey: string;
+    supplierId: string;
+    supplierName: string;
+    currency: string;
+    includesTax: boolean;
+    invoiceId: string;
+    invoiceNumber: string | null;
+    date: string;
+    /** Per the product's baseUnit. */
+    normalizedPrice: string;
+    /** Per unit, as billed. */
+    unitPrice: string;
+    unit: Unit;
+    /** Against the previous price of the series, if there is one. */
+    changePct: string | null;
+    /** The latest prices of the series up to this one, oldest first. */
+    recentPrices: string[];
+  } | null;
+};
 export type InvoiceStatus = 'processing' | 'review' | 'confirmed' | 'failed';
+export type InvoiceSummary = {
+  id: string;
+  status: InvoiceStatus;
+  failureReason:
+    | (
+        | 'no_invoice_found'
+        | 'unreadable_file'
+        | 'encrypted_pdf'
+        | 'too_many_pages'
+        | 'too_many_lines'
+        | 'timeout'
+        | 'internal_error'
+        | null
+      )
+    | null;
+  supplierId: string | null;
+  /** The name on the page while supplierId is null. */
+  supplierName: string | null;
+  number: string | null;
+  date: string | null;
+  currency: string;
+  total: string | null;
+  pageCount: number;
+  alertCount: number;
+  version: number;
+  createdAt: string;
+};
+export type SupplierDetail = {
+  id: string;
+  businessId: string;
+  name: string;
+  contactName: string | null;
+  phone: string | null;
+  email: string | null;
+  taxId: string | null;
+  preferredChannel: Channel;
+  categoryIds: string[];
+  archived: boolean;
+  /** The date of the latest confirmed invoice. */
+  lastInvoiceDate: string | null;
+  /** A supplier in use can be archived, not deleted. */
+  isInUse: boolean;
+  /** One for each currency with invoices, the business's first. */
+  spend: SupplierSpend[];
+  /** listProducts with this supplierId continues from nextCursor. */
+  products: {
+    items: Product[];
+    nextCursor: string | null;
+  };
+  recentInvoices: InvoiceSummary[];
+};
+export type SupplierUpdate = {
+  name?: string;
+  contactName?: string | null;
+  phone?: string | null;
+  email?: string | null;
+  taxId?: string | null;
+  preferredChannel?: Channel;
+  categoryIds?: string[];
+  archived?: boolean;
+};
+export type ProductPage = {
+  items: Product[];
+  nextCursor: string | null;
+};
+export type ProductCreation = {
+  name: string;
+  baseUnit: Unit;
+  categoryId?: string | null;
+  archived?: boolean;
+  id?: string;
+};
+export type CategoryAssignment = {
+  productIds: string[];
+  categoryId: string | null;
+};
+export type SupplierPrice = {
+  /** Equal for prices of one supplier, currency and tax basis. */
+  seriesKey: string;
+  supplierId: string;
+  supplierName: string;
+  currency: string;
+  includesTax: boolean;
+  invoiceId: string;
+  invoiceNumber: string | null;
+  date: string;
+  /** Per the product's baseUnit. */
+  normalizedPrice: string;
+  /** Per unit, as billed. */
+  unitPrice: string;
+  unit: Unit;
+  /** Against the previous price of the series, if there is one. */
+  changePct: string | null;
+  isCheapest: boolean;
+  /** On the cheapest price: the saving from buying everything at it. */
+  monthlySaving: string | null;
+};
+export type PriceEntry = {
+  /** Equal for prices of one supplier, currency and tax basis. */
+  seriesKey: string;
+  supplierId: string;
+  supplierName: string;
+  currency: string;
+  includesTax: boolean;
+  invoiceId: string;
+  invoiceNumber: string | null;
+  date: string;
+  /** Per the product's baseUnit. */
+  normalizedPrice: string;
+  /** Per unit, as billed. */
+  unitPrice: string;
+  unit: Unit;
+  /** Against the previous price of the series, if there is one. */
+  changePct: string | null;
+};
+export type ProductDetail = {
+  id: string;
+  businessId: string;
+  name: string;
+  categoryId: string | null;
+  categoryName: string | null;
+  baseUnit: Unit;
+  aliases: string[];
+  archived: boolean;
+  lastPrice: {
+    /** Equal for prices of one supplier, currency and tax basis. */
+    seriesKey: string;
+    supplierId: string;
+    supplierName: string;
+    currency: string;
+    includesTax: boolean;
+    invoiceId: string;
+    invoiceNumber: string | null;
+    date: string;
+    /** Per the product's baseUnit. */
+    normalizedPrice: string;
+    /** Per unit, as billed. */
+    unitPrice: string;
+    unit: Unit;
+    /** Against the previous price of the series, if there is one. */
+    changePct: string | null;
+    /** The latest prices of the series up to this one, oldest first. */
+    recentPrices: string[];
+  } | null;
+  /** A product in use can be archived, not deleted. */
+  isInUse: boolean;
+  /** In baseUnit; null without a purchase in the last 90 days. */
+  monthlyQuantity: string | null;
+  /** The last price of each series: the cheapest, then newest first. */
+  supplierPrices: SupplierPrice[];
+  /** Newest first; listProductPrices continues from nextCursor. */
+  priceHistory: {
+    items: PriceEntry[];
+    nextCursor: string | null;
+  };
+  latestAlert: {
+    id: string;
+    businessId: string;
+    productId: string;
+    productName: string;
+    baseUnit: Unit;
+    supplierId: string;
+    supplierName: string;
+    currency: string;
+    includesTax: boolean;
+    invoiceId: string;
+    invoiceNumber: string | null;
+    date: string;
+    previousInvoiceId: string;
+    previousInvoiceNumber: string | null;
+    previousDate: string;
+    /** Per baseUnit. */
+    previousPrice: string;
+    /** Per baseUnit. */
+    newPrice: string;
+    changePct: string;
+    /** The latest prices of the series up to this one, oldest first. */
+    recentPrices: string[];
+    /** Null when the series has no purchase in the last 90 days. */
+    monthlyCost: string | null;
+    cheaperSupplier: {
+      supplierId: string;
+      supplierName: string;
+      normalizedPrice: string;
+      date: string;
+    } | null;
+    read: boolean;
+    createdAt: string;
+  } | null;
+};
+export type ProductUpdate = {
+  name?: string;
+  baseUnit?: Unit;
+  categoryId?: string | null;
+  archived?: boolean;
+};
+export type ProductMerge = {
+  /** The product that remains. The base units must convert into each other. */
+  targetId: string;
+};
+export type PriceEntryPage = {
+  items: PriceEntry[];
+  nextCursor: string | null;
+};
+export type ProductAlias = {
+  id: string;
+  text: string;
+  /** Null for an alias that the user typed. */
+  supplierId: string | null;
+  supplierName: string | null;
+  packQuantity: string | null;
+  packUnit: ('kg' | 'g' | 'lb' | 'oz' | 'l' | 'ml' | 'gal' | 'unit' | 'case' | null) | null;
+};
+export type ProductAliasPage = {
+  items: ProductAlias[];
+  nextCursor: string | null;
+};
+export type ProductAliasCreation = {
+  id?: string;
+  text: string;
+};
+export type PriceAlert = {
+  id: string;
+  businessId: string;
+  productId: string;
+  productName: string;
+  baseUnit: Unit;
+  supplierId: string;
+  supplierName: string;
+  currency: string;
+  includesTax: boolean;
+  invoiceId: string;
+  invoiceNumber: string | null;
+  date: string;
+  previousInvoiceId: string;
+  previousInvoiceNumber: string | null;
+  previousDate: string;
+  /** Per baseUnit. */
+  previousPrice: string;
+  /** Per baseUnit. */
+  newPrice: string;
+  changePct: string;
+  /** The latest prices of the series up to this one, oldest first. */
+  recentPrices: string[];
+  /** Null when the series has no purchase in the last 90 days. */
+  monthlyCost: string | null;
+  cheaperSupplier: {
+    supplierId: string;
+    supplierName: string;
+    normalizedPrice: string;
+    date: string;
+  } | null;
+  read: boolean;
+  createdAt: string;
+};
+export type PriceAlertPage = {
+  items: PriceAlert[];
+  nextCursor: string | null;
+  unreadAlertCount: number;
+  /** The greatest createdAt of all unread alerts: the createdUntil of markAllAlertsRead. */
+  latestUnreadCreatedAt: string | null;
+};
+export type MarkAllAlertsRead = {
+  /** Alerts created after this instant stay unread. */
+  createdUntil: string;
+};
+export type PriceAlertUpdate = {
+  read: boolean;
+};
+export type MonthSpend = {
+  currency: string;
+  /** Confirmed invoice totals of this month. */
+  total: string;
+  /** The same, from the first of last month to comparisonDate. */
+  previousTotal: string;
+  /** Null unless previousTotal > 0. */
+  changePct: string | null;
+};
+export type PriceIncreaseCost = {
+  currency: string;
+  includesTax: boolean;
+  monthlyCost: string;
+  productCount: number;
+};
+export type Home = {
+  /** In the business's time zone. */
+  today: string;
+  /** The same day of last month. */
+  comparisonDate: string;
+  /** In the business's currency. */
+  monthSpend: {
+    currency: string;
+    /** Confirmed invoice totals of this month. */
+    total: string;
+    /** The same, from the first of last month to comparisonDate. */
+    previousTotal: string;
+    /** Null unless previousTotal > 0. */
+    changePct: string | null;
+  };
+  otherCurrencySpend: MonthSpend[];
+  /** One for each currency and tax basis: the business's currency first, then without tax first. */
+  priceIncreaseCosts: PriceIncreaseCost[];
+  unreadAlertCount: number;
+  /** The greatest createdAt of all unread alerts: the createdUntil of markAllAlertsRead. */
+  latestUnreadCreatedAt: string | null;
+  /** The newest 3. */
+  unreadAlerts: PriceAlert[];
+  openOrderCount: number;
+  reviewInvoiceCount: number;
+  failedInvoiceCount: number;
+  recentInvoices: InvoiceSummary[];
+};
+export type ReportGroup = 'supplier' | 'category' | 'month' | 'year';
+export type ReportRow = {
+  /** A supplier's or category's id, "uncategorized", "tax_and_other", YYYY-MM or YYYY. */
+  key: string;
+  label: string;
+  lineTotalSum: string;
+  invoiceTotalSum: string;
+};
+export type ReportTotals = {
+  lineTotalSum: string;
+  invoiceTotalSum: string;
+};
+export type PriceIncrease = {
+  productId: string;
+  productName: string;
+  baseUnit: Unit;
+  supplierId: string;
+  supplierName: string;
+  includesTax: boolean;
+  /** Per baseUnit. */
+  firstPrice: string;
+  /** Per baseUnit. */
+  lastPrice: string;
+  changePct: string;
+};
+export type Report = {
+  group: ReportGroup;
+  /** The currency of every amount in the report. */
+  currency: string;
+  /** The currencies of the confirmed invoices in the period. */
+  currencies: string[];
+  /** Rows with data only: months and years ascending, others largest first. */
+  rows: ReportRow[];
+  totals: ReportTotals;
+  /** The spend-weighted change over the products bought at both ends of the period. */
+  priceChange: {
+    changePct: string;
+    productCount: number;
+    firstDate: string;
+    lastDate: string;
+  } | null;
+  topPriceIncreases: PriceIncrease[];
+};
 export type InvoiceListItem = {
   id: string;
   status: InvoiceStatus;
@@ -617,7 +1583,6 @@ export type InvoicePageImage = {
   width: number;
   height: number;
 };
-export type Unit = 'kg' | 'g' | 'lb' | 'oz' | 'l' | 'ml' | 'gal' | 'unit' | 'case';
 export type LineProduct = {
   id: string;
   name: string;
@@ -675,41 +1640,6 @@ export type InvoiceLine = {
     width: number;
     height: number;
   } | null;
-};
-export type CheaperSupplier = {
-  supplierId: string;
-  supplierName: string;
-  normalizedPrice: string;
-  date: string;
-} | null;
-export type PriceAlert = {
-  id: string;
-  businessId: string;
-  productId: string;
-  productName: string;
-  baseUnit: Unit;
-  supplierId: string;
-  supplierName: string;
-  currency: string;
-  includesTax: boolean;
-  invoiceId: string;
-  invoiceNumber: string | null;
-  date: string;
-  previousInvoiceId: string;
-  previousInvoiceNumber: string | null;
-  previousDate: string;
-  /** Per baseUnit. */
-  previousPrice: string;
-  /** Per baseUnit. */
-  newPrice: string;
-  changePct: string;
-  /** The latest prices of the series up to this one, oldest first. */
-  recentPrices: string[];
-  /** Null when the series has no purchase in the last 90 days. */
-  monthlyCost: string | null;
-  cheaperSupplier: CheaperSupplier;
-  read: boolean;
-  createdAt: string;
 };
 export type Invoice = {
   id: string;
@@ -894,7 +1824,6 @@ export type ConfirmationRequest = {
   version?: number;
 };
 export type OrderStatus = 'draft' | 'sent' | 'received' | 'cancelled';
-export type Channel = 'whatsapp' | 'email';
 export type OrderSummary = {
   id: string;
   businessId: string;

@@ -1,0 +1,184 @@
+import {queryOptionalRow, queryRow, queryRows, type Database} from '../../db/query.ts';
+import {getLocalDate} from '../../domain/calendar.ts';
+import {AMOUNT_SCALE} from '../../domain/decimal.ts';
+import {CHEAPEST_WINDOW_DAYS, QUANTITY_WINDOW_DAYS} from '../../domain/priceWindows.ts';
+import type {Business} from '../businesses/schemas.ts';
+import {
+  buildMonthlyQuantity,
+  buildPreviousPoint,
+  buildRecentPrices,
+  buildSeriesSource,
+  NEWEST_FIRST,
+} from '../products/seriesSql.ts';
+import type {PriceAlert, UnreadSummary} from './schemas.ts';
+
+// In the queries that return a PriceAlert, $1 is the business's id and $2 is its local date.
+
+interface PageOptions<SortKey> {
+  isUnreadOnly: boolean;
+  limit: number;
+  after: SortKey | null;
+}
+/** date and id. */
+export type DateSortKey = [string, string];
+/** currency, monthly cost and id. */
+export type CostSortKey = [string, string, string];
+
+/** The price point that raised the alert `a`. OFFSET 0 keeps the planner from scanning all points for a hash join. */
+export const ALERT_POINT = `LATERAL (
+  SELECT * FROM price_points WHERE business_id = $1 AND invoice_id = a.invoice_id AND product_id = a.product_id OFFSET 0
+) point`;
+
+const MONTHLY_COST = `round((a.new_price - a.previous_price)
+  * ${buildMonthlyQuantity(buildSeriesSource('point'), '$2')}, ${AMOUNT_SCALE})`;
+
+const CHEAPER_SUPPLIER = `(
+  SELECT json_build_object('supplierId', other.id, 'supplierName', other.name,
+    'normalizedPrice', trim_scale(latest.normalized_price)::text, 'date', latest.date)
+  FROM (SELECT DISTINCT ON (supplier_id) supplier_id, normalized_price, date FROM price_points
+        WHERE business_id = $1 AND product_id = a.product_id AND supplier_id <> a.supplier_id
+          AND currency = point.currency AND includes_tax = point.includes_tax
+          AND date > $2::date - ${CHEAPEST_WINDOW_DAYS}
+        ORDER BY supplier_id, ${NEWEST_FIRST}) latest
+  JOIN suppliers other ON other.business_id = $1 AND other.id = latest.supplier_id AND NOT other.archived
+  WHERE latest.normalized_price < a.new_price
+  ORDER BY latest.normalized_price, latest.date DESC LIMIT 1)`;
+
+/** Selects a PriceAlert for each row of price_alerts that the query `alerts` returns. */
+function buildAlertQuery(alerts: string, order: string): string {
+  return `
+    SELECT a.id, a.business_id, a.product_id, p.name AS product_name, p.base_unit, a.supplier_id,
+      s.name AS supplier_name, point.currency, point.includes_tax, a.invoice_id, a.date,
+      (SELECT number FROM invoices WHERE business_id = $1 AND id = a.invoice_id) AS invoice_number,
+      previous.invoice_id AS previous_invoice_id, previous.date AS previous_date,
+      (SELECT number FROM invoices WHERE business_id = $1 AND id = previous.invoice_id) AS previous_invoice_number,
+      trim_scale(a.previous_price) AS previous_price, trim_scale(a.new_price) AS new_price, a.change_pct,
+      a.read, a.created_at, ${buildRecentPrices('point')} AS recent_prices, ${MONTHLY_COST} AS monthly_cost,
+      ${CHEAPER_SUPPLIER} AS cheaper_supplier
+    FROM (${alerts}) a
+    JOIN products p ON p.business_id = $1 AND p.id = a.product_id
+    JOIN suppliers s ON s.business_id = $1 AND s.id = a.supplier_id,
+    ${ALERT_POINT}, LATERAL ${buildPreviousPoint('point')} previous
+    ORDER BY ${order}`;
+}
+
+function getBusinessValues(business: Business): [string, string] {
+  return [business.id, getLocalDate(new Date(), business.timeZone)];
+}
+
+const BUSINESS_ALERTS = 'SELECT * FROM price_alerts WHERE business_id = $1';
+
+export function selectAlertById(db: Database, business: Business, id: string): Promise<PriceAlert | null> {
+  return queryOptionalRow(db, buildAlertQuery(`${BUSINESS_ALERTS} AND id = $3`, 'a.id'), [
+    ...getBusinessValues(business),
+    id,
+  ]);
+}
+
+/** Largest change first. */
+export function selectAlertsByInvoice(
+  db: Database,
+  business: Business,
+  invoiceId: string,
+): Promise<PriceAlert[]> {
+  return queryRows(db, buildAlertQuery(`${BUSINESS_ALERTS} AND invoice_id = $3`, 'a.change_pct DESC, a.id'), [
+    ...getBusinessValues(business),
+    invoiceId,
+  ]);
+}
+
+export function selectLatestAlert(
+  db: Database,
+  business: Business,
+  productId: string,
+): Promise<PriceAlert | null> {
+  return queryOptionalRow(
+    db,
+    buildAlertQuery(
+      `${BUSINESS_ALERTS} AND product_id = $3 ORDER BY date DESC, created_at DESC LIMIT 1`,
+      'a.id',
+    ),
+    [...getBusinessValues(business), productId],
+  );
+}
+
+/** Returns up to limit + 1 rows, newest first. */
+export function selectAlertsByDate(
+  db: Database,
+  business: Business,
+  {isUnreadOnly, limit, after}: PageOptions<DateSortKey>,
+): Promise<PriceAlert[]> {
+  return queryRows(
+    db,
+    buildAlertQuery(
+      `${BUSINESS_ALERTS} AND (NOT $3 OR NOT read) AND ($4::date IS NULL OR (date, id) < ($4, $5))
+       ORDER BY date DESC, id DESC LIMIT $6`,
+      'a.date DESC, a.id DESC',
+    ),
+    [...getBusinessValues(business), isUnreadOnly, after?.[0], after?.[1], limit + 1],
+  );
+}
+
+/** Returns up to limit + 1 rows: the business's currency, then each other currency, costliest first in each. */
+export function selectAlertsByCost(
+  db: Database,
+  business: Business,
+  {isUnreadOnly, limit, after}: PageOptions<CostSortKey>,
+): Promise<PriceAlert[]> {
+  return queryRows(
+    db,
+    buildAlertQuery(
+      `WITH costs AS MATERIALIZED (
+         SELECT a.id, point.currency = $8 AS is_business_currency, point.currency, ${MONTHLY_COST} AS cost
+         FROM price_alerts a, ${ALERT_POINT}
+         WHERE a.business_id = $1 AND a.date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT a.read))
+       SELECT price_alerts.* FROM price_alerts WHERE business_id = $1 AND id = ANY (ARRAY(
+         SELECT id FROM costs
+         WHERE $4::text IS NULL OR (is_business_currency, currency, cost, id) < ($4 = $8, $4, $5, $6)
+         ORDER BY is_business_currency DESC, currency DESC, cost DESC, id DESC LIMIT $7))`,
+      'point.currency = $8 DESC, point.currency DESC, monthly_cost DESC, a.id DESC',
+    ),
+    [
+      ...getBusinessValues(business),
+      isUnreadOnly,
+      after?.[0],
+      after?.[1],
+      after?.[2],
+      limit + 1,
+      business.currency,
+    ],
+  );
+}
+
+export function selectUnreadSummary(db: Database, businessId: string): Promise<UnreadSummary> {
+  return queryRow(
+    db,
+    `SELECT count(*)::integer AS unread_alert_count, max(created_at) AS latest_unread_created_at
+     FROM price_alerts WHERE business_id = $1 AND NOT read`,
+    [businessId],
+  );
+}
+
+export async function updateAlertRead(
+  db: Database,
+  businessId: string,
+  id: string,
+  read: boolean,
+): Promise<void> {
+  await db.query('UPDATE price_alerts SET read = $3 WHERE business_id = $1 AND id = $2', [
+    businessId,
+    id,
+    read,
+  ]);
+}
+
+export async function updateAlertsReadUntil(
+  db: Database,
+  businessId: string,
+  createdUntil: string,
+): Promise<void> {
+  await db.query(
+    'UPDATE price_alerts SET read = true WHERE business_id = $1 AND NOT read AND created_at <= $2',
+    [businessId, createdUntil],
+  );
+}

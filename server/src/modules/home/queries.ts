@@ -1,0 +1,70 @@
+import {queryRow, queryRows, type Database} from '../../db/query.ts';
+import {AMOUNT_SCALE} from '../../domain/decimal.ts';
+import {RECENT_INCREASE_WINDOW_DAYS} from '../../domain/priceWindows.ts';
+import {ALERT_POINT} from '../alerts/queries.ts';
+import type {Business} from '../businesses/schemas.ts';
+import {buildMonthlyQuantity, buildSeriesSource, NEWEST_FIRST} from '../products/seriesSql.ts';
+import type {Home, MonthSpend, PriceIncreaseCost} from './schemas.ts';
+
+type StatusCounts = Pick<Home, 'openOrderCount' | 'reviewInvoiceCount' | 'failedInvoiceCount'>;
+
+export function selectStatusCounts(db: Database, businessId: string): Promise<StatusCounts> {
+  return queryRow(
+    db,
+    `SELECT
+       (SELECT count(*)::integer FROM purchase_orders WHERE business_id = $1 AND status = 'sent') AS open_order_count,
+       (SELECT count(*)::integer FROM invoices WHERE business_id = $1 AND status = 'review') AS review_invoice_count,
+       (SELECT count(*)::integer FROM invoices WHERE business_id = $1 AND status = 'failed') AS failed_invoice_count`,
+    [businessId],
+  );
+}
+
+/** One row for each currency with a confirmed invoice in either period. */
+export function selectMonthSpend(
+  db: Database,
+  businessId: string,
+  {today, comparisonDate}: Pick<Home, 'today' | 'comparisonDate'>,
+): Promise<MonthSpend[]> {
+  return queryRows(
+    db,
+    `SELECT *, CASE WHEN previous_total > 0 THEN round((total / previous_total - 1) * 100, 4) END AS change_pct
+     FROM (SELECT currency, coalesce(sum(total) FILTER (WHERE date > $3), 0.00) AS total,
+             coalesce(sum(total) FILTER (WHERE date <= $3), 0.00) AS previous_total
+           FROM invoices
+           WHERE business_id = $1 AND status = 'confirmed'
+             AND date BETWEEN date_trunc('month', $3::date::timestamp)::date AND $2
+             AND (date <= $3 OR date >= date_trunc('month', $2::date::timestamp)::date)
+           GROUP BY currency) spend
+     ORDER BY currency`,
+    [businessId, today, comparisonDate],
+  );
+}
+
+/**
+ * Each series with a recent alert counts once: from the lowest price before those alerts to its current price,
+ * and no higher than the highest price that they reported.
+ */
+export function selectPriceIncreaseCosts(
+  db: Database,
+  business: Business,
+  today: string,
+): Promise<PriceIncreaseCost[]> {
+  const source = buildSeriesSource('series');
+  return queryRows(
+    db,
+    `WITH series AS (
+       SELECT a.product_id, a.supplier_id, point.currency, point.includes_tax,
+         min(a.previous_price) AS lowest_price, max(a.new_price) AS highest_price
+       FROM price_alerts a, ${ALERT_POINT}
+       WHERE a.business_id = $1 AND a.date > $2::date - ${RECENT_INCREASE_WINDOW_DAYS}
+       GROUP BY a.product_id, a.supplier_id, point.currency, point.includes_tax)
+     SELECT series.currency, series.includes_tax, count(DISTINCT series.product_id)::integer AS product_count,
+       sum(round((least(latest.normalized_price, highest_price) - lowest_price)
+         * ${buildMonthlyQuantity(source, '$2')}, ${AMOUNT_SCALE})) AS monthly_cost
+     FROM series, LATERAL (SELECT normalized_price ${source} ORDER BY ${NEWEST_FIRST} LIMIT 1) latest
+     WHERE latest.normalized_price > lowest_price
+     GROUP BY series.currency, series.includes_tax
+     ORDER BY series.currency <> $3, series.currency, series.includes_tax`,
+    [business.id, today, business.currency],
+  );
+}
