@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {Tone} from '../theme/tones';
 import {TYPOGRAPHY} from '../theme/typography';
 import {Card} from './Card';
@@ -9,6 +9,7 @@ import {Text} from './Text';
 
 /** The mean width of a character of a formatted amount, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.6;
+const LINE_HEIGHT_RATIO = 1.2;
 
 interface StatCardProps {
   icon: IconName;
@@ -23,6 +24,9 @@ interface StatCardProps {
 export function StatCard({icon, label, value, caption, tone, onPress}: StatCardProps): ReactElement {
   const [valueWidth, setValueWidth] = useState(0);
   const fittedFontSize = valueWidth > 0 ? valueWidth / (value.length * CHARACTER_WIDTH_RATIO) : Infinity;
+  const {fontScale} = useWindowDimensions();
+  const fontSize = Math.min(TYPOGRAPHY.figure.fontSize * fontScale, fittedFontSize);
+  const lineHeight = Math.max(TYPOGRAPHY.figure.lineHeight, fontSize * LINE_HEIGHT_RATIO);
   return (
     <Card isPadded={false} onPress={onPress} className="flex-1">
       <View className="grow justify-between gap-1.5 px-3 pb-2 pt-3">
@@ -37,7 +41,8 @@ export function StatCard({icon, label, value, caption, tone, onPress}: StatCardP
             variant="figure"
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={{fontSize: Math.min(TYPOGRAPHY.figure.fontSize, fittedFontSize)}}>
+            style={{fontSize, lineHeight}}
+            allowFontScaling={false}>
             {value}
           </Text>
         </View>

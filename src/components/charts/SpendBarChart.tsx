@@ -124,7 +124,7 @@ export function SpendBarChart({bars, selectedKey, onBarPress}: SpendBarChartProp
             aria-label={describeBar(bar)}
             aria-selected={bar.key === selectedKey}
             onPress={() => onBarPress(bar)}
-            className="flex-1 rounded-lg active:bg-slate-400/20"
+            className="flex-1 rounded-lg active:bg-highlight"
           />
         ))
       }
