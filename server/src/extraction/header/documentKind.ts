@@ -4,7 +4,7 @@ import type {TableSummary} from './types.ts';
 import type {ExtractedHeader} from '../types.ts';
 import {NON_INVOICE_TITLE} from '../vocabulary/documentTitles.ts';
 import type {Concept} from '../vocabulary/labelTerms.ts';
-import {buildCells} from './cells/buildCells.ts';
+import {findLabelledCells, findTextCells} from './cells/findLabels.ts';
 import {hasAny} from './cells/concepts.ts';
 import type {TextCell} from './cells/types.ts';
 import {getHeight} from '../layout/geometry.ts';
@@ -13,17 +13,15 @@ import {CONFIDENCE, getRelativeY} from './fields.ts';
 const MAX_TITLE_Y = 0.5;
 const MAX_TITLE_WORD_COUNT = 5;
 const MIN_EVIDENCE_SCORE = 3;
+const MIN_LEDGER_ROW_COUNT = 3;
 const PURCHASE_CONCEPTS: Concept[] = ['invoice', 'creditNote', 'receipt', 'deliveryNote'];
 
 /** The short texts in the upper half of the first page. */
 function listTitleCells([firstPage]: readonly PageLayout[]): TextCell[] {
   if (!firstPage) return [];
-  return buildCells(firstPage)
-    .cellRows.flat()
-    .filter(cell => cell.kind === 'text')
-    .filter(
-      cell => cell.words.length <= MAX_TITLE_WORD_COUNT && getRelativeY(firstPage, cell.top) < MAX_TITLE_Y,
-    );
+  return findTextCells([firstPage]).filter(
+    cell => cell.words.length <= MAX_TITLE_WORD_COUNT && getRelativeY(firstPage, cell.top) < MAX_TITLE_Y,
+  );
 }
 
 const getMaxHeight = (cells: TextCell[]): number => Math.max(0, ...cells.map(getHeight));
@@ -59,29 +57,43 @@ function hasNonInvoiceTitle(pages: readonly PageLayout[]): boolean {
   );
 }
 
+/** A statement of account lists dated amounts with a balance, and none of them is a quantity times a price. */
+function isLedger(pages: readonly PageLayout[], table: TableSummary, labels: TextCell[]): boolean {
+  const datedAmountRows = findLabelledCells(pages)
+    .filter(({cell, cellsAfter}) => cell.kind === 'date' && cellsAfter.some(other => other.kind === 'amount'))
+    .map(({cell}) => cell.row);
+  const hasLabel = (concept: Concept): boolean => labels.some(cell => hasAny(cell, concept));
+  return (
+    new Set(datedAmountRows).size >= MIN_LEDGER_ROW_COUNT &&
+    table.verifiedLineCount < 2 &&
+    hasLabel('balance') &&
+    !hasLabel('price')
+  );
+}
+
 /** Decides whether the pages record a purchase: an invoice, a credit note, a priced delivery note or a receipt. */
 export function isInvoice(
   pages: readonly PageLayout[],
   table: TableSummary,
   header: ExtractedHeader,
 ): boolean {
-  const textCells = pages
-    .flatMap(page => buildCells(page).cellRows.flat())
-    .filter(cell => cell.kind === 'text');
-  const labels = textCells.filter(cell => cell.unknownCount <= 1);
+  const labels = findTextCells(pages).filter(cell => cell.unknownCount <= 1);
   const hasLabel = (...concepts: Concept[]): boolean => labels.some(cell => hasAny(cell, ...concepts));
   const hasVerifiedTotal = header.fieldConfidence.total >= CONFIDENCE.verified;
-  // A receipt may sell a "menu", and an invoice may quote a "purchase order"; both still add up with a tax.
-  const isTaxedSale = hasVerifiedTotal && header.tax !== null && hasLabel(...PURCHASE_CONCEPTS, 'payment');
-  if (hasNonInvoiceTitle(pages) && !isTaxedSale) return false;
+  // A receipt may sell a "menu", and an invoice may quote a "purchase order"; both still add up to a total.
+  const hasSaleArithmetic = hasVerifiedTotal && (header.tax !== null || table.verifiedLineCount > 0);
+  const isSale = hasSaleArithmetic && hasLabel(...PURCHASE_CONCEPTS, 'payment');
+  if (!isSale && (hasNonInvoiceTitle(pages) || isLedger(pages, table, labels))) return false;
 
+  const hasTableHeadings = hasLabel('quantity') && hasLabel('amount', 'total') && hasLabel('price');
+  if (header.total === null && table.lineCount === 0 && !hasTableHeadings) return false;
   const evidence = [
     {isPresent: hasLabel(...PURCHASE_CONCEPTS), score: 1.5},
     {isPresent: header.total !== null, score: hasVerifiedTotal ? 3 : 2},
     {isPresent: table.verifiedLineCount > 0, score: table.verifiedLineCount >= 2 ? 2 : 1},
     {isPresent: header.number !== null, score: 1},
     {isPresent: header.date !== null, score: 0.5},
-    {isPresent: hasLabel('quantity') && hasLabel('amount', 'total') && hasLabel('price'), score: 1.5},
+    {isPresent: hasTableHeadings, score: 2},
   ];
   return evidence.reduce((sum, {isPresent, score}) => sum + (isPresent ? score : 0), 0) >= MIN_EVIDENCE_SCORE;
 }

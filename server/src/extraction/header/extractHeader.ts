@@ -18,7 +18,12 @@ export function extractHeader(
   const cells = findLabelledCells(pages);
   const {name: supplier, taxId} = findSupplier(pages, table.rows, hints);
   const number = findInvoiceNumber(cells, table.rows);
-  const date = findInvoiceDate(cells, table.rows, getDocumentText(pages), hints);
+  const date = findInvoiceDate(
+    cells,
+    {tableRows: table.rows, numberRow: number?.row},
+    getDocumentText(pages),
+    hints,
+  );
   const currency = findCurrency(pages, hints);
   const {total, ...totals} = readTotals(pages, table);
   const locations = Object.entries({supplier, number, date, currency, total}).flatMap(([field, reading]) =>

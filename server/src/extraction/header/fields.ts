@@ -1,4 +1,4 @@
-import {locateWords} from '../layout/geometry.ts';
+import {getMedian, locateWords} from '../layout/geometry.ts';
 import type {PageLayout, Word} from '../layout/types.ts';
 import type {FieldLocation} from '../types.ts';
 
@@ -47,6 +47,11 @@ export function getRelativeY(page: PageLayout, y: number): number {
   const top = page.rows[0]?.top ?? 0;
   const bottom = Math.max(page.rows.at(-1)?.bottom ?? 0, top + page.height / 2);
   return (y - top) / (bottom - top);
+}
+
+/** The height of the page's ordinary text. */
+export function getBodyTextHeight(page: PageLayout): number {
+  return getMedian(page.rows.map(row => row.textHeight));
 }
 
 export function getDocumentText(pages: readonly PageLayout[]): string {

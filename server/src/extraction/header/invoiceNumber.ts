@@ -7,15 +7,21 @@ import type {LabelledCell} from './cells/types.ts';
 import {
   CONFIDENCE,
   createReading,
+  getBodyTextHeight,
   getRelativeY,
   isReadReliably,
   selectBest,
   type FieldReading,
 } from './fields.ts';
 
-const MIN_CLEAR_SCORE = 3.8;
-const MIN_CLEAR_MARGIN = 0.7;
-const MIN_SCORE = 1.2;
+export interface NumberReading extends FieldReading {
+  row: Row;
+}
+
+const MIN_CLEAR_SCORE = 3;
+const MIN_CLEAR_MARGIN = 1;
+const MIN_SCORE = 0.7;
+const TITLE_SIZE_RATIO = 1.25;
 const MAX_LENGTH = 32;
 const SERIES_PATTERN = /^[A-Z]{1,4}[-/]?$/;
 
@@ -89,25 +95,26 @@ function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
     .some(other => other.kind === 'date' && other.left - cell.right < 8 * getHeight(cell));
   const prefixScore = /^(INV|FAC|FA|RE|RG|FT|CN)[-/ ]?\d/.test(value) ? 2.5 : 0;
   const labelScore = labels.length > 0 ? Math.max(...labelScores) + Math.min(0, ...labelScores) / 4 : 0;
-  const evidence = (repeats.length > 0 ? 0.3 : 0) + (isDated ? 0.5 : 0) + prefixScore / 5;
+  // A value that is elsewhere called an account or an order is not the document's own number.
+  const isContradicted = repeats.some(other =>
+    getLabels(other).some(label => hasAny(label, 'customer', 'account', 'delivery')),
+  );
+  const isTitle = labelScore > 2 && getHeight(cell) > TITLE_SIZE_RATIO * getBodyTextHeight(page);
+  const repeatScore = isContradicted ? -1 : Math.min(1, repeats.length) * 0.3;
+  const evidence = repeatScore + (isDated ? 0.5 : 0) + (isTitle ? 1 : 0) + prefixScore / 5;
   const positionPenalty = 0.6 * getRelativeY(page, cell.top) + (page.pageIndex > 0 ? 0.3 : 0);
   const score =
     (labelScore === 0 ? prefixScore : labelScore) + scoreShape(value) + evidence - positionPenalty;
-  return {value, words, page, score, isRepeated: repeats.length > 0};
+  return {value, words, page, row: cell.row, score, isRepeated: repeats.length > 0};
 }
 
-export function findInvoiceNumber(cells: LabelledCell[], tableRows: ReadonlySet<Row>): FieldReading | null {
+export function findInvoiceNumber(cells: LabelledCell[], tableRows: ReadonlySet<Row>): NumberReading | null {
   const codes = cells.filter(({cell}) => cell.kind === 'code' && !tableRows.has(cell.row));
   const candidates = codes.map(labelled => createCandidate(labelled, codes));
   const best = selectBest(candidates, (first, second) => first.value === second.value);
   if (!best || best.score < MIN_SCORE) return null;
-  const isClear =
-    best.score >= MIN_CLEAR_SCORE - (best.margin > 2.5 ? 1 : 0) && best.margin >= MIN_CLEAR_MARGIN;
+  const isClear = best.score >= MIN_CLEAR_SCORE && best.margin >= MIN_CLEAR_MARGIN;
   const isReliable = best.isRepeated || isReadReliably(best.words);
-  return createReading(
-    best.value,
-    isClear && isReliable ? CONFIDENCE.clear : CONFIDENCE.uncertain,
-    best.page,
-    best.words,
-  );
+  const confidence = isClear && isReliable ? CONFIDENCE.clear : CONFIDENCE.uncertain;
+  return {...createReading(best.value, confidence, best.page, best.words), row: best.row};
 }

@@ -4,7 +4,9 @@ import type {TableSummary} from './types.ts';
 import type {ExtractedHeader, TotalsAdjustment} from '../types.ts';
 import {hasAny, readMeaning} from './cells/concepts.ts';
 import {isCreditNote} from './documentKind.ts';
-import {createReading, type FieldReading} from './fields.ts';
+import {findLabelledCells} from './cells/findLabels.ts';
+import {repairTotal} from './totals/repairTotal.ts';
+import {CONFIDENCE, createReading, type FieldReading} from './fields.ts';
 import {classifyLabel, findAmounts, type Amount} from './totals/amountRoles.ts';
 import {
   areEqualCents,
@@ -74,8 +76,7 @@ function describeAdjustment(
   {amount, cents}: Breakdown['adjustments'][number],
   sign: number,
 ): TotalsAdjustment {
-  const labelCell = [amount.label, ...amount.cellsBefore].find(cell => cell && 'text' in cell);
-  const description = labelCell && 'text' in labelCell ? labelCell.text.replace(/[\s:]+$/, '') : amount.role;
+  const description = (amount.label?.text ?? '').replace(/[\s:-]+$/, '');
   return {description, amount: toDecimal(sign * cents).toFixed(2)};
 }
 
@@ -94,22 +95,25 @@ function findSubtotalCents(
 export function readTotals(pages: readonly PageLayout[], table: TableSummary): Totals {
   const amounts = findAmounts(pages).filter(({cell}) => !table.rows.has(cell.row));
   const lineSumCents = table.lineSum.abs().times(100).round().toNumber();
-  const best = selectTotal(amounts, lineSumCents);
+  const printedTotal = selectTotal(amounts, lineSumCents);
+  const isVerified = printedTotal?.confidence === CONFIDENCE.verified;
+  const best =
+    (isVerified ? null : repairTotal(findLabelledCells(pages), amounts, lineSumCents)) ?? printedTotal;
   const breakdown = best?.breakdown ?? null;
-  const totalCents = best?.amount.cents ?? 0;
+  const totalCents = best?.cents ?? 0;
   const taxCents = breakdown?.taxCents || getLabelledTaxCents(amounts, totalCents || lineSumCents);
   const subtotalCents = findSubtotalCents(amounts, breakdown, totalCents);
   const adjustments = breakdown?.adjustments ?? [];
 
-  const isCredit = isCreditNote(pages) || table.lineSum.isNegative();
+  const isCredit =
+    isCreditNote(pages) ||
+    (table.lineSum.isNegative() && (!best || best.isNegative || best.breakdown?.baseCents === lineSumCents));
   const sign = isCredit ? -1 : 1;
   const formatCents = (cents: number): string => toDecimal(sign * cents || 0).toFixed(2);
   const linesReachTotal = areEqualCents(lineSumCents + sumCents(adjustments), totalCents);
   const isTaxCalledIncluded = amounts.some(({role, label}) => role === 'tax' && hasAny(label, 'including'));
   return {
-    total:
-      best &&
-      createReading(formatCents(totalCents), best.confidence, best.amount.page, best.amount.cell.words),
+    total: best && createReading(formatCents(totalCents), best.confidence, best.page, best.cell.words),
     subtotal: subtotalCents === null ? null : formatCents(subtotalCents),
     tax: taxCents === null ? null : formatCents(taxCents),
     pricesIncludeTax:

@@ -57,7 +57,7 @@ export const LABEL_TERMS = {
   item: `description, item, items, product, details, descripcion, concepto, articulo, articulos, producto,
     designation, libelle, article, articles, produit, bezeichnung, beschreibung, artikel, art, descrizione, articolo,
     articoli, prodotto, descricao, designacao, artigo, artigos, omschrijving, artikelen`,
-  quantity: `quantity, qty, pieces, pcs, cases, units, weight, wgt, kg, points, cantidad, cant, unidades, bultos, peso,
+  quantity: `quantity, qty, quan, pieces, pcs, cases, units, weight, wgt, kg, points, cantidad, cant, unidades, bultos, peso,
     quantite, qte, colis, poids, volume, nombre de, menge, anzahl, gewicht, punkte, quantita, qta, colli, pezzi,
     quantidade, qtd, aantal`,
   price: 'price, precio, prix, preis, einzelpreis, prezzo, preco, prijs',
@@ -96,11 +96,17 @@ export const LABEL_TERMS = {
     descuentos, dto, ahorro, retencion, irpf, remise, remises, escompte, ristourne, rabatt, skonto, nachlass,
     abschlage, sconto, sconti, abbuono, ritenuta, desconto, descontos, korting`,
   fee: `fee, fees, charge, charges, surcharge, carriage, freight, postage, handling, deposit, deposits, levy, tip,
-    gratuity, portes, transporte, gastos, recargo, envases, frais, port, consigne, consignes, transport, kosten,
+    gratuity, portes, transporte, gastos, recargo, envases, frais, port, consigne, consignes, transport, service charge, kosten,
     fracht, porto, zuschlag, zuschlage, pauschale, pfand, leergut, depot, verpackung, spese, trasporto, bollo, bolli,
     imballo, cauzione, despesas, toeslag, statiegeld, emballage, vracht`,
   rounding:
     'rounding, round, rounded, redondeo, arrondi, rundung, rundungs, arrotondamento, arredondamento, afronding',
+
+  /** Headings and field names that are never a business's name. */
+  heading: `address, office, head office, dept, department, information, info, notes, remarks, comments, summary,
+    currency, time, contact, salesperson, driver, unit, size, pack, code, status, method, datos, direccion, domicilio,
+    observaciones, moneda, hora, codigo, forma, adresse, siege social, heure, mode, conditions, anschrift, wahrung,
+    uhrzeit, empfangsschein, zahlteil, indirizzo, sede, sede legale, valuta, ora, codice, dados, morada, moeda, adres`,
 
   /** Words that add no meaning to a label. */
   filler: `of, the, to, and, for, in, is, now, our, sales, sale, copy, duplicate, adjustment, adj, plus, less, de, la,

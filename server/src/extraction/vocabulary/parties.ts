@@ -37,6 +37,11 @@ export const SUPPLIER_LABEL =
   emetteur, vendeur, vendu par, lieferant, verkaufer, rechnungssteller, konto / zahlbar an, zahlbar an, kontoinhaber,
   fornitore, mittente, cedente, fornecedor, emitente, leverancier, afzender, t.n.v., ten name van`);
 
+/** Turns a party's label into another field: "Customer code", "Customer signature". */
+export const OTHER_PARTY_FIELD = createTermPattern(
+  'code, codigo, codice, account, signature, copy, service, services',
+);
+
 /** A label in front of the name of either party. */
 export const NAME_LABEL =
   /^(company|name|nombre|nombre empresa|empresa|razon social|raison sociale|societe|nom|ragione sociale|denominazione|nome|naam)\s*:/;
@@ -45,7 +50,7 @@ export const NAME_LABEL =
 export const SUPPLIER_TRADE = new RegExp(
   createTermSource(`food, wholesale, suppl, distrib, produce, farm, dairy, creamer, meats, butcher, fisher, baker, brew,
     roaster, wines, beverage, trading, import, market, merchant, & sons, brothers, enterprise, fruta, carnic, pescado,
-    bodega, bebida, comercial, aliment, mayorista, hermanos, hijos, suministro, boucherie, primeur, maree, domaine,
+    bodega, vinos, vins, bebida, comercial, aliment, mayorista, hermanos, hijos, suministro, boucherie, primeur, maree, domaine,
     fromage, grossiste, & fils, freres, handel, getranke, metzgerei, backerei, brauerei, molkerei, weingut, ingrosso,
     caseificio, salumi, cantin, fratelli, f.lli, & figl, torrefaz, comercio, irmaos, & filhos, slagerij, bakkerij`),
 );

@@ -7,6 +7,8 @@ import type {Cell, CellPage} from './types.ts';
 
 /** In text heights. */
 const MAX_WORD_GAP = 0.8;
+
+const MAX_JOINED_WORD_COUNT = 12;
 const SEPARATOR_PATTERN = /^[|·•●▪*=_~.…–—-]+$/;
 /** Letters in front of a value, in one word: "No.4471", "Total12.50". */
 const LABEL_PREFIX_PATTERN =
@@ -33,8 +35,8 @@ export function splitRuns(
 }
 
 function getLabelLength(text: string): number {
-  const colonMatch = /^\D*:(?=.)/.exec(text);
-  if (colonMatch) return colonMatch[0].length;
+  const punctuatedPrefix = /^(\D*:|.+?(?=·)|·)(?=.)/.exec(text)?.[0];
+  if (punctuatedPrefix) return punctuatedPrefix.length;
   const prefix = LABEL_PREFIX_PATTERN.exec(text)?.[0] ?? '';
   return prefix && readMeaning(prefix).unknownCount === 0 ? prefix.length : 0;
 }
@@ -85,6 +87,7 @@ const isCode = (word: Word): boolean => /\d/.test(word.text.replace(/(?<=\p{L})[
 
 /** Separates labels that are printed with only a space between them: "Invoice date Due date". */
 function splitJoinedLabels(words: Word[]): Word[][] {
+  if (words.length < 2 || words.length > MAX_JOINED_WORD_COUNT) return [words];
   const heads = words.filter(word => hasAny(readMeaning(word.text), 'date', 'number'));
   if (heads.length < 2 || joinWords(words).includes('/')) return [words];
   const isHeadFirst = heads[0] === words[0];
@@ -121,14 +124,7 @@ function buildRowCells(row: Row, isOcr: boolean): Cell[] {
   );
 }
 
-const cellPagesByLayout = new WeakMap<PageLayout, CellPage>();
-
-/** Divides each row into labels and values. The result is cached, since several stages need it. */
+/** Divides each row of page into labels and values. */
 export function buildCells(page: PageLayout): CellPage {
-  const cellPage = cellPagesByLayout.get(page) ?? {
-    ...page,
-    cellRows: page.rows.map(row => buildRowCells(row, page.source === 'ocr')),
-  };
-  cellPagesByLayout.set(page, cellPage);
-  return cellPage;
+  return {...page, cellRows: page.rows.map(row => buildRowCells(row, page.source === 'ocr'))};
 }

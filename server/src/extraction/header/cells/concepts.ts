@@ -2,6 +2,8 @@ import {normalizeText} from '../../layout/normalizeText.ts';
 import {LABEL_TERMS, type Concept} from '../../vocabulary/labelTerms.ts';
 
 export interface Meaning {
+  text: string;
+  /** In reading order. */
   concepts: ReadonlySet<Concept>;
   /** The number of words that are not in the vocabulary. */
   unknownCount: number;
@@ -20,10 +22,6 @@ function splitTokens(text: string): string[] {
   return tokens.map(token => token.replace(/[l1]/g, 'i').replaceAll('0', 'o'));
 }
 
-function listDeletions(term: string): string[] {
-  return [...term].map((_, index) => term.slice(0, index) + term.slice(index + 1));
-}
-
 const conceptsByTerm = new Map<string, Concept[]>();
 for (const [concept, terms] of Object.entries(LABEL_TERMS) as [Concept, string][]) {
   for (const term of terms.split(',').map(text => splitTokens(text).join(''))) {
@@ -31,18 +29,25 @@ for (const [concept, terms] of Object.entries(LABEL_TERMS) as [Concept, string][
   }
 }
 
-/** Two words are within one edit of each other when they share a variant with at most one deletion each. */
+const replaceLetter = (text: string, index: number, letter: string): string =>
+  text.slice(0, index) + letter + text.slice(index + 1);
+
+/** Each long term with one letter replaced by "?", and with one letter missing. */
 const conceptsByVariant = new Map(
   [...conceptsByTerm]
     .filter(([term]) => term.length >= MIN_MISSPELLED_LENGTH)
     .flatMap(([term, concepts]) =>
-      [term, ...listDeletions(term)].map(variant => [variant, concepts] as const),
+      [...term].flatMap((_, index) =>
+        ['?', ''].map(letter => [replaceLetter(term, index, letter), concepts] as const),
+      ),
     ),
 );
 
-function findMisspelledTerm(token: string): Concept[] | undefined {
-  if (token.length < MIN_MISSPELLED_LENGTH) return undefined;
-  return [token, ...listDeletions(token)].map(variant => conceptsByVariant.get(variant)).find(Boolean);
+/** The concepts of the term from which text differs by one wrong or missing letter. */
+function findMisspelledTerm(text: string): Concept[] | undefined {
+  if (text.length < MIN_MISSPELLED_LENGTH || text.length > MAX_TERM_LENGTH) return undefined;
+  const variants = [text, ...[...text].map((_, index) => replaceLetter(text, index, '?'))];
+  return variants.map(variant => conceptsByVariant.get(variant)).find(Boolean);
 }
 
 interface Segmentation {
@@ -77,13 +82,15 @@ export function readMeaning(text: string, allowsMisspelling = false): Meaning {
         const isInnerLetter = end - start === 1 && end < tokenEnd;
         if (concepts && !isShortPart && !isInnerLetter) extend(start, end, 1, concepts);
       }
+      const similarConcepts =
+        allowsMisspelling && best[start] && findMisspelledTerm(letters.slice(start, tokenEnd));
+      if (similarConcepts) extend(start, tokenEnd, MISSPELLING_COST, similarConcepts);
     }
-    const similarConcepts = allowsMisspelling ? findMisspelledTerm(token) : undefined;
-    extend(tokenStart, tokenEnd, similarConcepts ? MISSPELLING_COST : UNKNOWN_WORD_COST, similarConcepts);
+    extend(tokenStart, tokenEnd, UNKNOWN_WORD_COST);
     tokenStart = tokenEnd;
   }
   const {concepts = [], unknownCount = 0} = best[letters.length] ?? {};
-  return {concepts: new Set(concepts.filter(concept => concept !== 'filler')), unknownCount};
+  return {text, concepts: new Set(concepts.filter(concept => concept !== 'filler')), unknownCount};
 }
 
 export function hasAny(meaning: Meaning | undefined, ...concepts: Concept[]): boolean {
@@ -92,6 +99,7 @@ export function hasAny(meaning: Meaning | undefined, ...concepts: Concept[]): bo
 
 export function mergeMeanings(meanings: readonly Meaning[]): Meaning {
   return {
+    text: meanings.map(({text}) => text).join(' '),
     concepts: new Set(meanings.flatMap(meaning => [...meaning.concepts])),
     unknownCount: meanings.reduce((sum, meaning) => sum + meaning.unknownCount, 0),
   };

@@ -11,11 +11,14 @@ const MAX_LABEL_GAP = 2.6;
 const MAX_STACK_GAP = 0.7;
 const MAX_COLUMN_OFFSET = 4;
 
+/** A text with more unknown words is a sentence. */
+const MAX_UNKNOWN_COUNT = 4;
 const MAX_COLUMN_DEPTH = 5;
 const MAX_SEARCHED_ROW_COUNT = 10;
 
 const isText = (cell: Cell | undefined): cell is TextCell => cell?.kind === 'text';
-export const isLabel = (cell: Cell | undefined): cell is TextCell => isText(cell) && cell.concepts.size > 0;
+export const isLabel = (cell: Cell | undefined): cell is TextCell =>
+  isText(cell) && cell.concepts.size > 0 && cell.unknownCount <= MAX_UNKNOWN_COUNT;
 
 /** A rate, a currency or a series letter, which may stand between a label and its value. */
 function isTransparent(cell: Cell): boolean {
@@ -89,7 +92,9 @@ function extendLabelUpwards(label: TextCell, page: CellPage, rowIndex: number): 
     );
   const upperCell = upperCells.at(-1);
   const isStacked = isText(upperCell) && label.top - upperCell.bottom < MAX_STACK_GAP * getHeight(label);
-  return isStacked && label.words.length === 1 ? mergeMeanings([upperCell, label]) : label;
+  return isStacked && label.words.length === 1 && upperCell.words.length <= 2
+    ? mergeMeanings([upperCell, label])
+    : label;
 }
 
 function findUpperLabel(
@@ -137,9 +142,23 @@ function labelPage(page: CellPage): LabelledCell[] {
   );
 }
 
+const cellsByPage = new WeakMap<PageLayout, {cellPage: CellPage; labelledCells: LabelledCell[]}>();
+
+/** Cached, since the totals are read before and after the line table. */
+function analyzePage(page: PageLayout) {
+  const cellPage = cellsByPage.get(page)?.cellPage ?? buildCells(page);
+  const analysis = cellsByPage.get(page) ?? {cellPage, labelledCells: labelPage(cellPage)};
+  cellsByPage.set(page, analysis);
+  return analysis;
+}
+
 /** Returns every date, amount and code of pages in reading order, with the labels beside and above it. */
 export function findLabelledCells(pages: readonly PageLayout[]): LabelledCell[] {
-  return pages.map(buildCells).flatMap(labelPage);
+  return pages.flatMap(page => analyzePage(page).labelledCells);
+}
+
+export function findTextCells(pages: readonly PageLayout[]): TextCell[] {
+  return pages.flatMap(page => analyzePage(page).cellPage.cellRows.flat()).filter(isText);
 }
 
 /** The labels that may describe a value. An inline label excludes the one above. */

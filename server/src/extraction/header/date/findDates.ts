@@ -35,6 +35,9 @@ const DATE_FORMATS = [
   {
     source: String.raw`(?<![a-z])${MONTH}[-/. ]{0,2}(?<day>\d\d?)${ORDINAL}(?:[-/., ]{1,3}|(?=20\d\d))${YEAR}`,
   },
+  // The recogniser sometimes drops one digit of the year.
+  {source: String.raw`(?<day>\d\d?) ?(?:de ?)?${MONTH} ?(?:del? ?)?[02](?<year>[23]\d)`, isRepaired: true},
+  {source: String.raw`(?<![a-z])${MONTH} ?(?<day>\d\d?), ?[02](?<year>[23]\d)`, isRepaired: true},
   // The recogniser reads a slash as 7 or 1 in dot-matrix print.
   {source: String.raw`(?<first>\d\d)(?:/|[71](?=\d\d/))(?<second>\d\d)[/71]${YEAR}`, isRepaired: true},
 ].map(({source, isRepaired = false}) => ({pattern: new RegExp(START + source + END, 'g'), isRepaired}));

@@ -1,5 +1,6 @@
 import type {Row} from '../../layout/types.ts';
 import type {ExtractionHints} from '../../types.ts';
+import type {Concept} from '../../vocabulary/labelTerms.ts';
 import {hasAny, type Meaning} from '../cells/concepts.ts';
 import {getLabels, isLabel} from '../cells/findLabels.ts';
 import type {LabelledCell} from '../cells/types.ts';
@@ -18,6 +19,9 @@ const UNLABELLED_SCORE = 2.6;
 const MIN_CLEAR_SCORE = 2;
 const MIN_CLEAR_MARGIN = 1;
 const MIN_SCORE = 0.3;
+const NEUTRAL_CONCEPTS: Concept[] = ['date', 'on', 'number', 'tax', 'heading'];
+/** OCR drops digits, which turns 2026 into 02 or 06. */
+const MAX_PLAUSIBLE_AGE_YEARS = 5;
 
 /** How strongly label announces the date of issue; null when it says nothing about dates. */
 function scoreLabel(label: Meaning): number | null {
@@ -30,7 +34,9 @@ function scoreLabel(label: Meaning): number | null {
   if (hasAny(label, 'issue') || (isDocument && hasAny(label, 'date')))
     return 6 - Math.min(2, label.unknownCount / 2);
   if (isDocument) return 4;
-  return hasAny(label, 'date') ? 4.6 - Math.min(2.4, 1.2 * label.unknownCount) : null;
+  const qualifierCount =
+    label.unknownCount + [...label.concepts].filter(concept => !NEUTRAL_CONCEPTS.includes(concept)).length;
+  return hasAny(label, 'date') ? 4.6 - Math.min(2.4, 1.2 * qualifierCount) : null;
 }
 
 /** In "Invoice 204 of 3 May" and "Order 17, date 2 May", the date belongs to the document before it. */
@@ -62,6 +68,14 @@ function scoreCell(labelled: LabelledCell): number {
   );
 }
 
+/** The date of issue is usually printed with the document's number. */
+function scoreProximity(row: Row, numberRow: Row | undefined): number {
+  if (row === numberRow) return 1.2;
+  const isNear =
+    row.pageIndex === numberRow?.pageIndex && Math.abs(row.top - numberRow.top) < 4 * row.textHeight;
+  return isNear ? 0.5 : 0;
+}
+
 function getPrintedDate(labelled: LabelledCell): PrintedDate | null {
   const {cell} = labelled;
   if (cell.kind === 'date') return cell.date;
@@ -71,7 +85,7 @@ function getPrintedDate(labelled: LabelledCell): PrintedDate | null {
 
 export function findInvoiceDate(
   cells: LabelledCell[],
-  tableRows: ReadonlySet<Row>,
+  {tableRows, numberRow}: {tableRows: ReadonlySet<Row>; numberRow: Row | undefined},
   documentText: string,
   hints: ExtractionHints,
 ): FieldReading | null {
@@ -85,13 +99,21 @@ export function findInvoiceDate(
     if (!resolved) return [];
     const penalty = (resolved.date > hints.today ? 1.5 : 0) + (tableRows.has(labelled.cell.row) ? 1.5 : 0);
     return [
-      {...labelled, ...resolved, isRepaired: printedDate.isRepaired, score: scoreCell(labelled) - penalty},
+      {
+        ...labelled,
+        ...resolved,
+        isRepaired: printedDate.isRepaired,
+        score: scoreCell(labelled) + scoreProximity(labelled.cell.row, numberRow) - penalty,
+      },
     ];
   });
   const best = selectBest(candidates, (first, second) => first.date === second.date);
   if (!best || best.score < MIN_SCORE) return null;
   const isRepeated = candidates.filter(candidate => candidate.date === best.date).length > 1;
-  const isReliable = isRepeated || (!best.isRepaired && isReadReliably(best.cell.words));
+  const isPlausible =
+    best.page.source === 'textLayer' ||
+    parseInt(hints.today) - parseInt(best.date) <= MAX_PLAUSIBLE_AGE_YEARS;
+  const isReliable = isRepeated || (isPlausible && !best.isRepaired && isReadReliably(best.cell.words));
   const isClear =
     best.isCertain && isReliable && best.score >= MIN_CLEAR_SCORE && best.margin >= MIN_CLEAR_MARGIN;
   return createReading(

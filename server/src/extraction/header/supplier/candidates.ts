@@ -9,7 +9,7 @@ import {
   SUPPLIER_TRADE,
 } from '../../vocabulary/parties.ts';
 import {getRelativeY} from '../fields.ts';
-import {areRelatedKeys, getNameKey, parseName, type PrintedName} from './names.ts';
+import {areRelatedKeys, getNameKey, listDistinctiveWords, type PrintedName} from './names.ts';
 import type {findLabelledParties} from './partyLabels.ts';
 import {createSegment, findSegmentAbove, listSegmentsBelow, type Segment} from './segments.ts';
 import {parseTaxId} from './taxIds.ts';
@@ -40,19 +40,20 @@ export function listDomainKeys(segments: Segment[], parties: Parties): string[] 
     .map(domain => domain.replaceAll('-', ''));
 }
 
-function matchesDomain({name}: PrintedName, domainKey: string): boolean {
+function scoreDomain(name: string, domainKeys: string[]): number {
   const key = getNameKey(name);
-  const words = name.split(/[\s-]/).map(getNameKey);
-  const isDistinctive = (word: string): boolean => word.length >= 5 && !SUPPLIER_TRADE.test(word);
-  return (
-    areRelatedKeys(key, domainKey) ||
-    words.some(word => word === domainKey || (isDistinctive(word) && domainKey.includes(word)))
-  );
+  const words = listDistinctiveWords(name);
+  if (domainKeys.includes(key)) return 3.2;
+  return domainKeys.some(
+    domainKey => areRelatedKeys(key, domainKey) || words.some(word => domainKey.includes(word)),
+  )
+    ? 2.2
+    : 0;
 }
 
 /** Joins a name that is set on two rows in the same type. */
 function joinSecondRow(segment: Segment, second: Segment | undefined, isLarge: boolean): Segment {
-  const [firstName, secondName] = [parseName(segment.text), second && parseName(second.text)];
+  const [firstName, secondName] = [segment.printedName, second?.printedName];
   if (!second || !firstName || firstName.hasLegalForm || firstName.remainder || !secondName) return segment;
   const hasSameSize = Math.abs(second.textHeight / segment.textHeight - 1) < 0.12;
   const isContinuation = isLarge || (secondName.hasLegalForm && second.words.length <= 2);
@@ -80,9 +81,10 @@ function scoreWording({name, hasLegalForm}: PrintedName, domainKeys: string[]): 
   return (
     (hasLegalForm ? 2 : 0) +
     (isSupplierTrade ? 0.8 : 0) +
-    (domainKeys.some(domainKey => matchesDomain({name, hasLegalForm, remainder: ''}, domainKey)) ? 2.5 : 0) -
+    scoreDomain(name, domainKeys) -
+    (isSupplierTrade && !/[ -]/.test(name) && name.length < 10 ? 2.5 : 0) -
     (CUSTOMER_TRADE.test(normalizedName) && !isSupplierTrade ? 1.5 : 0) -
-    (STREET.test(normalizedName) && !hasLegalForm ? 1.5 : 0) -
+    (STREET.test(normalizedName) && !hasLegalForm && !isSupplierTrade ? 1.5 : 0) -
     (/^\p{Ll}/u.test(name) ? 1 : 0) -
     (getNameKey(name).length < 5 ? 1 : 0)
   );
@@ -91,8 +93,8 @@ function scoreWording({name, hasLegalForm}: PrintedName, domainKeys: string[]): 
 function scorePosition(segment: Segment, sizeRatio: number, isBlockStart: boolean): number {
   const y = getRelativeY(segment.page, segment.top);
   const topScore = segment.page.pageIndex === 0 ? Math.max(0, 2 - 10 * y) : 0;
-  const sizeScore = Math.min(3, Math.max(0, 4 * (sizeRatio - 1.1))) * (y < 0.35 ? 1 : 0.3);
-  return topScore + sizeScore + (isBlockStart ? 0.5 : -1) - (y > 0.35 && y < 0.75 ? 1 : 0);
+  const sizeScore = Math.min(3.5, Math.max(0, 4 * (sizeRatio - 1.1))) * (y < 0.35 ? 1 : 0.3);
+  return topScore + sizeScore + (isBlockStart ? 0.5 : -1.2) - (y > 0.35 && y < 0.75 ? 1 : 0);
 }
 
 /** Scores each possible business name on the pages as the supplier's. Names of the customer are left out. */
@@ -104,14 +106,14 @@ export function listNameCandidates(
   const domainKeys = listDomainKeys(segments, parties);
   const bodyHeight = getMedian(segments.map(segment => segment.textHeight));
   const candidates = segments.flatMap(firstRow => {
-    if (!parseName(firstRow.text)) return [];
+    if (!firstRow.printedName) return [];
     const block = listSegmentsBelow(firstRow, segments, MAX_BLOCK_ROW_COUNT);
     const sizeRatio = firstRow.textHeight / bodyHeight;
     const segment = joinSecondRow(firstRow, block[0], sizeRatio > LARGE_TEXT_RATIO);
-    const printedName = parseName(segment.text);
+    const {printedName} = segment;
     if (!printedName) return [];
     const above = findSegmentAbove(firstRow, segments);
-    const continuesBlock = above && (parseName(above.text) ?? STREET.test(above.normalizedText));
+    const continuesBlock = above && (above.printedName ?? STREET.test(above.normalizedText));
     const labelled = parties.get(firstRow);
     const score =
       scoreWording(printedName, domainKeys) +

@@ -8,8 +8,8 @@ import {
   selectBest,
   type FieldReading,
 } from '../fields.ts';
-import {listNameCandidates, type NameCandidate} from './candidates.ts';
-import {areRelatedKeys, getNameKey} from './names.ts';
+import {listDomainKeys, listNameCandidates, type NameCandidate} from './candidates.ts';
+import {areRelatedKeys, getNameKey, listDistinctiveWords} from './names.ts';
 import {findLabelledParties} from './partyLabels.ts';
 import {splitSegments, type Segment} from './segments.ts';
 import {findSupplierTaxId, normalizeTaxId} from './taxIds.ts';
@@ -22,8 +22,8 @@ export interface Supplier {
 type KnownSupplier = NonNullable<ExtractionHints['knownSuppliers']>[number];
 
 const KNOWN_NAME_SCORE = 4;
-const MIN_SCORE = 1.5;
-const MIN_CLEAR_SCORE = 4.5;
+const MIN_SCORE = 1.2;
+const MIN_CLEAR_SCORE = 3.5;
 const MIN_CLEAR_MARGIN = 1.5;
 const MIN_TAX_ID_LENGTH = 8;
 const LETTERHEAD_END_Y = 0.12;
@@ -38,6 +38,22 @@ function findByTaxId(segments: Segment[], knownSuppliers: KnownSupplier[]) {
       taxId.length >= MIN_TAX_ID_LENGTH ? segments[texts.findIndex(text => text.includes(taxId))] : undefined;
     return segment ? [{supplier, segment}] : [];
   });
+}
+
+/** A trade name and a legal name share a word; a slogan or a town is in the name's own block. */
+function isSameBusiness(first: NameCandidate, second: NameCandidate): boolean {
+  const sharesWord = listDistinctiveWords(first.name).some(word => second.key.includes(word));
+  return sharesWord || areRelatedKeys(first.key, second.key) || first.block.includes(second.segment);
+}
+
+/** When the name is only in a logo, the web or mail domain is the best guess. */
+function guessFromDomain([domainKey]: string[]): FieldReading | null {
+  if (!domainKey) return null;
+  return {
+    value: domainKey.charAt(0).toUpperCase() + domainKey.slice(1),
+    confidence: CONFIDENCE.guessed,
+    location: undefined,
+  };
 }
 
 /** Prefers the full legal name to a logo that abbreviates it. */
@@ -62,10 +78,7 @@ export function findSupplier(
     const knownName = knownNames.get(candidate.key);
     return knownName ? {...candidate, name: knownName, score: candidate.score + KNOWN_NAME_SCORE} : candidate;
   });
-  const best = selectBest(
-    candidates,
-    (first, second) => areRelatedKeys(first.key, second.key) || first.block.includes(second.segment),
-  );
+  const best = selectBest(candidates, isSameBusiness);
 
   const [taxIdMatch, ...otherMatches] = findByTaxId(ownSegments, knownSuppliers);
   if (taxIdMatch && otherMatches.length === 0) {
@@ -77,7 +90,8 @@ export function findSupplier(
     const confidence = isContradicted ? CONFIDENCE.uncertain : CONFIDENCE.verified;
     return {name: createReading(supplier.name, confidence, page, words), taxId: supplier.taxId};
   }
-  if (!best || best.score < MIN_SCORE) return {name: null, taxId: null};
+  const guess = guessFromDomain(listDomainKeys(segments, parties));
+  if (!best || best.score < (guess ? MIN_CLEAR_SCORE : MIN_SCORE)) return {name: guess, taxId: null};
 
   const isKnown = knownNames.has(best.key);
   const {name, segment} = isKnown ? best : findFullestName(best, candidates);

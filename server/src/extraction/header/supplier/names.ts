@@ -11,6 +11,7 @@ import {
   SHORT_CUSTOMER_LABEL,
   STREET,
   SUPPLIER_LABEL,
+  SUPPLIER_TRADE,
 } from '../../vocabulary/parties.ts';
 import {hasAny, readMeaning} from '../cells/concepts.ts';
 import {findDates} from '../date/findDates.ts';
@@ -25,8 +26,9 @@ export interface PrintedName {
 const MAX_WORD_COUNT = 8;
 const MIN_KEY_LENGTH = 3;
 const MIN_PARTIAL_KEY_LENGTH = 5;
+/** Ends the name in an imprint. A dash or a comma does so only when an address with a number follows. */
 const PART_SEPARATOR =
-  /\s*[·•●▪|]\s*|\s[-–—]\s|\s?[-–—]\s?(?=\p{L}+\.?\s?\d)|,\s*(?=\d)|\s?\((?=[\d\s-]{4})/u;
+  /\s*[·•●▪|]\s*|\s[-–—]\s(?=.*[\d@])|(?<= .*)[-–—](?=\p{L}+\.?\s?\S*\s?\d)|,\s*(?=\d)|\s?\((?=[\d\s-]{4})/u;
 
 /** The letters and digits of a name without its legal form, for comparison. */
 export function getNameKey(name: string): string {
@@ -35,6 +37,12 @@ export function getNameKey(name: string): string {
     .replace(LEGAL_FORM_PREFIX, '')
     .replace(/^the /, '')
     .replace(/[^a-z0-9]/g, '');
+}
+
+/** The keys of the words of name that can identify a business, unlike "and" or "wholesale". */
+export function listDistinctiveWords(name: string): string[] {
+  const keys = normalizeText(name).replace(LEGAL_FORM_SUFFIX, '').split(/[\s-]/).map(getNameKey);
+  return keys.filter(key => key.length >= MIN_PARTIAL_KEY_LENGTH && !SUPPLIER_TRADE.test(key));
 }
 
 /** True when the keys are equal, or one is the start or the end of the other. */
@@ -51,10 +59,10 @@ function removeLabel(text: string): string {
     pattern.test(normalizedText),
   );
   if (!hasLabel) return text;
-  if (colonIndex >= 0) return text.slice(colonIndex + 1);
-  return text.slice(
-    (SUPPLIER_LABEL.exec(normalizedText) ?? CUSTOMER_LABEL.exec(normalizedText))?.[0].length ?? text.length,
-  );
+  if (colonIndex >= 0) return text.slice(colonIndex + 1).trimStart();
+  const label = SUPPLIER_LABEL.exec(normalizedText) ?? CUSTOMER_LABEL.exec(normalizedText);
+  // A bilingual form prints two labels.
+  return label ? removeLabel(text.slice(label[0].length)) : '';
 }
 
 function findLegalFormEnd(text: string): number | null {
@@ -72,9 +80,11 @@ function isLabelOrSentence(name: string, hasLegalForm: boolean): boolean {
   const lowerCaseCount = words.filter(word => /^\p{Ll}{3}/u.test(word)).length;
   if (words.length > MAX_WORD_COUNT || lowerCaseCount > 2 || /[:@%=]/.test(name)) return true;
   if (hasLegalForm) return false;
-  const meaning = readMeaning(name, true);
-  const isMostlyTerms = meaning.unknownCount < meaning.concepts.size;
-  const isField = hasAny(meaning, 'invoice', 'creditNote', 'deliveryNote', 'date', 'taxId', 'total');
+  const meaning = readMeaning(name, words.length === 1 && name.length > 7);
+  const isMostlyTerms =
+    meaning.unknownCount < [...meaning.concepts].filter(concept => concept !== 'on').length;
+  const isField =
+    meaning.unknownCount <= 2 && hasAny(meaning, 'invoice', 'creditNote', 'deliveryNote', 'date', 'taxId');
   return meaning.unknownCount === 0 || isMostlyTerms || isField || COURTESY.test(normalizeText(name));
 }
 

@@ -1,33 +1,39 @@
 import {getHorizontalOverlap} from '../../layout/geometry.ts';
-import {CUSTOMER_LABEL, SHORT_CUSTOMER_LABEL, SUPPLIER_LABEL} from '../../vocabulary/parties.ts';
+import {normalizeText} from '../../layout/normalizeText.ts';
+import {
+  CUSTOMER_LABEL,
+  OTHER_PARTY_FIELD,
+  SHORT_CUSTOMER_LABEL,
+  SUPPLIER_LABEL,
+} from '../../vocabulary/parties.ts';
 import {hasAny, readMeaning} from '../cells/concepts.ts';
-import {parseName} from './names.ts';
+
 import {listSegmentsBelow, type Segment} from './segments.ts';
 
 export type Party = 'supplier' | 'customer';
 
 /** In text heights. */
 const MAX_VERTICAL_GAP = 3;
-const MAX_HORIZONTAL_GAP = 8;
+const MAX_HORIZONTAL_GAP = 10;
 const MAX_INDENT = 6;
 
 const MAX_BLOCK_ROW_COUNT = 5;
 
 function readPartyLabel({text, normalizedText}: Segment): Party | null {
+  const isSupplier = SUPPLIER_LABEL.test(normalizedText);
+  if (!isSupplier && !CUSTOMER_LABEL.test(normalizedText) && !SHORT_CUSTOMER_LABEL.test(normalizedText))
+    return null;
   const [labelText = ''] = text.split(':');
-  const meaning = readMeaning(labelText);
   const isOtherField =
-    hasAny(meaning, 'number', 'reference', 'order', 'date', 'account') ||
-    /cod|signat|copy|servi/i.test(labelText);
-  if (SUPPLIER_LABEL.test(normalizedText))
-    return isOtherField && !/name|zahlbar/i.test(labelText) ? null : 'supplier';
+    hasAny(readMeaning(labelText), 'number', 'reference', 'order', 'date') ||
+    OTHER_PARTY_FIELD.test(normalizeText(labelText));
   if (isOtherField) return null;
-  return CUSTOMER_LABEL.test(normalizedText) || SHORT_CUSTOMER_LABEL.test(normalizedText) ? 'customer' : null;
+  return isSupplier ? 'supplier' : 'customer';
 }
 
 /** The segment with the name that label announces: the label itself, the next one in its row, or the one below. */
 function findNamedSegment(label: Segment, segments: Segment[]): Segment | undefined {
-  if (parseName(label.text)) return label;
+  if (label.printedName) return label;
   if (/\d/.test(label.text)) return undefined;
   const followers = segments.slice(segments.indexOf(label) + 1).filter(other => other.page === label.page);
   const below = followers.find(other => {
@@ -43,8 +49,7 @@ function findNamedSegment(label: Segment, segments: Segment[]): Segment | undefi
   });
   const [next] = followers;
   const isBeside = next?.row === label.row && next.left - label.right < MAX_HORIZONTAL_GAP * label.textHeight;
-  const isBelowAligned =
-    below && Math.abs(below.left - label.left) < label.textHeight && parseName(below.text);
+  const isBelowAligned = below && Math.abs(below.left - label.left) < label.textHeight && below.printedName;
   return isBeside && !isBelowAligned && !readPartyLabel(next) ? next : below;
 }
 

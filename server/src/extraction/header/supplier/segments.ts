@@ -3,11 +3,14 @@ import {normalizeText} from '../../layout/normalizeText.ts';
 import type {Extent, PageLayout, Row, Word} from '../../layout/types.ts';
 import {LEGAL_FORM_SUFFIX} from '../../vocabulary/parties.ts';
 import {areAdjacent, joinWords, splitRuns} from '../cells/buildCells.ts';
+import {parseName, type PrintedName} from './names.ts';
 
 /** One row of a block of text: a name, an address line or a label. */
 export interface Segment extends Extent {
   text: string;
   normalizedText: string;
+  /** The business name with which the text starts, if it can be one. */
+  printedName: PrintedName | null;
   words: Word[];
   textHeight: number;
   row: Row;
@@ -15,19 +18,28 @@ export interface Segment extends Extent {
 }
 
 /** In text heights. */
-const MAX_BLOCK_GAP = 1.6;
+const MAX_BLOCK_GAP = 1.9;
 const MAX_ALIGNMENT_OFFSET = 2;
 const MAX_LEGAL_FORM_GAP = 4;
 
 function isDetachedLegalForm(first: Word, second: Word): boolean {
-  const isLegalForm = normalizeText(`name ${second.text}`).replace(LEGAL_FORM_SUFFIX, '') === 'name ';
-  return isLegalForm && second.left - first.right < MAX_LEGAL_FORM_GAP * getHeight(first);
+  const isNear = second.left - first.right < MAX_LEGAL_FORM_GAP * getHeight(first);
+  return isNear && normalizeText(`name ${second.text}`).replace(LEGAL_FORM_SUFFIX, '') === 'name ';
 }
 
 export function createSegment(words: Word[], row: Row, page: PageLayout): Segment {
   const text = joinWords(words);
   const textHeight = getMedian(words.map(getHeight));
-  return {...mergeExtents(words), text, normalizedText: normalizeText(text), words, textHeight, row, page};
+  return {
+    ...mergeExtents(words),
+    text,
+    normalizedText: normalizeText(text),
+    printedName: parseName(text),
+    words,
+    textHeight,
+    row,
+    page,
+  };
 }
 
 /** Returns the segments of page in reading order. */
@@ -44,11 +56,10 @@ export function splitSegments(page: PageLayout, tableRows: ReadonlySet<Row>): Se
 
 function isDirectlyBelow(upper: Segment, lower: Segment): boolean {
   const textHeight = Math.min(upper.textHeight, lower.textHeight);
+  const isNear = lower.top > upper.top && lower.top - upper.bottom < MAX_BLOCK_GAP * textHeight;
+  if (!isNear || lower.row === upper.row || getHorizontalOverlap(upper, lower) <= 0) return false;
   const offsets = [upper.left - lower.left, upper.right - lower.right, getCenterX(upper) - getCenterX(lower)];
-  const isAligned = offsets.some(offset => Math.abs(offset) < MAX_ALIGNMENT_OFFSET * textHeight);
-  const isNear =
-    lower.row !== upper.row && lower.top > upper.top && lower.top - upper.bottom < MAX_BLOCK_GAP * textHeight;
-  return isNear && isAligned && getHorizontalOverlap(upper, lower) > 0;
+  return offsets.some(offset => Math.abs(offset) < MAX_ALIGNMENT_OFFSET * textHeight);
 }
 
 /** The segments that continue the block of `segment` downwards, nearest first. */

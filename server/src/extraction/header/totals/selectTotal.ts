@@ -1,3 +1,4 @@
+import type {LabelledCell} from '../cells/types.ts';
 import {isReadReliably, selectBest, CONFIDENCE} from '../fields.ts';
 import type {Amount, AmountRole} from './amountRoles.ts';
 import {areEqualCents, createBreakdownFinder, type Breakdown} from './breakdown.ts';
@@ -6,6 +7,14 @@ export interface TotalCandidate {
   amount: Amount;
   breakdown: Breakdown | null;
   score: number;
+}
+
+export interface SelectedTotal extends Pick<LabelledCell, 'cell' | 'page'> {
+  /** Unsigned. */
+  cents: number;
+  isNegative: boolean;
+  breakdown: Breakdown | null;
+  confidence: number;
 }
 
 const MIN_SCORE = 2.4;
@@ -75,10 +84,7 @@ export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandid
   });
 }
 
-export function selectTotal(
-  amounts: Amount[],
-  lineSumCents: number,
-): (TotalCandidate & {confidence: number}) | null {
+export function selectTotal(amounts: Amount[], lineSumCents: number): SelectedTotal | null {
   const best = selectBest(
     rankTotals(amounts, lineSumCents),
     (first, second) => first.amount.cents === second.amount.cents,
@@ -90,5 +96,10 @@ export function selectTotal(
   const isVerified = isLabelled ? breakdown !== null : matchesLines && addsToBase(breakdown);
   const isClear = isLabelled && amount.page.source === 'textLayer' && isReadReliably(amount.cell.words);
   const confidence = isVerified ? CONFIDENCE.verified : isClear ? CONFIDENCE.clear : CONFIDENCE.uncertain;
-  return {...best, confidence: margin >= MIN_CLEAR_MARGIN ? confidence : CONFIDENCE.uncertain};
+  return {
+    ...amount,
+    isNegative: amount.cell.cents < 0,
+    breakdown,
+    confidence: margin >= MIN_CLEAR_MARGIN ? confidence : CONFIDENCE.uncertain,
+  };
 }

@@ -1,0 +1,64 @@
+import {getLabels} from '../cells/findLabels.ts';
+import type {LabelledCell} from '../cells/types.ts';
+import {CONFIDENCE} from '../fields.ts';
+import {classifyLabel, type Amount} from './amountRoles.ts';
+import {getLabelledTaxCents, listDistinctAmounts} from './breakdown.ts';
+import type {SelectedTotal} from './selectTotal.ts';
+
+const MIN_LABEL_STRENGTH = 4;
+const MIN_DIGIT_COUNT = 4;
+
+/** True when printedDigits is expectedDigits with at most one digit wrong or missing, or without its zero cents. */
+function isMisreading(printedDigits: string, expectedDigits: string): boolean {
+  if (`${printedDigits}00` === expectedDigits) return true;
+  const variants = [...expectedDigits].map(
+    (_, index) => `${expectedDigits.slice(0, index)}.?${expectedDigits.slice(index + 1)}`,
+  );
+  return (
+    expectedDigits.length >= MIN_DIGIT_COUNT && new RegExp(`^(${variants.join('|')})$`).test(printedDigits)
+  );
+}
+
+function isLabelledTotal(labelled: LabelledCell): boolean {
+  return getLabels(labelled)
+    .map(classifyLabel)
+    .some(
+      reading =>
+        reading && ['total', 'payable'].includes(reading.role) && reading.strength >= MIN_LABEL_STRENGTH,
+    );
+}
+
+/**
+ * Reads a total that is not a well-formed amount ("1.100,2", "1374:37", "440") as the sum of the lines or the
+ * subtotal and the tax, provided that the printed digits agree with that sum.
+ */
+export function repairTotal(
+  cells: LabelledCell[],
+  amounts: Amount[],
+  lineSumCents: number,
+): SelectedTotal | null {
+  const bases = [lineSumCents, ...listDistinctAmounts(amounts, ['subtotal']).map(({cents}) => cents)];
+  const breakdowns = bases
+    .filter(baseCents => baseCents > 0)
+    .flatMap(baseCents =>
+      [getLabelledTaxCents(amounts, baseCents) ?? 0, 0].map(taxCents => ({
+        baseCents,
+        taxCents,
+        adjustments: [],
+      })),
+    );
+  for (const {cell, page} of cells
+    .filter(labelled => labelled.cell.kind === 'code' && isLabelledTotal(labelled))
+    .reverse()) {
+    const printedDigits = cell.text.replace(/\D/g, '');
+    const breakdown = breakdowns.find(({baseCents, taxCents}) =>
+      isMisreading(printedDigits, String(baseCents + taxCents)),
+    );
+    if (!breakdown) continue;
+    const cents = breakdown.baseCents + breakdown.taxCents;
+    const isExact = `${printedDigits}00` === String(cents);
+    const confidence = isExact ? CONFIDENCE.clear : CONFIDENCE.uncertain;
+    return {cell, page, cents, isNegative: cell.text.includes('-'), breakdown, confidence};
+  }
+  return null;
+}
