@@ -20,8 +20,10 @@ CREATE TABLE price_points (
   FOREIGN KEY (business_id, product_id) REFERENCES products DEFERRABLE,
   FOREIGN KEY (business_id, supplier_id) REFERENCES suppliers DEFERRABLE
 );
-CREATE INDEX ON price_points (business_id, product_id, supplier_id, date, confirmed_at, invoice_id);
-CREATE INDEX ON price_points (business_id, supplier_id, date);
+CREATE INDEX ON price_points (business_id, supplier_id, product_id, currency, includes_tax, date, confirmed_at, invoice_id)
+  INCLUDE (normalized_price, base_quantity);
+CREATE INDEX ON price_points (business_id, product_id, date, confirmed_at, invoice_id)
+  INCLUDE (supplier_id, currency, includes_tax, normalized_price);
 
 CREATE TABLE price_alerts (
   business_id uuid NOT NULL,
@@ -34,7 +36,7 @@ CREATE TABLE price_alerts (
   new_price numeric NOT NULL,
   change_pct numeric NOT NULL,
   read boolean NOT NULL DEFAULT false,
-  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
   PRIMARY KEY (business_id, id),
   UNIQUE (business_id, invoice_id, product_id),
   FOREIGN KEY (business_id, invoice_id) REFERENCES invoices ON DELETE CASCADE,
@@ -42,4 +44,6 @@ CREATE TABLE price_alerts (
   FOREIGN KEY (business_id, supplier_id) REFERENCES suppliers DEFERRABLE
 );
 CREATE INDEX ON price_alerts (business_id, date, id);
-CREATE INDEX ON price_alerts (business_id, product_id);
+CREATE INDEX ON price_alerts (business_id, date, id) WHERE NOT read;
+CREATE INDEX ON price_alerts (business_id, created_at) WHERE NOT read;
+CREATE INDEX ON price_alerts (business_id, product_id, date);
