@@ -1,10 +1,6 @@
 import {defineConfig} from 'vitest/config';
 
-const DATABASE_TESTS = [
-  'src/{modules,http,db,jobs}/**/*.test.ts',
-  'test/**/*.test.ts',
-  'dev/demo/**/*.test.ts',
-];
+const DATABASE_TESTS = ['src/{modules,http,db}/**/*.test.ts', 'test/**/*.test.ts', 'dev/demo/**/*.test.ts'];
 
 export default defineConfig({
   test: {
