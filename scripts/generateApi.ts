@@ -19,8 +19,14 @@ function adaptOperation(operation: OpenAPIV3.OperationObject): void {
   if (schema !== undefined) requestBody.content = {'application/json': {schema: {allOf: [schema]}}};
 }
 
+/** The generator reads the `{nullable: true}` branch of a union as `unknown`, so the flag moves to the union. */
+function adaptNullableUnion(_key: string, value: OpenAPIV3.SchemaObject | null): unknown {
+  const branches = value?.anyOf?.filter(branch => JSON.stringify(branch) !== '{"nullable":true}');
+  return branches?.length === value?.anyOf?.length ? value : {...value, anyOf: branches, nullable: true};
+}
+
 async function generateApi(): Promise<void> {
-  const document: OpenAPIV3.Document = JSON.parse(await readFile(SCHEMA_FILE, 'utf8'));
+  const document: OpenAPIV3.Document = JSON.parse(await readFile(SCHEMA_FILE, 'utf8'), adaptNullableUnion);
   Object.values(document.paths)
     .flatMap(pathItem => HTTP_METHODS.flatMap(method => pathItem?.[method] ?? []))
     .forEach(adaptOperation);

@@ -1,4 +1,7 @@
+import {usePrefetch} from '../sync/usePrefetch';
+
 /** Runs the hooks that work in the background for as long as a business is active. */
 export function BusinessEffects(): null {
+  usePrefetch();
   return null;
 }

@@ -75,9 +75,8 @@ export async function startRuntime(device: Device, config: AppConfig, session: S
     unsubscribeFromConnectivity();
     unsubscribeFromMemberships();
     unsubscribeFromQueue();
-    writeQueue.setOnline(false);
     persistor.pause();
-    await persistor.flush();
+    await Promise.all([persistor.flush(), writeQueue.stop()]);
   }
 
   return {config, session, userId, isSignedIn, store, writeQueue, sendRequest, stop};

@@ -1,7 +1,7 @@
 import {generatedApi} from './generatedApi';
 import {buildRequest, type ListOperation, type ListPage} from './operations';
 
-const FULL_LIST_PAGE_SIZE = 200;
+const FULL_LIST_PAGE_SIZE = 500;
 
 export interface ListRequest {
   operation: ListOperation;

@@ -1831,7 +1831,7 @@ export type OrderSummary = {
   supplierName: string;
   number: string;
   status: OrderStatus;
-  channel: Channel | (unknown | null);
+  channel: Channel | null;
   note: string | null;
   deliveryDate: string | null;
   currency: string;
@@ -1865,7 +1865,7 @@ export type PurchaseOrder = {
   supplierName: string;
   number: string;
   status: OrderStatus;
-  channel: Channel | (unknown | null);
+  channel: Channel | null;
   note: string | null;
   deliveryDate: string | null;
   currency: string;

@@ -1,12 +1,12 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {useBusiness} from '../features/auth/useBusiness';
 import type {RootState} from '../store/createAppStore';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
-import type {ListRequest} from './api';
+import {api, type ListRequest} from './api';
 import {isTransientError} from './apiError';
 import {describeListQuery, fetchQuery} from './cachedQueries';
-import type {ListItem, ListOperation, ListPage, ScopedArgs} from './operations';
+import type {ListItem, ListOperation, ListPage, OperationReply, ScopedArgs} from './operations';
 import {useCachedQuery, type QueryOptions, type QueryState} from './useCachedQuery';
 
 const FULL_LIST_MAX_AGE_MS = 60_000;
@@ -18,11 +18,14 @@ interface ListOptions<Item> extends QueryOptions {
   matchesFilters?(item: Item): boolean;
 }
 
-export interface ListState<Item> extends QueryState {
-  items: Item[];
+export interface ListState<Name extends ListOperation> extends QueryState {
+  items: ListItem<Name>[];
+  /** For the fields that a page has beside its items. */
+  firstPage: OperationReply<Name> | undefined;
   /** `items` were found in the cache with `matchesFilters`, so there may be more on the server. */
   isPartial: boolean;
   hasMore: boolean;
+  isLoadingMore: boolean;
   loadMore(): void;
 }
 
@@ -58,7 +61,7 @@ export function useApiList<Name extends ListOperation>(
   operation: Name,
   filters: ScopedArgs<Name>,
   {matchesFilters, ...options}: ListOptions<ListItem<Name>> = {},
-): ListState<ListItem<Name>> {
+): ListState<Name> {
   type Item = ListItem<Name>;
   const dispatch = useAppDispatch();
   const businessId = useBusiness().id;
@@ -80,8 +83,14 @@ export function useApiList<Name extends ListOperation>(
   );
 
   const hasMore = (data?.pages[data.pages.length - 1]?.nextCursor ?? null) !== null;
-  const loadMore = useCallback(() => {
-    if (hasMore) dispatch(fetchQuery(query, 'forward'));
+  const [isLoadingMore, setIsLoadingMore] = useState(false);
+  const loadMore = useCallback(async () => {
+    if (!hasMore) return;
+    setIsLoadingMore(true);
+    // RTK Query drops a request for the next page while the earlier pages are being refetched.
+    await dispatch(api.util.getRunningQueryThunk('pagedList', query.args as ListRequest));
+    await dispatch(fetchQuery(query, 'forward'));
+    setIsLoadingMore(false);
   }, [dispatch, query, hasMore]);
 
   const isPartial = cachedLists.length > 0;
@@ -92,6 +101,8 @@ export function useApiList<Name extends ListOperation>(
     isLoading: state.isLoading && cachedItems.length === 0,
     isPartial,
     hasMore,
+    isLoadingMore,
+    firstPage: data?.pages[0] as OperationReply<Name> | undefined,
     loadMore,
   };
 }

@@ -11,6 +11,8 @@ const OFFLINE_ERROR = createClientError('network_error');
 
 export interface QueryOptions {
   skip?: boolean;
+  /** Reads the cache and sends no request. */
+  isCacheOnly?: boolean;
   /** Refetches this long after each reply, while the screen is focused and online. */
   pollingIntervalMs?: number;
   /** Data younger than this is not refetched on focus. The default, 0, always refetches. */
@@ -23,8 +25,6 @@ export interface QueryState {
   /** There is nothing to show yet, and no error. */
   isLoading: boolean;
   isFetching: boolean;
-  /** True only during `refresh`, so that background fetches show no pull-to-refresh spinner. */
-  isRefreshing: boolean;
   refresh(): Promise<void>;
   /** The business's writes that the data does not include yet, oldest first. See sync/overlays.ts. */
   writes: Write[];
@@ -41,7 +41,7 @@ function useStableQuery(query: CachedQuery): CachedQuery {
 /** Shows the cache at once, and refetches when the screen gains focus or the entry becomes stale. */
 export function useCachedQuery<Data>(
   requestedQuery: CachedQuery,
-  {skip = false, pollingIntervalMs = 0, maxAgeMs = 0}: QueryOptions = {},
+  {skip = false, isCacheOnly = false, pollingIntervalMs = 0, maxAgeMs = 0}: QueryOptions = {},
 ): QueryState & {data: Data | undefined; query: CachedQuery} {
   const query = useStableQuery(requestedQuery);
   const {cacheKey} = query;
@@ -51,9 +51,8 @@ export function useCachedQuery<Data>(
   const isConnected = useAppSelector(state => state.sync.isConnected);
   const isStale = useAppSelector(({sync}) => (sync.requestedRevisions[cacheKey] ?? 0) < sync.revision);
   const writes = useAppSelector(state => selectOverlayWrites(state, query), shallowEqual);
-  const isActive = useIsScreenFocused() && isConnected && !skip;
+  const isActive = useIsScreenFocused() && isConnected && !skip && !isCacheOnly;
   const isFetching = entry?.status === 'pending';
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
   useEffect(() => {
     const current = selectCacheEntry(store.getState(), cacheKey);
@@ -74,15 +73,14 @@ export function useCachedQuery<Data>(
   }, [dispatch, query, isActive, isFetching, pollingIntervalMs, entry]);
 
   const refresh = useCallback(async () => {
-    setIsRefreshing(true);
-    await dispatch(fetchQuery(query));
-    setIsRefreshing(false);
-  }, [dispatch, query]);
+    if (!skip) await dispatch(fetchQuery(query));
+  }, [dispatch, query, skip]);
 
-  const data = entry?.data;
   const requestError = entry?.status === 'rejected' ? entry.error : undefined;
+  // RTK Query keeps an entry's data after a failure, but a deleted record must not stay on screen.
+  const data = entry?.error?.code === 'not_found' ? undefined : entry?.data;
   const isUnavailable = !skip && !isConnected && !isFetching && data === undefined;
   const error = requestError ?? (isUnavailable ? OFFLINE_ERROR : undefined);
   const isLoading = !skip && data === undefined && error === undefined;
-  return {data, error, isLoading, isFetching, isRefreshing, refresh, writes, query};
+  return {data, error, isLoading, isFetching, refresh, writes, query};
 }

@@ -2,6 +2,7 @@ import {createAction, type Reducer} from '@reduxjs/toolkit';
 import {QueryStatus} from '@reduxjs/toolkit/query';
 import {z} from 'zod';
 import {api} from '../services/api';
+import type {ApiError} from '../services/apiError';
 import type {SliceCodec} from './createPersistConfig';
 import {countUtf8Bytes, MAX_VALUE_BYTES} from './RecordStorage';
 
@@ -52,7 +53,8 @@ function toStoredEntry(entry: StoredEntry): {storedEntry: StoredEntry; byteCount
 }
 
 function hasData(entry: QueryEntry | undefined): entry is QueryEntry & StoredEntry {
-  return entry?.data !== undefined && entry.fulfilledTimeStamp !== undefined;
+  const isDeleted = (entry?.error as ApiError | undefined)?.code === 'not_found';
+  return entry?.data !== undefined && entry.fulfilledTimeStamp !== undefined && !isDeleted;
 }
 
 /** Every visit refetches, so the time of the last fetch is the time of the last use. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {RecordStorage} from '../store/RecordStorage';
-import {getRecordId, type StoredWrite} from './writeTypes';
+import {getRecordId, isCreate, type StoredWrite} from './writeTypes';
 
 const MAX_CHAIN_COUNT = 200;
 
@@ -49,9 +49,10 @@ export class VersionChains {
   async recordReply(write: StoredWrite, reply: unknown): Promise<void> {
     const recordId = getRecordId(write);
     const latestVersion = replyVersionSchema.safeParse(reply).data;
-    if (recordId === undefined || latestVersion === undefined) return;
+    // The reply to a write that the server did not check can include a colleague's edit.
+    const sentVersion = isCreate(write) ? 0 : write.args.body?.version;
+    if (recordId === undefined || latestVersion === undefined || sentVersion === undefined) return;
 
-    const sentVersion = write.args.body?.version ?? latestVersion - 1;
     const previous = this.chains.get(recordId);
     const isContinuous = previous !== undefined && sentVersion <= previous.latestVersion;
     const chain = {

@@ -26,6 +26,7 @@ export interface QueueEvent {
 export class WriteQueue {
   private isOnline = false;
   private isDraining = false;
+  private isStopped = false;
   private sendingWriteId: string | null = null;
   private transientError: ApiError | null = null;
   private failureCount = 0;
@@ -60,6 +61,13 @@ export class WriteQueue {
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
     this.sendNow();
+  }
+
+  /** Leaves storage to the next queue, which repeats a request that is still in flight. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    this.setOnline(false);
+    await this.runExclusively(() => Promise.resolve());
   }
 
   /** Ends the current backoff delay. */
@@ -132,6 +140,7 @@ export class WriteQueue {
         const write = await this.runExclusively(() => this.beginAttempt());
         if (write === undefined) continue;
         const result = await this.sendWrite(write);
+        if (this.isStopped) return;
         await this.runExclusively(() => this.completeAttempt(write, result));
       }
     } catch (error) {

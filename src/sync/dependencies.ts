@@ -1,8 +1,4 @@
-import {getRecordId, type StoredWrite} from './writeTypes';
-
-function isCreate({args}: StoredWrite): boolean {
-  return args.id === undefined && args.body?.id !== undefined;
-}
+import {getRecordId, isCreate, type StoredWrite} from './writeTypes';
 
 /**
  * True when `write` makes no sense without `earlier`: it refers to the record that `earlier`
@@ -48,7 +44,7 @@ export function findSupersededWrite(
   writes: StoredWrite[],
   write: Pick<StoredWrite, 'operation' | 'args'>,
 ): StoredWrite | undefined {
-  const recordId = write.args.id ?? write.args.body?.id;
+  const recordId = getRecordId(write);
   return writes.find(
     other =>
       other.rejection !== undefined &&

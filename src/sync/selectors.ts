@@ -1,6 +1,6 @@
 import type {CachedQuery} from '../services/cachedQueries';
 import type {RootState} from '../store/createAppStore';
-import type {Write} from './writeTypes';
+import {isCreate, type Write} from './writeTypes';
 
 /** Every pending and rejected write of the user, in queue order. */
 export function selectQueuedWrites(state: RootState): Write[] {
@@ -23,6 +23,6 @@ export function selectOverlayWrites({sync}: RootState, {cacheKey, args}: CachedQ
   const loadedRevision = sync.loadedRevisions[cacheKey] ?? 0;
   return [
     ...sync.syncedWrites.filter(write => write.revision > loadedRevision),
-    ...sync.writes.filter(write => write.rejection === undefined || write.args.body?.id !== undefined),
+    ...sync.writes.filter(write => write.rejection === undefined || isCreate(write)),
   ].filter(write => args === undefined || write.businessId === args.businessId) as Write[];
 }

@@ -17,11 +17,21 @@ async function buildUploadForm(fileStore: FileStore, id: string, pages: StoredFi
   return formData;
 }
 
+/** Deleting a record that is gone, or marking a withdrawn alert, leaves nothing for the user to fix. */
+function ignoreMissingRecord(operation: string, result: ApiResult): ApiResult {
+  const isSatisfied = operation.startsWith('delete') || operation === 'updateAlert';
+  return isSatisfied && result.error?.code === 'not_found' ? {data: null} : result;
+}
+
 export function createWriteSender(sendRequest: SendRequest, fileStore: FileStore): SendWrite {
   return async ({operation, args, businessId, idempotencyKey}) => {
     const headers = {businessId, idempotencyKey};
-    if (isOperation(operation))
-      return sendRequest({...buildRequest(operation, {...args, businessId}), headers});
+    if (isOperation(operation)) {
+      return ignoreMissingRecord(
+        operation,
+        await sendRequest({...buildRequest(operation, {...args, businessId}), headers}),
+      );
+    }
     if (args.pages === undefined || args.body?.id === undefined)
       return {error: createClientError('client_error')};
 

@@ -8,16 +8,18 @@ type BusinessMutation = {
   [Name in MutationOperation]: OperationArgs<Name> extends {businessId: string} ? Name : never;
 }[MutationOperation];
 
-/** `uploadInvoice` is the multipart form of POST /invoices; the others are generated operations. */
-export type WriteOperation = BusinessMutation | 'uploadInvoice';
+type GeneratedWrites = {
+  [Name in BusinessMutation]: {args: Omit<OperationArgs<Name>, 'businessId'>; reply: OperationReply<Name>};
+};
 
-export type WriteArgs<Name extends WriteOperation> = Name extends BusinessMutation
-  ? Omit<OperationArgs<Name>, 'businessId'>
-  : {body: {id: string}; pages: StoredFile[]};
+interface WriteTypes extends GeneratedWrites {
+  /** The multipart form of POST /invoices. */
+  uploadInvoice: {args: {body: {id: string}; pages: StoredFile[]}; reply: Invoice};
+}
 
-export type WriteReply<Name extends WriteOperation> = Name extends BusinessMutation
-  ? OperationReply<Name>
-  : Invoice;
+export type WriteOperation = keyof WriteTypes;
+export type WriteArgs<Name extends WriteOperation> = WriteTypes[Name]['args'];
+export type WriteReply<Name extends WriteOperation> = WriteTypes[Name]['reply'];
 
 const storedFileSchema = z.object({relativePath: z.string(), name: z.string(), mimeType: z.string()});
 
@@ -43,15 +45,17 @@ export const storedWriteSchema = z.object({
 /** A write as the queue handles it, whatever its operation. */
 export type StoredWrite = z.infer<typeof storedWriteSchema>;
 
+interface TypedWrite<Name, Args, Reply> extends Omit<StoredWrite, 'operation' | 'args'> {
+  operation: Name;
+  args: Args;
+  /** Present once the server has accepted the write. */
+  reply?: Reply;
+}
+
 /** A write as screens read it: checking `operation` narrows `args` and `reply`. */
-export type Write<Names extends WriteOperation = WriteOperation> = {
-  [Name in Names]: Omit<StoredWrite, 'operation' | 'args'> & {
-    operation: Name;
-    args: WriteArgs<Name>;
-    /** Present once the server has accepted the write. */
-    reply?: WriteReply<Name>;
-  };
-}[Names];
+export type Write = {
+  [Name in WriteOperation]: TypedWrite<Name, WriteArgs<Name>, WriteReply<Name>>;
+}[WriteOperation];
 
 export type WriteResult<Reply = unknown> =
   | {status: 'synced'; reply: Reply}
@@ -59,7 +63,11 @@ export type WriteResult<Reply = unknown> =
   | {status: 'rejected'; error: ApiError};
 
 /** The id of the record that the write creates or changes, if it names one. */
-export function getRecordId(write: StoredWrite | Write): string | undefined {
+export function getRecordId(write: Pick<StoredWrite, 'args'> | Write): string | undefined {
   const {args} = write as StoredWrite;
   return args.id ?? args.body?.id;
+}
+
+export function isCreate({args}: StoredWrite): boolean {
+  return args.id === undefined && args.body?.id !== undefined;
 }

@@ -6,9 +6,13 @@ import type {Write} from '../../sync/writeTypes';
 
 const ACCOUNT_MAX_AGE_MS = 30_000;
 
-function applyBusinessWrite(business: Business, write: Write): Business {
-  if (write.operation !== 'updateBusiness' || write.businessId !== business.id) return business;
-  return write.reply ?? {...business, ...write.args.body};
+function overlayBusiness(business: Business, writes: Write[]): Business {
+  let result = business;
+  for (const write of writes) {
+    if (write.operation !== 'updateBusiness' || write.businessId !== business.id) continue;
+    result = write.reply ?? {...result, ...write.args.body};
+  }
+  return result;
 }
 
 /** The signed-in user, their invitations, and their businesses with any queued change applied. */
@@ -19,7 +23,7 @@ export function useAccount(): QueryState & {data: Account | undefined} {
     () =>
       data && {
         ...data,
-        businesses: data.businesses.map(business => writes.reduce(applyBusinessWrite, business)),
+        businesses: data.businesses.map(business => overlayBusiness(business, writes)),
       },
     [data, writes],
   );

@@ -14,7 +14,7 @@ afterEach(() => jest.restoreAllMocks());
 it('opens Home once the sixth digit is typed', async () => {
   const {user} = await submitEmail();
 
-  await user.type(await screen.findByLabelText('Code'), '481516');
+  await user.type(await screen.findByLabelText('Code'), '481516', {skipBlur: true});
 
   expect(await screen.findByRole('tab', {name: 'Home'})).toBeOnTheScreen();
 });

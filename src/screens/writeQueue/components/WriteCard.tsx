@@ -1,0 +1,86 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {IconButton} from '../../../components/IconButton';
+import {IconTile} from '../../../components/IconTile';
+import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {getQueuedTimestamp} from '../../../sync/overlays/overlay';
+import type {Write} from '../../../sync/writeTypes';
+import {describeRejection, describeWrite} from '../describeWrite';
+import {useWriteActions} from '../useWriteActions';
+
+interface WriteCardProps {
+  write: Write;
+  /** Set when the write belongs to another business than the active one. */
+  businessName?: string;
+  isSending: boolean;
+  isBlocked: boolean;
+}
+
+function RejectionActions({write}: {write: Write}): ReactElement {
+  const {edit, retry, overwrite, discard} = useWriteActions(write);
+  const [isOverwriting, setIsOverwriting] = useState(false);
+
+  async function keepMine(): Promise<void> {
+    setIsOverwriting(true);
+    await overwrite();
+    setIsOverwriting(false);
+  }
+
+  const isConflict = write.rejection?.error.code === 'version_conflict';
+  const keepMineLabel = write.operation === 'sendOrderEmail' ? 'Send anyway' : 'Keep mine';
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <Button
+        variant="dangerText"
+        size="small"
+        label={isConflict ? 'Keep theirs' : 'Discard'}
+        className="mr-auto"
+        onPress={discard}
+      />
+      {edit && <Button variant="secondary" size="small" label="Edit" onPress={edit} />}
+      {isConflict ? (
+        <Button size="small" label={keepMineLabel} isLoading={isOverwriting} onPress={keepMine} />
+      ) : (
+        <Button size="small" icon="refresh" label="Retry" onPress={retry} />
+      )}
+    </View>
+  );
+}
+
+export function WriteCard({write, businessName, isSending, isBlocked}: WriteCardProps): ReactElement {
+  const {formatShortDate, formatTime} = useFormatters();
+  const {discard} = useWriteActions(write);
+  const {title, icon, details} = describeWrite(write);
+  const {rejection} = write;
+  const timestamp = getQueuedTimestamp(write);
+  const queuedTime = `${formatShortDate(timestamp)}, ${formatTime(timestamp)}`;
+  return (
+    <Card shape="row" outline={rejection ? 'danger' : 'default'} className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={icon} tone={rejection ? 'danger' : 'primary'} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="title">{title}</Text>
+          <Text variant="detail" tone="muted">
+            {[businessName, ...details, queuedTime].filter(Boolean).join(' · ')}
+          </Text>
+          {isBlocked && (
+            <Text variant="detail" weight="600" tone="warning">
+              On hold until you fix a change above
+            </Text>
+          )}
+        </View>
+        {isSending && <Badge tone="primary" label="Sending" />}
+        {!isSending && !rejection && (
+          <IconButton icon="trash-outline" tone="muted" label={`Discard ${title}`} onPress={discard} />
+        )}
+      </View>
+      {rejection && <Banner tone="danger" {...describeRejection(rejection.error)} />}
+      {rejection && <RejectionActions write={write} />}
+    </Card>
+  );
+}

@@ -1,0 +1,96 @@
+import {estimateOrder, getPriceInUnit} from '../../domain';
+import type {OrderLine, OrderLineInput, OrderSummary, PurchaseOrder} from '../../services/generatedApi';
+import type {Write} from '../writeTypes';
+import {findName, getQueuedTimestamp, type Overlay, type OverlayContext} from './overlay';
+
+function toLine(input: OrderLineInput, order: PurchaseOrder, {products}: OverlayContext): OrderLine {
+  const previous = order.lines.find(line => line.productId === input.productId);
+  const product = products.find(({id}) => id === input.productId);
+  const baseUnit = product?.baseUnit ?? previous?.baseUnit ?? input.unit;
+  const {lastPrice} = product ?? {};
+  const isPriceUsable = lastPrice?.supplierId === order.supplierId && lastPrice.currency === order.currency;
+  const previousPrice = previous?.unit === input.unit ? previous.lastKnownPrice : null;
+  return {
+    ...input,
+    id: previous?.id ?? `${order.id}/${input.productId}/${input.unit}`,
+    orderId: order.id,
+    productName: product?.name ?? previous?.productName ?? '',
+    baseUnit,
+    lastKnownPrice: isPriceUsable ? getPriceInUnit({...lastPrice, baseUnit}, input.unit) : previousPrice,
+  };
+}
+
+function setLines<Value extends PurchaseOrder>(
+  order: Value,
+  inputs: OrderLineInput[],
+  context: OverlayContext,
+): Value {
+  const lines = inputs.map(input => toLine(input, order, context));
+  return {...order, lines, lineCount: lines.length, ...estimateOrder(lines)};
+}
+
+/** For `getOrder`. `number` is empty until the server assigns it, and a queued email leaves the status alone. */
+export function createOrderOverlay(context: OverlayContext): Overlay<PurchaseOrder> {
+  return {
+    create(write) {
+      if (write.operation !== 'createOrder' || write.args.body.id === undefined) return [];
+      if (write.reply !== undefined) return [write.reply];
+      const {id, supplierId, note = null, deliveryDate = null, lines} = write.args.body;
+      const order: PurchaseOrder = {
+        id,
+        businessId: write.businessId,
+        supplierId,
+        supplierName: findName(context.suppliers, supplierId) ?? '',
+        number: '',
+        status: 'draft',
+        channel: null,
+        note,
+        deliveryDate,
+        currency: context.currency,
+        estimatedTotal: '0',
+        lineCount: 0,
+        unpricedLineCount: 0,
+        version: 1,
+        sentAt: null,
+        createdBy: null,
+        createdAt: getQueuedTimestamp(write),
+        lines: [],
+        invoices: [],
+      };
+      return [setLines(order, lines, context)];
+    },
+
+    update(order, write) {
+      if (!('id' in write.args) || write.args.id !== order.id) return order;
+      if (write.operation === 'deleteOrder') return null;
+      if (write.operation === 'sendOrderEmail') return {...order, ...write.reply};
+      if (write.operation !== 'updateOrder') return order;
+      if (write.reply !== undefined) return {...order, ...write.reply};
+
+      const {lines, ...fields} = write.args.body;
+      const isHandOff = order.status === 'draft' && fields.status === 'sent';
+      const updated = {
+        ...order,
+        ...fields,
+        ...(isHandOff && {channel: 'whatsapp' as const, sentAt: getQueuedTimestamp(write)}),
+        ...(fields.status === 'draft' && {channel: null, sentAt: null}),
+        // `version` stays the server's, because the queue chains versions itself.
+        version: order.version,
+        supplierName: findName(context.suppliers, fields.supplierId) ?? order.supplierName,
+      };
+      return lines === undefined ? updated : setLines(updated, lines, context);
+    },
+  };
+}
+
+/** For order lists. */
+export function createOrderSummaryOverlay(context: OverlayContext): Overlay<OrderSummary> {
+  const orderOverlay = createOrderOverlay(context);
+  return {
+    create: orderOverlay.create,
+    update(summary, write) {
+      if (!('id' in write.args) || write.args.id !== summary.id) return summary;
+      return orderOverlay.update({lines: [], invoices: [], ...summary}, write);
+    },
+  };
+}
