@@ -5,7 +5,6 @@ import {CHEAPEST_WINDOW_DAYS, QUANTITY_WINDOW_DAYS} from '../../domain/priceWind
 import type {Business} from '../businesses/schemas.ts';
 import {
   buildMonthlyQuantity,
-  buildPreviousPoint,
   buildRecentPrices,
   buildSeriesSource,
   NEWEST_FIRST,
@@ -24,41 +23,46 @@ export type DateSortKey = [string, string];
 /** currency, monthly cost and id. */
 export type CostSortKey = [string, string, string];
 
-/** The price point that raised the alert `a`. OFFSET 0 keeps the planner from scanning all points for a hash join. */
-export const ALERT_POINT = `LATERAL (
-  SELECT * FROM price_points WHERE business_id = $1 AND invoice_id = a.invoice_id AND product_id = a.product_id OFFSET 0
-) point`;
+const MONTHLY_QUANTITY = buildMonthlyQuantity(buildSeriesSource('a'), '$2');
 
-const MONTHLY_COST = `round((a.new_price - a.previous_price)
-  * ${buildMonthlyQuantity(buildSeriesSource('point'), '$2')}, ${AMOUNT_SCALE})`;
+function buildMonthlyCost(monthlyQuantity: string): string {
+  return `round((a.new_price - a.previous_price) * ${monthlyQuantity}, ${AMOUNT_SCALE})`;
+}
+
+/** The last recent price of each series of the products in `alerts`, read once for each product. */
+const CURRENT_PRICES = `
+  SELECT latest.*, s.name AS supplier_name
+  FROM (SELECT DISTINCT product_id FROM alerts) alerted, LATERAL (
+    SELECT DISTINCT ON (supplier_id, currency, includes_tax)
+      product_id, supplier_id, currency, includes_tax, normalized_price, date
+    FROM price_points
+    WHERE business_id = $1 AND product_id = alerted.product_id AND date > $2::date - ${CHEAPEST_WINDOW_DAYS}
+    ORDER BY supplier_id, currency, includes_tax, ${NEWEST_FIRST}) latest
+  JOIN suppliers s ON s.business_id = $1 AND s.id = latest.supplier_id AND NOT s.archived`;
 
 const CHEAPER_SUPPLIER = `(
-  SELECT json_build_object('supplierId', other.id, 'supplierName', other.name,
-    'normalizedPrice', trim_scale(latest.normalized_price)::text, 'date', latest.date)
-  FROM (SELECT DISTINCT ON (supplier_id) supplier_id, normalized_price, date FROM price_points
-        WHERE business_id = $1 AND product_id = a.product_id AND supplier_id <> a.supplier_id
-          AND currency = point.currency AND includes_tax = point.includes_tax
-          AND date > $2::date - ${CHEAPEST_WINDOW_DAYS}
-        ORDER BY supplier_id, ${NEWEST_FIRST}) latest
-  JOIN suppliers other ON other.business_id = $1 AND other.id = latest.supplier_id AND NOT other.archived
-  WHERE latest.normalized_price < a.new_price
-  ORDER BY latest.normalized_price, latest.date DESC LIMIT 1)`;
+  SELECT json_build_object('supplierId', supplier_id, 'supplierName', supplier_name,
+    'normalizedPrice', trim_scale(normalized_price)::text, 'date', date)
+  FROM current_prices
+  WHERE product_id = a.product_id AND supplier_id <> a.supplier_id AND currency = a.currency
+    AND includes_tax = a.includes_tax AND normalized_price < a.new_price
+  ORDER BY normalized_price, date DESC LIMIT 1)`;
 
 /** Selects a PriceAlert for each row of price_alerts that the query `alerts` returns. */
 function buildAlertQuery(alerts: string, order: string): string {
   return `
+    WITH alerts AS (${alerts}), current_prices AS MATERIALIZED (${CURRENT_PRICES})
     SELECT a.id, a.business_id, a.product_id, p.name AS product_name, p.base_unit, a.supplier_id,
-      s.name AS supplier_name, point.currency, point.includes_tax, a.invoice_id, a.date,
-      (SELECT number FROM invoices WHERE business_id = $1 AND id = a.invoice_id) AS invoice_number,
-      previous.invoice_id AS previous_invoice_id, previous.date AS previous_date,
-      (SELECT number FROM invoices WHERE business_id = $1 AND id = previous.invoice_id) AS previous_invoice_number,
+      s.name AS supplier_name, a.currency, a.includes_tax, a.invoice_id, a.invoice_number, a.date,
+      a.previous_invoice_id, previous.number AS previous_invoice_number, previous.date AS previous_date,
       trim_scale(a.previous_price) AS previous_price, trim_scale(a.new_price) AS new_price, a.change_pct,
-      a.read, a.created_at, ${buildRecentPrices('point')} AS recent_prices, ${MONTHLY_COST} AS monthly_cost,
-      ${CHEAPER_SUPPLIER} AS cheaper_supplier
-    FROM (${alerts}) a
+      a.read, a.created_at, ${buildRecentPrices('a')} AS recent_prices,
+      ${buildMonthlyCost(MONTHLY_QUANTITY)} AS monthly_cost, ${CHEAPER_SUPPLIER} AS cheaper_supplier
+    FROM (SELECT alerts.*, i.number AS invoice_number, i.confirmed_at
+          FROM alerts JOIN invoices i ON i.business_id = $1 AND i.id = alerts.invoice_id) a
     JOIN products p ON p.business_id = $1 AND p.id = a.product_id
-    JOIN suppliers s ON s.business_id = $1 AND s.id = a.supplier_id,
-    ${ALERT_POINT}, LATERAL ${buildPreviousPoint('point')} previous
+    JOIN suppliers s ON s.business_id = $1 AND s.id = a.supplier_id
+    JOIN invoices previous ON previous.business_id = $1 AND previous.id = a.previous_invoice_id
     ORDER BY ${order}`;
 }
 
@@ -128,15 +132,16 @@ export function selectAlertsByCost(
   return queryRows(
     db,
     buildAlertQuery(
-      `WITH costs AS MATERIALIZED (
-         SELECT a.id, point.currency = $8 AS is_business_currency, point.currency, ${MONTHLY_COST} AS cost
-         FROM price_alerts a, ${ALERT_POINT}
-         WHERE a.business_id = $1 AND a.date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT a.read))
-       SELECT price_alerts.* FROM price_alerts WHERE business_id = $1 AND id = ANY (ARRAY(
-         SELECT id FROM costs
-         WHERE $4::text IS NULL OR (is_business_currency, currency, cost, id) < ($4 = $8, $4, $5, $6)
-         ORDER BY is_business_currency DESC, currency DESC, cost DESC, id DESC LIMIT $7))`,
-      'point.currency = $8 DESC, point.currency DESC, monthly_cost DESC, a.id DESC',
+      `WITH recent AS (${BUSINESS_ALERTS} AND date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT read)),
+         quantities AS MATERIALIZED (
+           SELECT *, ${MONTHLY_QUANTITY} AS quantity
+           FROM (SELECT DISTINCT supplier_id, product_id, currency, includes_tax FROM recent) a)
+       SELECT a.*, ${buildMonthlyCost('quantity')} AS cost
+       FROM recent a JOIN quantities USING (supplier_id, product_id, currency, includes_tax)
+       WHERE $4::text IS NULL
+         OR (currency = $8, currency, ${buildMonthlyCost('quantity')}, id) < ($4 = $8, $4, $5, $6)
+       ORDER BY currency = $8 DESC, currency DESC, cost DESC, id DESC LIMIT $7`,
+      'a.currency = $8 DESC, a.currency DESC, a.cost DESC, a.id DESC',
     ),
     [
       ...getBusinessValues(business),

@@ -1,7 +1,6 @@
 import {queryRow, queryRows, type Database} from '../../db/query.ts';
 import {AMOUNT_SCALE} from '../../domain/decimal.ts';
 import {RECENT_INCREASE_WINDOW_DAYS} from '../../domain/priceWindows.ts';
-import {ALERT_POINT} from '../alerts/queries.ts';
 import type {Business} from '../businesses/schemas.ts';
 import {buildMonthlyQuantity, buildSeriesSource, NEWEST_FIRST} from '../products/seriesSql.ts';
 import type {Home, MonthSpend, PriceIncreaseCost} from './schemas.ts';
@@ -53,11 +52,10 @@ export function selectPriceIncreaseCosts(
   return queryRows(
     db,
     `WITH series AS (
-       SELECT a.product_id, a.supplier_id, point.currency, point.includes_tax,
-         min(a.previous_price) AS lowest_price, max(a.new_price) AS highest_price
-       FROM price_alerts a, ${ALERT_POINT}
-       WHERE a.business_id = $1 AND a.date > $2::date - ${RECENT_INCREASE_WINDOW_DAYS}
-       GROUP BY a.product_id, a.supplier_id, point.currency, point.includes_tax)
+       SELECT supplier_id, product_id, currency, includes_tax,
+         min(previous_price) AS lowest_price, max(new_price) AS highest_price
+       FROM price_alerts WHERE business_id = $1 AND date > $2::date - ${RECENT_INCREASE_WINDOW_DAYS}
+       GROUP BY supplier_id, product_id, currency, includes_tax)
      SELECT series.currency, series.includes_tax, count(DISTINCT series.product_id)::integer AS product_count,
        sum(round((least(latest.normalized_price, highest_price) - lowest_price)
          * ${buildMonthlyQuantity(source, '$2')}, ${AMOUNT_SCALE})) AS monthly_cost

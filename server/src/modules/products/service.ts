@@ -4,8 +4,7 @@ import type {BusinessScope} from '../../http/access.ts';
 import {ApiError, createValidationError} from '../../http/errors.ts';
 import {runBusinessWrite} from '../businesses/businessWrite.ts';
 import {assertCategoriesExist} from '../categories/service.ts';
-const recomputeProductPrices = (..._args: unknown[]): Promise<void> =>
-  Promise.reject(new Error('not implemented'));
+import {recomputeProductPrices} from '../prices/service.ts';
 import {
   deleteProductRow,
   insertProducts,

@@ -16,7 +16,7 @@ type SeriesChange = PriceIncrease & {overallChangePct: string; productCount: num
 /**
  * Compares the first and last price of each series that was bought at both ends of the period, and returns the
  * series with the greatest changePct. The overall change prices the quantities bought at both ends twice: at the
- * first prices and at the last.
+ * first prices and at the last. OFFSET 0 keeps the planner from scanning the points of all dates.
  */
 export function selectTopSeriesChanges(
   db: Database,
