@@ -92,5 +92,5 @@ export function buildRows(page: PageText, pageIndex: number): PageLayout {
     ),
   );
   const {source, width, height} = page;
-  return {pageIndex, source, width, height, rows};
+  return {pageIndex, source, width, height, rows, rectify};
 }

@@ -74,11 +74,31 @@ function findOverlappingSpan<Candidate extends Span>(
   return span && getHorizontalOverlap(span, extent) > 0 ? span : undefined;
 }
 
+/** Descriptions that fill their field touch the pack size or code after them. Only the headings show the boundary. */
+function splitDescriptionSpan(span: Span, headingPhrases: Phrase[]): Span[] {
+  const phrases = headingPhrases.filter(
+    phrase => getHorizontalOverlap(span, phrase) > (phrase.right - phrase.left) / 2,
+  );
+  const description = phrases.find(phrase => classifyHeading(phrase.text) === 'description');
+  const next = phrases.find(
+    phrase =>
+      description &&
+      phrase.left > description.right &&
+      ['pack', 'code'].includes(classifyHeading(phrase.text) ?? ''),
+  );
+  return next
+    ? [
+        {left: span.left, right: next.left},
+        {left: next.left, right: span.right},
+      ]
+    : [span];
+}
+
 /** A heading word belongs to the span under it, or else to the span of the nearest word of its phrase. */
-function assignHeadingWords(spans: Span[], headingRows: Row[]): Map<Span, Word[]> {
+function assignHeadingWords(spans: Span[], headingPhrases: Phrase[]): Map<Span, Word[]> {
   const wordsBySpan = new Map<Span, Word[]>(spans.map(span => [span, []]));
   const unassignedPhrases: Phrase[] = [];
-  for (const phrase of headingRows.flatMap(row => row.phrases)) {
+  for (const phrase of headingPhrases) {
     const phraseSpans = phrase.words
       .map(word => findOverlappingSpan(spans, word))
       .filter(span => span !== undefined);
@@ -101,11 +121,22 @@ function assignHeadingWords(spans: Span[], headingRows: Row[]): Map<Span, Word[]
 
 /** The columns that `itemRows` fill, left to right, with the roles that `headingRows` propose. */
 export function findColumns(itemRows: Row[], headingRows: Row[]): Column[] {
-  const spans = findSpans(itemRows.flatMap(row => row.phrases.flatMap(splitCells)));
-  return [...assignHeadingWords(spans, headingRows)].map(([span, words]) => {
-    const heading = joinWords(words);
-    return {...span, heading, role: classifyHeading(heading)};
-  });
+  const headingPhrases = headingRows.flatMap(row => row.phrases);
+  const spans = findSpans(itemRows.flatMap(row => row.phrases.flatMap(splitCells))).flatMap(span =>
+    splitDescriptionSpan(span, headingPhrases),
+  );
+  const wordsBySpan = assignHeadingWords(spans, headingPhrases);
+  // The detector can miss a whole column of lone digits. Its heading still tells where to read again.
+  const assignedWords = [...wordsBySpan.values()].flat();
+  for (const {left, right, words, text} of headingPhrases) {
+    const isUnassigned =
+      !words.some(word => assignedWords.includes(word)) &&
+      !findOverlappingSpan([...wordsBySpan.keys()], {left, right});
+    if (isUnassigned && classifyHeading(text) === 'quantity') wordsBySpan.set({left, right}, words);
+  }
+  return [...wordsBySpan]
+    .map(([span, words]) => ({...span, heading: joinWords(words), role: classifyHeading(joinWords(words))}))
+    .sort((first, second) => first.left - second.left);
 }
 
 export function findColumn(columns: Column[], extent: Span): Column | null {

@@ -2,9 +2,7 @@ import type {PageText, Point, TextBox} from '../pages/types.ts';
 import {createColumnRectifier} from './rectifyColumns.ts';
 import {createRowRectifier, type Baseline} from './rectifyRows.ts';
 import {getDistance, getMedian, interpolatePoint} from './geometry.ts';
-
-/** Maps a point of the upright page image to rectified page pixels. */
-export type Rectifier = (point: Point) => Point;
+import type {Rectifier} from './types.ts';
 
 const MIN_ASPECT_RATIO = 2.5;
 /** In radians. Text at a larger angle to the page is a watermark, a stamp or a margin note. */

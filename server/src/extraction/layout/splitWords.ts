@@ -1,7 +1,6 @@
 import type {TextBox} from '../pages/types.ts';
 import {getDistance, getMedian, interpolatePoint} from './geometry.ts';
-import type {Rectifier} from './rectify.ts';
-import type {Word} from './types.ts';
+import type {Rectifier, Word} from './types.ts';
 
 /** Splits `box` at its spaces, and positions each word by its characters. */
 export function splitWords(box: TextBox, rectify: Rectifier): Word[] {

@@ -1,4 +1,7 @@
-import type {PageText, TextBox} from '../pages/types.ts';
+import type {PageText, Point, TextBox} from '../pages/types.ts';
+
+/** Maps a point of the upright page image to rectified page pixels. */
+export type Rectifier = (point: Point) => Point;
 
 /** A rectangle in rectified page pixels, in which printed rows are horizontal. */
 export interface Extent {
@@ -38,4 +41,5 @@ export interface Row extends Extent {
 export interface PageLayout extends Pick<PageText, 'source' | 'width' | 'height'> {
   pageIndex: number;
   rows: Row[];
+  rectify: Rectifier;
 }

@@ -10,7 +10,7 @@ import {
   MAX_EQUATION_COST,
   type RankedEquation,
 } from './rankEquations.ts';
-import type {Operand, Table, TableRow} from './types.ts';
+import type {NumberFormat, Operand, Table, TableRow} from './types.ts';
 
 const TOTAL_ROLE_SCORES: Partial<Record<ColumnRole, number>> = {total: 0.5, price: -0.1};
 const WRONG_ROLE_SCORE = -0.6;
@@ -21,7 +21,10 @@ export function findCellOperand({operands}: TableRow, column: Column | null): Op
     operand => column && operand.column === column && !operand.token.isPercentage,
   );
   const hasDecimals = cellOperands.some(operand => operand.scale > 0 && operand.token.readings.length === 1);
-  return findMinimum(cellOperands, operand => operand.cost + (hasDecimals && operand.scale === 0 ? 2 : 0));
+  return findMinimum(
+    cellOperands,
+    operand => operand.cost - operand.token.score + (hasDecimals && operand.scale === 0 ? 2 : 0),
+  );
 }
 
 /** 1 for a row whose total is the net result of a plausible equation, and less for weaker evidence. */
@@ -72,7 +75,12 @@ function findLeadingCountColumn([column]: Column[], rows: TableRow[]): Column | 
 }
 
 /** Measures the region's columns, and decides by arithmetic and headings which hold totals, prices and quantities. */
-export function analyzeTable(page: PageLayout, region: TableRegion, subtotals: number[]): Table | null {
+export function analyzeTable(
+  page: PageLayout,
+  numberFormat: NumberFormat,
+  region: TableRegion,
+  subtotals: number[],
+): Table | null {
   const columns = findColumns(
     region.itemRows.map(({row}) => row),
     region.headingRows,
@@ -118,6 +126,7 @@ export function analyzeTable(page: PageLayout, region: TableRegion, subtotals: n
     null;
   return {
     page,
+    numberFormat,
     rows,
     hasHeading: region.headingRows.length > 0,
     columns,

@@ -24,7 +24,7 @@ export function createLine(item: Item, sign: number, isSumConfirmed: boolean): E
   const {quantity, unitPrice, discountPct} = item.amounts;
   const lineTotal = sign * item.amounts.lineTotal;
   const rawDescription = joinWords(item.descriptionWords).slice(0, MAX_DESCRIPTION_LENGTH);
-  const {unit, isCertain, packSize} = findItemUnit(item);
+  const {unit, isCertain, pack} = findItemUnit(item);
   const fieldConfidence = getFieldConfidence(item, isCertain, isSumConfirmed);
   return {
     rawDescription,
@@ -34,8 +34,8 @@ export function createLine(item: Item, sign: number, isSumConfirmed: boolean): E
     unitPrice: formatDecimal(unitPrice, AMOUNT_SCALE, UNIT_PRICE_SCALE),
     discountPct: discountPct > 0 ? formatDecimal(discountPct, 0, 4) : null,
     lineTotal: formatDecimal(lineTotal, AMOUNT_SCALE, 4),
-    packQuantity: packSize && formatDecimal(packSize.count * packSize.size, 0, QUANTITY_SCALE),
-    packUnit: packSize?.unit ?? null,
+    packQuantity: pack && formatDecimal(Number(pack.quantity), 0, QUANTITY_SCALE),
+    packUnit: pack?.unit ?? null,
     confidence: Math.min(...Object.values(fieldConfidence)),
     fieldConfidence,
     ...locateWords(

@@ -1,12 +1,14 @@
 import {findMaximum, getFraction, sumBy} from '../layout/collections.ts';
 import {findColumn, selectWordsInSpan, type Column, type Span} from '../layout/columns.ts';
-import {getHorizontalOverlap} from '../layout/geometry.ts';
+import {getHorizontalOverlap, getWidth} from '../layout/geometry.ts';
 import type {Row, Word} from '../layout/types.ts';
 import {parseUnit} from './units.ts';
 import type {Table} from './types.ts';
 
 export interface DescriptionZone {
   span: Span;
+  /** False when the rows of the amounts hold no names, so that `span` is all the space left of the totals. */
+  isMeasured: boolean;
   /** The columns that hold something else. */
   otherColumns: Column[];
   /** Most descriptions start with an item code that no gutter separates from them. */
@@ -19,15 +21,25 @@ const isBarcode = (text: string): boolean => /^\d{8,}$/.test(text);
 
 /** The count of letters in words that could belong to a product's name. */
 export function countNameLetters(words: readonly Word[]): number {
-  const nameWords = words.filter(word => /\p{L}{3}/u.test(word.text) && !parseUnit(word.text));
+  const nameWords = words.filter(
+    word => /\p{L}{3}/u.test(word.text) && !(word.text.length <= 3 && parseUnit(word.text)),
+  );
   return sumBy(nameWords, word => word.text.replace(/\P{L}/gu, '').length);
 }
 
 function findDescriptionColumns(table: Table, rows: Row[]): Column[] {
   const countLetters = (column: Column): number =>
-    sumBy(rows, row => countNameLetters(selectWordsInSpan(row, column)));
+    sumBy(rows, row =>
+      countNameLetters(
+        selectWordsInSpan(row, column).filter(word => column.role === 'description' || !parseUnit(word.text)),
+      ),
+    );
   const textColumns = table.columns.filter(
-    column => column !== table.totalColumn && countLetters(column) > 0,
+    column =>
+      column !== table.totalColumn &&
+      countLetters(column) > 0 &&
+      (column.role === 'description' ||
+        (column.left < table.totalColumn.left && column.role !== 'tax' && column.role !== 'unit')),
   );
   const mainColumn = findMaximum(
     textColumns,
@@ -49,7 +61,10 @@ function findDescriptionColumns(table: Table, rows: Row[]): Column[] {
 /** Where `table` prints descriptions, judged by its item rows. */
 export function findDescriptionZone(table: Table, itemRows: Row[]): DescriptionZone {
   const columns = findDescriptionColumns(table, itemRows);
-  const span = {left: columns[0]?.left ?? 0, right: columns.at(-1)?.right ?? table.totalColumn.left};
+  const span = {
+    left: columns[0]?.left ?? Math.min(...table.rows.map(({row}) => row.left)),
+    right: columns.at(-1)?.right ?? table.totalColumn.left,
+  };
   const isOtherColumn = (column: Column): boolean =>
     [table.totalColumn, table.priceColumn, table.quantityColumn].includes(column) ||
     (column.role !== null && column.role !== 'description') ||
@@ -57,6 +72,7 @@ export function findDescriptionZone(table: Table, itemRows: Row[]): DescriptionZ
   const otherColumns = table.columns.filter(column => !columns.includes(column) && isOtherColumn(column));
   const zone = {
     span,
+    isMeasured: columns.length > 0,
     otherColumns: columns.length > 0 ? otherColumns : [table.totalColumn],
     hasLeadingCode: false,
   };
@@ -67,8 +83,11 @@ export function findDescriptionZone(table: Table, itemRows: Row[]): DescriptionZ
 /** The row's words in the description zone, with the rest of their phrases, less codes and `usedSpans`. */
 export function readDescriptionCell(row: Row, zone: DescriptionZone, usedSpans: Span[]): Word[] {
   const isUsed = (word: Word): boolean =>
-    usedSpans.some(span => getHorizontalOverlap(span, word) > 0.3 * (word.right - word.left));
-  const zoneWords = selectWordsInSpan(row, zone.span);
+    usedSpans.some(span => getHorizontalOverlap(span, word) > 0.3 * getWidth(word));
+  const zoneWords = row.words.filter(
+    word =>
+      getHorizontalOverlap(word, zone.span) > Math.min(getWidth(word), zone.span.right - zone.span.left) / 2,
+  );
   const phrases = row.phrases.filter(phrase => phrase.words.some(word => zoneWords.includes(word)));
   const words = phrases
     .flatMap(phrase => phrase.words)
@@ -79,10 +98,13 @@ export function readDescriptionCell(row: Row, zone: DescriptionZone, usedSpans: 
         (word.left > zone.span.left && countNameLetters([word]) > 3),
     )
     .filter(word => !isUsed(word) && !isBarcode(word.text));
+  const isRowNumber = (word: Word): boolean =>
+    !zone.isMeasured && /^\d+\.?$/.test(word.text) && row.phrases.some(phrase => phrase.text === word.text);
   const startIndex = words.findIndex(
     word =>
       /[\p{L}\p{N}]/u.test(word.text) &&
       !/^[x×]$/i.test(word.text) &&
+      !isRowNumber(word) &&
       !(zone.hasLeadingCode && isCode(word.text)),
   );
   return startIndex < 0 ? [] : words.slice(startIndex);

@@ -1,230 +1,190 @@
 import {joinWords} from '../layout/buildRows.ts';
-import {selectWordsInSpan} from '../layout/columns.ts';
+import {getFraction} from '../layout/collections.ts';
+import {selectWordsInSpan, type Column} from '../layout/columns.ts';
 import {getCenterY, getHeight, getMedian, getWidth, mergeExtents} from '../layout/geometry.ts';
-import type {Row, Word} from '../layout/types.ts';
-import {isNoteText} from '../vocabulary/rowLabels.ts';
+import {findDescriptionZone, type DescriptionZone} from './descriptionCells.ts';
 import {
-  countNameLetters,
-  findDescriptionZone,
-  readDescriptionCell,
-  type DescriptionZone,
-} from './descriptionCells.ts';
-import {listVariantOperands} from './equations.ts';
-import {isSummaryRow} from './findTableRegions.ts';
-import {isAmountOperand} from './operands.ts';
-import type {Item, Table, TableRow} from './types.ts';
+  collectFragmentGroups,
+  getPitch,
+  hasName,
+  isNote,
+  type Fragment,
+  type FragmentGroup,
+} from './descriptionFragments.ts';
+import type {AmountRow, Item, Table} from './types.ts';
 
-export type AmountRow = Pick<Item, 'tableRow' | 'amounts' | 'rows'>;
-
-/** The description cell of one row. */
-interface Fragment {
-  row: Row;
-  words: Word[];
-  centerY: number;
+/** How a table arranges its descriptions. */
+interface DescriptionStyle {
+  /** The width at which descriptions wrap. */
+  columnWidth: number;
+  /** The usual distance from the last row of one item to the first row of the next. */
+  itemPitch: number;
+  /** Where amounts have a row of their own, the name follows it. */
+  isNameBelow: boolean;
+  hasHeading: boolean;
+  codeColumn: Column | undefined;
 }
 
-/** An amount row with the text rows around it, each list ordered away from the amount row. */
-interface Entry {
-  amountRow: AmountRow;
-  own: Fragment;
-  above: Fragment[];
-  below: Fragment[];
+const MAX_CONTINUATION_COUNT = 3;
+const MIN_WRAPPED_LENGTH = 10;
+/** A longer row that does not continue the name is a remark. */
+const MAX_DETAIL_LENGTH = 40;
+/** Rows of one item are closer than this fraction of the item pitch, unless the table has a uniform pitch. */
+const TIGHT_PITCH_RATIO = 0.87;
+const MAX_PITCH_RATIO = 1.25;
+
+const isName = (fragment: Fragment): boolean => hasName(fragment) && !isNote(fragment);
+
+function measureItemPitch(table: Table, groups: FragmentGroup[]): number {
+  const centers = table.rows.map(({row}) => getMedian(row.words.map(getCenterY)));
+  const indices = groups.map(group => table.rows.indexOf(group.amountRow.tableRow));
+  const pitches = indices.slice(1).map((endIndex, position) => {
+    const chain = centers.slice(indices[position], endIndex + 1);
+    return Math.max(...chain.slice(1).map((center, index) => center - (chain[index] ?? center)));
+  });
+  // The lower median, because a group heading widens some of the gaps.
+  return -getMedian(pitches.map(pitch => -pitch)) || 2 * (groups[0]?.own.row.textHeight ?? 0);
 }
 
-/** In text heights. */
-const MAX_FRAGMENT_PITCH = 2.2;
-const MAX_CONTINUATION_COUNT = 2;
-/** One gap is taken to be tighter than another below this ratio. */
-const TIGHTER_GAP_RATIO = 0.85;
-
-const hasName = (fragment: Fragment): boolean => countNameLetters(fragment.words) > 0;
-const getDistance = (first: Fragment, second: Fragment): number => Math.abs(first.centerY - second.centerY);
-
-function createFragment(row: Row, words: Word[]): Fragment {
-  return {row, words, centerY: words.length > 0 ? getMedian(words.map(getCenterY)) : getCenterY(row)};
-}
-
-function isNote({words}: Fragment): boolean {
-  const text = joinWords(words);
+function detectNameBelow(groups: FragmentGroup[]): boolean {
+  const unnamedGroups = groups.filter(group => !hasName(group.own));
+  const getSidePitches = (side: 'above' | 'below'): number[] =>
+    unnamedGroups.flatMap(group =>
+      group[side]
+        .filter(isName)
+        .slice(0, 1)
+        .map(fragment => getPitch(fragment, group.own)),
+    );
+  const [abovePitches, belowPitches] = [getSidePitches('above'), getSidePitches('below')];
+  if (abovePitches.length !== belowPitches.length) return belowPitches.length > abovePitches.length;
+  const ratio = getMedian(belowPitches) / getMedian(abovePitches);
   return (
-    isNoteText(text) || /^\W*\p{L}[\p{L} .]{0,15}:|\d{1,2}[./-]\d{1,2}[./-]\d{2}|\d{8}|^\W+$/u.test(text)
+    ratio <
+    (unnamedGroups.length > 1 && unnamedGroups.length === groups.length
+      ? 1 / TIGHT_PITCH_RATIO
+      : TIGHT_PITCH_RATIO)
   );
 }
 
-/** The consecutive text rows from `rows`, which lead away from `start`, up to a gap or a row of another kind. */
-function collectFragments(
-  start: Fragment,
-  rows: TableRow[],
-  read: (row: TableRow) => Fragment | null,
-): Fragment[] {
-  const fragments: Fragment[] = [];
-  for (const tableRow of rows) {
-    const fragment = read(tableRow);
-    if (!fragment) break;
-    if (fragment.words.length === 0) continue;
-    if (getDistance(fragment, fragments.at(-1) ?? start) > MAX_FRAGMENT_PITCH * start.row.textHeight) break;
-    fragments.push(fragment);
-  }
-  return fragments;
-}
-
-function createEntries(table: Table, amountRows: AmountRow[], zone: DescriptionZone): Entry[] {
-  const readOwnFragment = ({amounts, tableRow}: AmountRow, row: Row): Fragment => {
-    const operands = [
-      ...Object.values(amounts.operands),
-      ...(amounts.equation?.adjustment ? listVariantOperands(amounts.equation) : []),
-    ];
-    const spans = operands.flatMap(operand => (operand?.row === row ? [operand.token] : []));
-    const words = readDescriptionCell(row, zone, spans);
-    const isFactorRow =
-      row !== tableRow.row && amounts.operands.price?.row === row && countNameLetters(words) < 6;
-    return createFragment(row, isFactorRow ? [] : words);
+function detectStyle(table: Table, groups: FragmentGroup[], zone: DescriptionZone): DescriptionStyle {
+  const names = groups
+    .flatMap(group => [group.own, ...group.above.slice(0, 1), ...group.below])
+    .filter(isName);
+  const nextColumn = zone.otherColumns.find(column => column.left >= zone.span.right);
+  const availableWidth = (nextColumn?.left ?? zone.span.right) - zone.span.left;
+  const widestName = Math.max(0, ...names.map(name => getWidth(mergeExtents(name.words))));
+  return {
+    columnWidth: Math.min(availableWidth, Math.max(0.6 * availableWidth, widestName)),
+    itemPitch: measureItemPitch(table, groups),
+    isNameBelow: detectNameBelow(groups),
+    hasHeading: table.hasHeading,
+    codeColumn: table.columns.find(column => column.role === 'code' && column.right <= zone.span.left),
   };
-  return amountRows.map(amountRow => {
-    const readFragment = (tableRow: TableRow): Fragment | null => {
-      const {row, operands} = tableRow;
-      if (amountRow.rows.includes(row)) return readOwnFragment(amountRow, row);
-      const hasPrice = operands.some(
-        operand =>
-          isAmountOperand(operand) &&
-          operand.value > 0 &&
-          operand.column !== null &&
-          zone.otherColumns.includes(operand.column) &&
-          [table.priceColumn, table.totalColumn].includes(operand.column),
-      );
-      if (hasPrice || isSummaryRow(row) || amountRows.some(other => other.rows.includes(row))) return null;
-      return createFragment(row, readDescriptionCell(row, zone, []));
-    };
-    const index = table.rows.indexOf(amountRow.tableRow);
-    const own = readOwnFragment(amountRow, amountRow.tableRow.row);
-    const above = collectFragments(own, table.rows.slice(0, index).reverse(), readFragment);
-    return {amountRow, own, above, below: collectFragments(own, table.rows.slice(index + 1), readFragment)};
-  });
 }
 
-/** True when `next` can continue `fragment` because its first word would not have fitted on that row. */
-function isWrapped(fragment: Fragment, next: Fragment, columnWidth: number): boolean {
-  const [firstWord] = next.words;
-  if (!firstWord || fragment.words.length === 0) return false;
+/** True when the first word of `lower` would not have fitted at the end of `upper`. */
+function isWrapped(upper: Fragment, lower: Fragment, style: DescriptionStyle): boolean {
+  const [firstWord] = lower.words;
+  if (!firstWord || joinWords(upper.words).length < MIN_WRAPPED_LENGTH) return false;
   return (
-    getWidth(mergeExtents(fragment.words)) + getWidth(firstWord) + getHeight(firstWord) > 0.8 * columnWidth
+    getWidth(mergeExtents(upper.words)) + getWidth(firstWord) + getHeight(firstWord) > 0.8 * style.columnWidth
   );
 }
 
-/** How many of the rows above the amounts begin this entry's description. */
-function countLeadingFragments(
-  entry: Entry,
-  previous: Entry | undefined,
-  style: {isNameBelow: boolean; columnWidth: number; startsItem: (row: Row) => boolean},
-): number {
-  const {own, above, below} = entry;
-  const [nearest] = above;
-  if (!nearest) return 0;
-  const startIndex = above.findIndex(fragment => style.startsItem(fragment.row));
-  if (startIndex >= 0 && !style.startsItem(own.row)) return startIndex + 1;
-  if (
-    style.startsItem(own.row) &&
-    hasName(own) &&
-    getDistance(nearest, own) > own.row.textHeight &&
-    !below[0]
-  )
-    return 0;
-  const chain = [own, ...above];
-  const isSharedWithPrevious = previous?.below.some(fragment => fragment.row === nearest.row) ?? false;
-  if (isSharedWithPrevious && previous) chain.push(previous.own);
-  const gaps = chain.slice(1).map((fragment, index) => getDistance(fragment, chain[index] ?? fragment));
-  const widestGap = Math.max(...gaps);
-  const countBeforeGap = !isSharedWithPrevious
-    ? above.length
-    : gaps.findIndex(gap => gap > TIGHTER_GAP_RATIO * widestGap);
-  if (!hasName(own)) {
-    const isCentered = getDistance(nearest, own) < 0.9 * own.row.textHeight;
-    if (style.isNameBelow && !isCentered) return 0;
-    return isSharedWithPrevious ? Math.max(1, countBeforeGap) : 1 + countWrapped(above, style.columnWidth);
-  }
-  return Math.min(countBeforeGap, countWrapped([own, ...above], style.columnWidth));
+function isTight(first: Fragment, second: Fragment, style: DescriptionStyle): boolean {
+  return getPitch(first, second) < TIGHT_PITCH_RATIO * style.itemPitch;
 }
 
-/** How many fragments after the first, going up the page, wrap onto the one below them. */
-function countWrapped([first, ...fragments]: Fragment[], columnWidth: number): number {
-  const index = fragments.findIndex((fragment, position) => {
-    const next = fragments[position - 1] ?? first;
-    return !next || isNote(fragment) || !isWrapped(fragment, next, columnWidth);
-  });
-  return index < 0 ? fragments.length : index;
+function hasItemCode({row}: Fragment, {codeColumn}: DescriptionStyle): boolean {
+  return (
+    codeColumn !== undefined &&
+    getFraction(selectWordsInSpan(row, codeColumn), word => /\d/.test(word.text)) > 0.5
+  );
 }
 
-function selectTrailingFragments(
-  entry: Entry,
-  leading: Fragment[],
-  available: Fragment[],
-  columnWidth: number,
-  itemPitch: number,
+/** The fragments above the amounts that begin the description, top to bottom. */
+function selectLeadingFragments(
+  {own, above}: FragmentGroup,
+  previous: FragmentGroup | undefined,
+  style: DescriptionStyle,
 ): Fragment[] {
-  const selected = [...leading, entry.own];
-  for (const fragment of available.slice(0, MAX_CONTINUATION_COUNT + 1)) {
-    const last = selected.findLast(candidate => candidate.words.length > 0) ?? entry.own;
-    const isNamed = selected.some(hasName);
-    const isTight = getDistance(last, fragment) < TIGHTER_GAP_RATIO * itemPitch;
-    const isFirstDetail = isTight && last === entry.own && leading.length === 0;
-    if (isNamed && (isNote(fragment) || !(isFirstDetail || isWrapped(last, fragment, columnWidth)))) break;
-    selected.push(fragment);
+  const codeIndex = above.findIndex(fragment => hasItemCode(fragment, style) && isName(fragment));
+  if (codeIndex >= 0 && !hasItemCode(own, style)) return above.slice(0, codeIndex + 1).reverse();
+  // When this item and the previous one both end with a row of amounts, the rows between them are this item's.
+  const ownsRowsAbove =
+    !hasName(own) &&
+    (previous
+      ? !hasName(previous.own) &&
+        previous.below.every(fragment => getPitch(fragment, previous.own) > own.row.textHeight)
+      : style.hasHeading);
+  const leading: Fragment[] = [];
+  for (const fragment of above) {
+    const lower = leading[0] ?? own;
+    const isNamed = [own, ...leading].some(isName);
+    const isCentered = getPitch(fragment, own) < 0.9 * own.row.textHeight;
+    const isCloserToPrevious =
+      previous !== undefined && getPitch(fragment, previous.own) < getPitch(fragment, lower);
+    const isContinued = isCentered || (isTight(fragment, lower, style) && isWrapped(fragment, lower, style));
+    const isAccepted = isNamed
+      ? !isNote(fragment) &&
+        (ownsRowsAbove ? isWrapped(fragment, lower, style) : isContinued && !isCloserToPrevious)
+      : isCentered || !style.isNameBelow;
+    if (!isAccepted) break;
+    leading.unshift(fragment);
   }
-  return selected.slice(leading.length + 1);
+  return leading;
+}
+
+/** Extends `parts` with the fragments of `below` that continue the description. */
+function appendTrailingFragments(parts: Fragment[], below: Fragment[], style: DescriptionStyle): Fragment[] {
+  const selected = parts.filter(part => part.words.length > 0);
+  for (const fragment of below.slice(0, MAX_CONTINUATION_COUNT)) {
+    const upper = selected.at(-1);
+    if (upper && selected.some(hasName)) {
+      const isDetail =
+        selected.length === 1 &&
+        isTight(upper, fragment, style) &&
+        joinWords(fragment.words).length <= MAX_DETAIL_LENGTH;
+      const isContinuation =
+        isWrapped(upper, fragment, style) && getPitch(upper, fragment) < MAX_PITCH_RATIO * style.itemPitch;
+      if (isNote(fragment) || !(isDetail || isContinuation)) break;
+    }
+    if (!isNote(fragment) || !below.some(isName)) selected.push(fragment);
+  }
+  return selected;
 }
 
 /** Gives each amount row its description, which can wrap above and below it. */
 export function attachDescriptions(table: Table, amountRows: AmountRow[]): Item[] {
-  const itemRows = amountRows.filter(({tableRow}) => !tableRow.isAfterEnd).map(({tableRow}) => tableRow.row);
-  const zone = findDescriptionZone(table, itemRows);
-  const entries = createEntries(table, amountRows, zone);
-  const bodyEntries = entries.filter(entry => !entry.amountRow.tableRow.isAfterEnd);
-  const unnamedEntries = bodyEntries.filter(entry => !hasName(entry.own));
-  const isNameBelow =
-    unnamedEntries.length > 0 &&
-    unnamedEntries.every(entry => entry.below.some(hasName)) &&
-    (!unnamedEntries.every(entry => entry.above.some(hasName)) || false);
-  const fragments = bodyEntries
-    .flatMap(entry => [entry.own, ...entry.below])
-    .filter(fragment => hasName(fragment) && !isNote(fragment));
-  const nextColumn = zone.otherColumns.find(column => column.left >= zone.span.right);
-  const columnWidth = Math.max(
-    0.6 * ((nextColumn?.left ?? zone.span.right) - zone.span.left),
-    ...fragments.map(fragment => getWidth(mergeExtents(fragment.words))),
+  const isInBody = ({tableRow}: AmountRow): boolean => !tableRow.isAfterEnd;
+  const zone = findDescriptionZone(
+    table,
+    amountRows.filter(isInBody).map(({tableRow}) => tableRow.row),
   );
-  const codeColumn = table.columns.find(
-    column => column.right <= zone.span.left && column !== table.quantityColumn && column.role === 'code',
+  const groups = collectFragmentGroups(table, amountRows, zone);
+  const style = detectStyle(
+    table,
+    groups.filter(group => isInBody(group.amountRow)),
+    zone,
   );
-  const startsItem = (row: Row): boolean =>
-    codeColumn !== undefined &&
-    selectWordsInSpan(row, codeColumn).some(word => /\d/.test(word.text)) &&
-    !isNoteText(row.text);
-  const leadingByEntry = entries.map((entry, index) =>
-    entry.above
-      .slice(0, countLeadingFragments(entry, entries[index - 1], {isNameBelow, columnWidth, startsItem}))
-      .reverse(),
+  const leadingByGroup = groups.map((group, index) =>
+    selectLeadingFragments(group, groups[index - 1], style),
   );
-  return entries.map((entry, index) => {
-    const next = entries[index + 1];
-    const nextLeading = leadingByEntry[index + 1] ?? [];
-    const available = entry.below.filter(fragment => !nextLeading.some(other => other.row === fragment.row));
-    const leading = leadingByEntry[index] ?? [];
-    const lastBelow = available.at(-1);
-    const itemPitch =
-      next && lastBelow ? getDistance(lastBelow, nextLeading[0] ?? next.own) : 2 * entry.own.row.textHeight;
-    const trailing = selectTrailingFragments(entry, leading, available, columnWidth, itemPitch);
-    const parts = [...leading, entry.own, ...trailing];
-    const firstNameIndex = Math.max(0, parts.findIndex(hasName));
-    const nameParts = parts
-      .slice(firstNameIndex)
-      .filter((part, position) => position === 0 || part === entry.own || !isNote(part));
-    const {tableRow, amounts, rows} = entry.amountRow;
-    return {
-      table,
-      tableRow,
-      amounts,
-      descriptionWords: nameParts.flatMap(part => part.words),
-      rows: [...new Set([...rows, ...parts.map(part => part.row)])],
-    };
+  return groups.map(({amountRow, own, below}, index) => {
+    const nextRows = (leadingByGroup[index + 1] ?? []).map(fragment => fragment.row);
+    const leading = (leadingByGroup[index] ?? []).filter(
+      (fragment, _, all) => !isNote(fragment) || !all.some(isName),
+    );
+    const parts = appendTrailingFragments(
+      [...leading, own],
+      below.filter(({row}) => !nextRows.includes(row)),
+      style,
+    );
+    // Beside a name on another row, what the amount row holds in the zone is a code or a stray mark.
+    const nameParts = parts.filter(
+      part => part !== own || hasName(own) || (leading.length > 0 && !isNote(own)) || parts.length === 1,
+    );
+    const rows = [...new Set([...amountRow.rows, ...parts.map(part => part.row)])];
+    return {...amountRow, table, rows, descriptionWords: nameParts.flatMap(part => part.words)};
   });
 }

@@ -2,12 +2,13 @@ import {findMaximum} from '../layout/collections.ts';
 import {getCenterY, getHorizontalOverlap} from '../layout/geometry.ts';
 import {findHeadingBlocks} from '../layout/headings.ts';
 import type {PageLayout, Row} from '../layout/types.ts';
-import {isCarriedForwardLabel, isSummaryLabel} from '../vocabulary/rowLabels.ts';
+import {isCarriedForwardLabel} from '../vocabulary/rowLabels.ts';
 import {getEquationCost} from './equationCost.ts';
 import {findEquations} from './equations.ts';
-import {isAmountOperand, readOperands, type NumberFormat} from './operands.ts';
+import {isAmountOperand, readOperands} from './operands.ts';
 import {listPackMultipliers} from './packSize.ts';
-import type {Equation, TableRow} from './types.ts';
+import {isSummaryRow} from './summaryRows.ts';
+import type {Equation, NumberFormat, TableRow} from './types.ts';
 
 export interface TableRegion {
   headingRows: Row[];
@@ -28,25 +29,17 @@ const MAX_SEED_COST = 3.5;
 /** In text heights. A table without a heading starts after a larger gap between amounts. */
 const MAX_ITEM_PITCH = 7;
 
-/** True for a subtotal, tax, payment or carried-forward row, and for the heading of a totals block. */
-export function isSummaryRow(row: Row): boolean {
-  const labels = row.phrases.filter(phrase => /\p{L}{2}|\p{L}\W\p{L}/u.test(phrase.text));
-  // A short word beside a description is a cell of the item, such as the tax code `VAT`.
-  const longestLength = Math.max(...labels.map(label => label.text.length));
-  return labels.some(
-    ({text}, index) =>
-      (index === 0 || text.length > 8 || text.length === longestLength || /total/i.test(text)) &&
-      (isSummaryLabel(text) || isCarriedForwardLabel(text)),
-  );
-}
-
 function readCandidateRow(row: Row, format: NumberFormat, hasHeading: boolean): CandidateRow {
   const operands = readOperands(row.words, row, format);
   const amounts = operands.filter(isAmountOperand);
   const lastOperand = findMaximum(operands, operand => operand.token.right);
   const totals =
     amounts.length === 0 && hasHeading && lastOperand && operands.length >= 3 ? [lastOperand] : amounts;
-  const equations = findEquations(operands, totals, listPackMultipliers(row.text)).filter(
+  const equations = findEquations(
+    operands,
+    totals,
+    listPackMultipliers(row.phrases.map(phrase => phrase.text)),
+  ).filter(
     equation =>
       equation.total.value > 0 && equation.divisor === 1 && getEquationCost(equation) <= MAX_SEED_COST,
   );
@@ -71,11 +64,16 @@ function findSeedRows(rows: CandidateRow[]): CandidateRow[] {
     .flatMap(row => row.equations);
   const equation = findMaximum(candidates, candidate => selectAlignedRows(candidate).length);
   if (!equation) return [];
-  // `1 x total = total` also occurs in a totals block, so a row with a summary label needs a real product.
+  // `1 x total = total` also occurs in a totals block, so under a summary label the 1 must be in the quantity column.
   return selectAlignedRows(equation).filter(
     row =>
       !row.isSummary ||
-      row.equations.some(other => other.quantity.value !== 1 && areAligned(equation, other)),
+      row.equations.some(
+        other =>
+          areAligned(equation, other) &&
+          (other.quantity.value !== 1 ||
+            getHorizontalOverlap(equation.quantity.token, other.quantity.token) > 0),
+      ),
   );
 }
 
@@ -94,16 +92,32 @@ function splitAmountBlocks(rows: CandidateRow[], seedRows: CandidateRow[]): Cand
   return blocks.filter(block => block.length > 0);
 }
 
+function isAfterGap(row: Row, previousRow: Row | undefined): boolean {
+  return previousRow !== undefined && row.top - previousRow.bottom > MAX_ITEM_PITCH * previousRow.textHeight;
+}
+
+/** True when blank space or the totals follow the heading, as on a last page that the items did not reach. */
+function isTableEmpty(rows: CandidateRow[], headingRows: Row[]): boolean {
+  const leadingRows = rows.slice(0, rows.findIndex(row => row.hasAmount && !row.isSummary) + 1);
+  return leadingRows.some(({row, isSummary}, index) => {
+    const previousRow = leadingRows[index - 1]?.row ?? headingRows.at(-1);
+    return (isSummary && !isCarriedForwardLabel(row.text)) || isAfterGap(row, previousRow);
+  });
+}
+
 function findRegion(rows: CandidateRow[], headingRows: Row[]): TableRegion[] {
   const seedRows = findSeedRows(rows);
   const blocks = splitAmountBlocks(rows, seedRows);
+  if (headingRows.length > 0 && seedRows.length < 2 && isTableEmpty(rows, headingRows)) return [];
   const firstBlock = headingRows.length > 0 ? blocks[0] : undefined;
   const seedBlocks = blocks.filter(block => block.some(row => seedRows.includes(row)));
   const startBlock = firstBlock ?? seedBlocks[0] ?? findMaximum(blocks, block => block.length);
   const [firstRow] = startBlock ?? [];
   if (!startBlock || !firstRow) return [];
   const lastSeedIndex = rows.indexOf(seedRows.at(-1) ?? firstRow);
-  const summaryIndex = rows.findIndex((row, index) => index > lastSeedIndex && row.isSummary);
+  const summaryIndex = rows.findIndex(
+    (row, index) => index > lastSeedIndex && (row.isSummary || isAfterGap(row.row, rows[index - 1]?.row)),
+  );
   const endIndex = summaryIndex < 0 ? rows.length : summaryIndex;
   // Without a heading, up to two rows above the first amount can hold its description and quantity.
   const startIndex = headingRows.length > 0 ? 0 : Math.max(0, rows.indexOf(firstRow) - 2);
@@ -123,9 +137,11 @@ export function findTableRegions(page: PageLayout, format: NumberFormat): TableR
       getIndex(headingRows.at(-1), -1) + 1,
       getIndex(headingBlocks[index + 1]?.[0], page.rows.length),
     );
-    return findRegion(
+    const regions = findRegion(
       rows.map(row => readCandidateRow(row, format, headingRows.length > 0)),
       headingRows,
     );
+    const isAboveHeading = index === 0 && headingBlocks.length > 1;
+    return regions.filter(region => !isAboveHeading || region.equationCount > 0);
   });
 }

@@ -41,5 +41,7 @@ export function findTables(pages: PageLayout[], subtotals: number[]): Table[] {
   if (!main) return [];
   return candidates
     .filter(candidate => isItemRegion(candidate, main))
-    .flatMap(({page, region}) => analyzeTable(page, region, subtotals) ?? []);
+    .flatMap(
+      ({page, region}) => analyzeTable(page, detectNumberFormat(page, pages), region, subtotals) ?? [],
+    );
 }

@@ -1,149 +1,144 @@
-import type {Unit} from '../../domain/units.ts';
+import {getDisplayUnit, type Unit} from '../../domain/units.ts';
 import {joinWords} from '../layout/buildRows.ts';
-import {getFraction} from '../layout/collections.ts';
-import {selectWordsInSpan, type Column} from '../layout/columns.ts';
-import type {Row} from '../layout/types.ts';
-import {parsePackSize, type PackSize} from './packSize.ts';
-import type {Item, Operand, Table} from './types.ts';
-import {findAdjacentUnit, findHeadingUnit, isMassOrVolume, parseUnit} from './units.ts';
+import {findColumn} from '../layout/columns.ts';
+import {getHeight} from '../layout/geometry.ts';
+import {parseNumber} from '../layout/parseNumber.ts';
+import type {Word} from '../layout/types.ts';
+import {getPiece, getPricedContent, readPack, type PrintedPack} from './packSize.ts';
+import type {Equation, Item, Operand, Table} from './types.ts';
+import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume, parseUnit} from './units.ts';
 
 export interface ItemUnit {
   unit: Unit;
   /** False when the unit is inferred and could be wrong. */
   isCertain: boolean;
-  packSize: PackSize | null;
+  pack: PrintedPack | null;
 }
 
-function readCellUnit(row: Row, column: Column): Unit | null {
-  const words = selectWordsInSpan(row, column).filter(
-    word => !/^\d+$/.test(word.text) || column.role !== 'unit',
-  );
-  const [word] = words;
-  return word && words.length <= (column.role === 'unit' ? 3 : 1) ? parseUnit(word.text) : null;
+/** In text heights. */
+const MAX_SIZE_GAP = 1.5;
+
+/** The units in cells of their own, right to left. The unit of a pack size or of another quantity is not one. */
+function listCellUnits({table, tableRow: {row}, descriptionWords, amounts}: Item): Unit[] {
+  const belongsToOtherNumber = (word: Word, previousWord: Word | undefined): boolean =>
+    previousWord !== undefined &&
+    word.left - previousWord.right < MAX_SIZE_GAP * getHeight(word) &&
+    /^[\d.,/x]*\d$/i.test(previousWord.text) &&
+    previousWord.text.length < 7 &&
+    (findColumn(table.columns, previousWord)?.role === 'pack' ||
+      !parseNumber(previousWord.text)?.readings.some(({value}) => value === amounts.quantity));
+  return row.words
+    .flatMap((word, index) => {
+      const role = findColumn(table.columns, word)?.role;
+      if (descriptionWords.includes(word) || role === 'tax' || role === 'other') return [];
+      if (role === 'unit')
+        return /^[\d.,]+$/.test(row.words[index - 1]?.text ?? '') ||
+          !belongsToOtherNumber(word, row.words[index - 1])
+          ? (parseUnit(word.text) ?? [])
+          : [];
+      return word.text.length > 1 && !belongsToOtherNumber(word, row.words[index - 1])
+        ? (parseUnit(word.text) ?? [])
+        : [];
+    })
+    .reverse();
 }
 
-/** The units in the row's unit columns, the one nearest to the price first. */
-function listColumnUnits(table: Table, row: Row): Unit[] {
-  const rows = table.rows.filter(tableRow => !tableRow.isAfterEnd).map(tableRow => tableRow.row);
-  const isUnitColumn = (column: Column): boolean => {
-    if (column.role === 'unit') return true;
-    const filledRows = rows.filter(candidate => selectWordsInSpan(candidate, column).length > 0);
-    const hasUnitName = (candidate: Row): boolean =>
-      readCellUnit(candidate, column) !== null && joinWords(selectWordsInSpan(candidate, column)).length > 1;
-    return column.role !== 'tax' && getFraction(filledRows, hasUnitName) >= 0.5;
-  };
-  // A unit after a number in the pack column belongs to the pack size.
-  const followsPackSize = (column: Column): boolean =>
-    column.role !== 'unit' &&
-    (column.role === 'pack' || table.columns[table.columns.indexOf(column) - 1]?.role === 'pack');
-  const columns = table.columns.filter(
-    column =>
-      isUnitColumn(column) &&
-      (!followsPackSize(column) ||
-        (column.heading !== '' &&
-          row.phrases.some(
-            phrase =>
-              phrase.words.length === 1 && selectWordsInSpan(row, column).includes(phrase.words[0] as never),
-          ))),
-  );
-  return columns.flatMap(column => readCellUnit(row, column) ?? []).reverse();
-}
-
+/** The unit of weight that the page mentions most. */
 function getWeightUnit({page}: Table): Unit {
   const text = page.rows.map(row => row.text).join(' ');
   const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
   return countMatches(/(?<![a-z])lbs?\b|\d#/gi) > countMatches(/(?<![a-z])kgs?\b/gi) ? 'lb' : 'kg';
 }
 
-function findOperandUnit(operand: Operand | null): Unit | null {
-  return operand && (findAdjacentUnit(operand) ?? findHeadingUnit(operand.column?.heading ?? ''));
+function readItemPack({table, tableRow: {row}, descriptionWords, amounts}: Item): PrintedPack | null {
+  const isFactor = (word: Word): boolean =>
+    Object.values(amounts.operands).some(operand => operand?.token.words.includes(word));
+  const isInPackColumn = (word: Word): boolean =>
+    ['pack', 'unit'].includes(findColumn(table.columns, word)?.role ?? '');
+  const packWords = row.phrases
+    .flatMap(({words}) =>
+      words.slice(words.some(isInPackColumn) ? words.findIndex(isInPackColumn) : words.length),
+    )
+    .filter(word => !descriptionWords.includes(word) && !isFactor(word));
+  // Separate pack and size columns print `12` and `142G`.
+  const packText = joinWords(packWords)
+    .replace(/^(?:\D+ )+/, '')
+    .replace(/^(\d+) (?=\d)/, '$1x');
+  return readPack(packText) ?? readPack(joinWords(descriptionWords));
 }
 
-function readPackSize({table, tableRow, descriptionWords}: Item): PackSize | null {
-  const packColumns = table.columns.filter(column => column.role === 'pack' || column.role === 'unit');
-  const packWords = tableRow.row.phrases
-    .filter(phrase =>
-      packColumns.some(column =>
-        selectWordsInSpan(tableRow.row, column).some(word => phrase.words.includes(word)),
-      ),
-    )
-    .flatMap(phrase => phrase.words)
-    .filter(word => !descriptionWords.includes(word) && !table.rows.length === false);
-  // Separate pack and size columns print `12` and `142G`.
-  const packText = joinWords(packWords).replace(/^(\d+) (?=\d)/, '$1x');
-  return parsePackSize(packText) ?? parsePackSize(joinWords(descriptionWords));
-}
+const findOperandHeadingUnit = (operand: Operand | null | undefined): Unit | null =>
+  findHeadingUnit(operand?.column?.heading ?? '');
 
 /** The unit of a quantity that was multiplied by the content of its pack. */
-function findMultipliedUnit(item: Item, packSize: PackSize | null): ItemUnit {
-  const {operands, equation} = item.amounts;
-  const multiplier = equation?.multiplier;
-  const printedUnit = [findOperandUnit(operands.price), findOperandUnit(multiplier?.operand ?? null)].find(
-    unit => unit && isMassOrVolume(unit),
-  );
-  if (printedUnit) return {unit: printedUnit, isCertain: true, packSize: null};
-  if (packSize && isMassOrVolume(packSize.unit) && multiplier && multiplier.value !== packSize.count) {
-    const largeUnit = packSize.unit === 'g' ? 'kg' : packSize.unit === 'ml' ? 'l' : packSize.unit;
-    const content = packSize.count * packSize.size * (largeUnit === packSize.unit ? 1 : 0.001);
-    if (Math.abs(content - multiplier.value) < 1e-6)
-      return {unit: largeUnit, isCertain: true, packSize: null};
+function findMultipliedUnit(item: Item, {price, multiplier}: Equation, pack: PrintedPack | null): ItemUnit {
+  const printedUnit = [
+    findPriceUnit(price),
+    findOperandHeadingUnit(price),
+    multiplier?.operand && findAdjacentUnit(multiplier.operand),
+    findOperandHeadingUnit(multiplier?.operand),
+  ].find(unit => unit && isMassOrVolume(unit));
+  if (printedUnit) return {unit: printedUnit, isCertain: true, pack: null};
+  if (pack && pack.pieceCount !== multiplier?.value && getPricedContent(pack) === multiplier?.value) {
+    return {unit: getDisplayUnit(pack.unit), isCertain: true, pack: null};
   }
   if (!Number.isInteger(item.amounts.quantity))
-    return {unit: getWeightUnit(item.table), isCertain: false, packSize: null};
+    return {unit: getWeightUnit(item.table), isCertain: false, pack: null};
   return {
     unit: 'unit',
     isCertain: true,
-    packSize:
-      packSize && packSize.unit !== 'unit' && packSize.count === multiplier?.value
-        ? {...packSize, count: 1}
-        : packSize?.count === 1 && packSize.size !== multiplier?.value
-          ? packSize
-          : null,
+    pack: pack && pack.pieceCount === multiplier?.value ? getPiece(pack) : pack,
   };
 }
 
-function findPrintedUnit({table, tableRow, amounts}: Item): Unit | null {
+function findPrintedUnit(item: Item): Unit | null {
+  const {table, amounts} = item;
   const {quantity, price} = amounts.operands;
   const quantityColumn = quantity?.column ?? table.quantityColumn;
-  const adjacentUnit = quantity && findAdjacentUnit(quantity);
-  const columnUnits = listColumnUnits(table, tableRow.row);
-  const priceUnit = price && findAdjacentUnit(price);
-  const headingUnits = [quantityColumn, price?.column].map(column => findHeadingUnit(column?.heading ?? ''));
-  const candidates = [adjacentUnit, priceUnit, ...columnUnits, ...headingUnits].filter(unit => unit !== null);
-  const isWeight =
-    !Number.isInteger(amounts.quantity) ||
-    (quantityColumn?.role === 'weight' && quantityColumn !== table.quantityColumn);
-  if (isWeight)
-    return (
-      candidates.find(isMassOrVolume) ??
-      (quantityColumn?.role === 'weight' ? getWeightUnit(table) : (adjacentUnit ?? columnUnits[0] ?? null))
-    );
+  const units = [
+    quantity && findAdjacentUnit(quantity),
+    price && findPriceUnit(price),
+    ...listCellUnits(item),
+    findHeadingUnit(quantityColumn?.heading ?? ''),
+    findOperandHeadingUnit(price),
+  ].filter(unit => unit !== null);
+  const isFractional = !Number.isInteger(amounts.quantity);
+  // Beside a catch weight, the row also prints the unit in which the goods were ordered.
+  const isCatchWeight =
+    quantityColumn?.role === 'weight' && (isFractional || quantityColumn !== table.quantityColumn);
+  if (isCatchWeight) return units.find(isMassOrVolume) ?? getWeightUnit(table);
+  if (!isFractional) return units[0] ?? null;
+  return units.find(isMassOrVolume) ?? (Number.isInteger(amounts.quantity * 4) ? (units[0] ?? null) : null);
+}
+
+/** True when the row prints a count of packs beside the count of their pieces, as in `2 cases, 12 bottles`. */
+function isPieceQuantity({tableRow, amounts}: Item, pack: PrintedPack): boolean {
   return (
-    adjacentUnit ??
-    (quantityColumn?.heading &&
-    headingUnits[0] &&
-    table.columns.filter(column => column.role === 'quantity' || column.role === 'weight').length > 1 &&
-    !priceUnit
-      ? headingUnits[0]
-      : null) ??
-    candidates[0] ??
-    null
+    pack.pieceCount > 1 &&
+    tableRow.operands.some(
+      ({value, column}) => column?.role === 'quantity' && value * pack.pieceCount === amounts.quantity,
+    )
   );
 }
 
 export function findItemUnit(item: Item): ItemUnit {
-  const {quantity, equation} = item.amounts;
-  const packSize = readPackSize(item);
+  const {quantity, equation, operands} = item.amounts;
+  const pack = readItemPack(item);
   if (equation?.multiplier) {
-    if (quantity !== equation.quantity.value) return findMultipliedUnit(item, packSize);
+    const multiplied = findMultipliedUnit(item, equation, pack);
+    if (quantity !== equation.quantity.value) return multiplied;
+    const content = equation.multiplier.value * Number(multiplied.pack?.quantity ?? 1);
     return {
+      ...multiplied,
       unit: 'case',
-      isCertain: true,
-      packSize: {count: 1, size: equation.multiplier.value, unit: 'unit'},
+      pack: {quantity: content.toFixed(4), unit: multiplied.pack?.unit ?? multiplied.unit, pieceCount: 1},
     };
   }
   const unit = findPrintedUnit(item);
-  if (unit) return {unit, isCertain: true, packSize: isMassOrVolume(unit) ? null : packSize};
-  if (!Number.isInteger(quantity)) return {unit: getWeightUnit(item.table), isCertain: false, packSize: null};
-  return {unit: packSize && packSize.count > 1 ? 'case' : 'unit', isCertain: true, packSize};
+  if (unit && isMassOrVolume(unit)) return {unit, isCertain: true, pack: null};
+  if (!unit && !Number.isInteger(quantity)) {
+    return {unit: getWeightUnit(item.table), isCertain: operands.quantity?.scale === 3, pack: null};
+  }
+  if (pack && isPieceQuantity(item, pack)) return {unit: 'unit', isCertain: true, pack: getPiece(pack)};
+  return {unit: unit ?? (pack && pack.pieceCount > 1 ? 'case' : 'unit'), isCertain: true, pack};
 }

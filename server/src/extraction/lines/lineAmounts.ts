@@ -1,15 +1,19 @@
 import {findMinimum} from '../layout/collections.ts';
+import {getHorizontalOverlap} from '../layout/geometry.ts';
 import {isFreeOfChargeText} from '../vocabulary/rowLabels.ts';
 import {findCellOperand} from './analyzeTable.ts';
 import {areDistinct, computeTotal, listVariants} from './equations.ts';
 import {isAmountOperand} from './operands.ts';
 import type {RankedEquation} from './rankEquations.ts';
+import {deriveQuantity, repairFactors} from './repairAmounts.ts';
 import type {AmountCheck, Equation, LineAmounts, Operand, Table, TableRow} from './types.ts';
 
 /** The largest difference between quantity × price and the total that Review accepts without a warning. */
 const LINE_CHECK_TOLERANCE = 0.02;
 const MAX_USUAL_COST = 1.5;
 const MAX_DERIVED_QUANTITY = 1000;
+const MIN_CERTAIN_SCORE = 0.95;
+const LEADING_COUNT_PATTERN = /^\d{1,3} ?[x×] \p{L}/iu;
 
 function createAmounts(
   check: AmountCheck,
@@ -28,6 +32,7 @@ function createAmounts(
     lineTotal: isNegative ? -values.total : values.total,
     operands: {quantity, price, total},
     equation: null,
+    alternative: null,
   };
 }
 
@@ -101,12 +106,6 @@ function deriveWholeQuantity(tableRow: TableRow, table: Table, totals: Operand[]
   return findMinimum(candidates, candidate => candidate.cost)?.amounts;
 }
 
-/** The shortest decimal weight whose product with `price` rounds to `total`. */
-function deriveWeight(price: number, total: number): number {
-  const weights = [1, 2, 3].map(scale => Number((total / price).toFixed(scale)));
-  return weights.find(weight => weight > 0 && Math.abs(weight * price - total) <= 0.00501) ?? total / price;
-}
-
 function readWithoutTotal(
   tableRow: TableRow,
   quantity: Operand | undefined,
@@ -131,47 +130,104 @@ function readWithoutTotal(
   return createAmounts('derivedTotal', values, {quantity, price});
 }
 
-/** Reads a row that has no equation by its columns. Returns null when the row is not a line, or nothing was shipped. */
-export function readAmountsByColumn(tableRow: TableRow, table: Table, totals: Operand[]): LineAmounts | null {
-  const total = findCellOperand({...tableRow, operands: totals}, table.totalColumn);
+function getDiscountCell(tableRow: TableRow, table: Table): number {
+  const discountColumn = table.columns.find(column => column.role === 'discount');
+  const value = tableRow.operands.find(operand => operand.column === discountColumn)?.value ?? 0;
+  return value < 100 ? value : 0;
+}
+
+/** A row whose three numbers are all read and do not multiply. */
+function readMismatch(
+  tableRow: TableRow,
+  table: Table,
+  operands: Record<'quantity' | 'price' | 'total', Operand>,
+): LineAmounts {
+  const {quantity, price, total} = operands;
+  const values = {quantity: quantity.value, unitPrice: price.value, total: total.value};
+  if (total.value === 0)
+    return createAmounts('derivedPrice', {...values, discountPct: price.value > 0 ? 100 : 0}, operands);
+  const discountPct = getDiscountCell(tableRow, table);
+  const repair = table.numberFormat.isOcr
+    ? repairFactors({quantity, unitPrice: price, total}, 1 - discountPct / 100)
+    : null;
+  const check = !repair ? 'mismatch' : repair.field === 'total' ? 'derivedTotal' : 'repairedFactor';
+  const alternative =
+    check === 'derivedTotal' ? createAmounts('mismatch', {...values, discountPct}, operands) : null;
+  return {...createAmounts(check, {...(repair?.factors ?? values), discountPct}, operands), alternative};
+}
+
+/** Combines a quantity derived from the price with the one that the row prints. */
+function reconcileQuantity(derived: LineAmounts, quantity: Operand | undefined): LineAmounts {
+  const {price, total} = derived.operands;
+  if (!quantity || !price || !total || quantity.cost > 0 || quantity.token.score < MIN_CERTAIN_SCORE)
+    return derived;
+  const packCount = derived.quantity / quantity.value;
+  if (!Number.isInteger(packCount) || packCount < 2) return {...derived, check: 'repairedFactor'};
+  // The quantity counts packs whose size is not printed, and the price is per piece.
+  const multiplier = {value: packCount, operand: null};
+  const equation = {quantity, price, total, multiplier, divisor: 1, adjustment: null, isExact: true};
+  return {...derived, check: 'unusualEquation', equation};
+}
+
+function findFactorCells(
+  tableRow: TableRow,
+  table: Table,
+  total: Operand | undefined,
+): Record<'quantity' | 'price', Operand | undefined> {
   const priceCell = findCellOperand(tableRow, table.priceColumn);
-  const price =
+  const isPrice =
     priceCell &&
     isAmountOperand(priceCell) &&
     priceCell.token !== total?.token &&
-    !priceCell.token.suffix.match(/^\p{L}{2}/u)
-      ? priceCell
-      : undefined;
+    !/^\p{L}{2}/u.test(priceCell.token.suffix);
   const quantityCell = findCellOperand(tableRow, table.quantityColumn);
-  const isInDescription =
-    quantityCell?.column?.role === 'description' || (!table.hasHeading && table.priceColumn && !price);
-  const quantity = isInDescription ? undefined : quantityCell;
+  // Where `2 x 1.49` is printed under the names, other numbers in that position belong to a name.
+  const isInName =
+    quantityCell?.column?.role === 'description' ||
+    (!table.hasHeading && table.priceColumn !== null && !isPrice);
+  const leadingCount = tableRow.operands.find(
+    ({token}) => token.words[0] === tableRow.row.words[0] && LEADING_COUNT_PATTERN.test(tableRow.row.text),
+  );
+  return {
+    quantity: leadingCount ?? (isInName ? undefined : quantityCell),
+    price: isPrice ? priceCell : undefined,
+  };
+}
+
+/** Reads a row that has no equation by its columns. Returns null when the row is not a line, or nothing was shipped. */
+export function readAmountsByColumn(tableRow: TableRow, table: Table, totals: Operand[]): LineAmounts | null {
+  const total = findCellOperand({...tableRow, operands: totals}, table.totalColumn);
+  const {quantity, price} = findFactorCells(tableRow, table, total);
   if (!total) return readWithoutTotal(tableRow, quantity, price);
+
   const derivedAmounts = deriveWholeQuantity(tableRow, table, totals);
-  if (quantity?.value === 0 && total.value === 0) return null;
-  if (derivedAmounts)
-    return {
-      ...derivedAmounts,
-      check: quantity && !quantity.cost && quantity.token.score > 0.95 ? 'mismatch' : derivedAmounts.check,
-    };
+  if (derivedAmounts) return reconcileQuantity(derivedAmounts, quantity);
   if (quantity && quantity.value > 0) {
-    const isFree = total.value === 0 && price !== undefined && price.value > 0;
-    const values = {
+    if (price) return readMismatch(tableRow, table, {quantity, price, total});
+    const values = {quantity: quantity.value, unitPrice: total.value / quantity.value, total: total.value};
+    // A column headed `Price` holds line totals on a receipt, and unit prices on a delivery note.
+    const alternativeValues = {
       quantity: quantity.value,
-      unitPrice: price?.value ?? total.value / quantity.value,
-      total: total.value,
-      discountPct: isFree ? 100 : 0,
+      unitPrice: total.value,
+      total: Number((quantity.value * total.value).toFixed(2)),
     };
-    return createAmounts(price && !isFree ? 'mismatch' : 'derivedPrice', values, {quantity, price, total});
+    const alternative =
+      table.totalColumn.role === 'total'
+        ? null
+        : createAmounts('derivedTotal', alternativeValues, {quantity, price: total});
+    return {...createAmounts('derivedPrice', values, {quantity, total}), alternative};
   }
   if (total.value === 0) return null;
   if (price && price.value > 0) {
     const values = {
-      quantity: deriveWeight(price.value, total.value),
+      quantity: deriveQuantity(price.value, total.value),
       unitPrice: price.value,
       total: total.value,
     };
-    return createAmounts('mismatch', values, {price, total});
+    return createAmounts('repairedFactor', values, {price, total});
   }
-  return createAmounts('totalOnly', {quantity: 1, unitPrice: total.value, total: total.value}, {total});
+  const isDetected = total.token.words.every(word => getHorizontalOverlap(word, tableRow.row) > 0);
+  return isDetected
+    ? createAmounts('totalOnly', {quantity: 1, unitPrice: total.value, total: total.value}, {total})
+    : null;
 }

@@ -4,13 +4,7 @@ import {findNumbers, type NumberToken} from '../layout/findNumbers.ts';
 import {getHeight, mergeExtents} from '../layout/geometry.ts';
 import {parseNumber} from '../layout/parseNumber.ts';
 import type {PageLayout, Row, Word} from '../layout/types.ts';
-import type {Operand} from './types.ts';
-
-export interface NumberFormat {
-  isOcr: boolean;
-  /** Undefined when the document prints no number with two decimals. */
-  decimalSeparator: string | undefined;
-}
+import type {NumberFormat, Operand} from './types.ts';
 
 const UNUSUAL_READING_COST = 1;
 const REPAIRED_READING_COST = 1.5;

@@ -1,83 +1,64 @@
-import type {Unit} from '../../domain/units.ts';
+import {Decimal} from '../../domain/decimal.ts';
+import {parsePackSize, type PackSize} from '../../domain/packSize.ts';
+import {convertQuantity, getDisplayUnit} from '../../domain/units.ts';
 import {normalizeText} from '../layout/normalizeText.ts';
-import {SCALED_UNIT_NAMES} from '../vocabulary/unitNames.ts';
-import {isMassOrVolume, parseUnit} from './units.ts';
+import {DOZEN_NAMES, PACK_NOTATIONS, PIECE_NAMES} from '../vocabulary/packNotations.ts';
 
-/** `6x2.5kg` is {count: 6, size: 2.5, unit: 'kg'}. */
-export interface PackSize {
-  count: number;
-  size: number;
-  unit: Unit;
+export interface PrintedPack extends PackSize {
+  /** The 6 of `6x2.5kg`; 1 when the pack is not divided. */
+  pieceCount: number;
 }
 
-const NUMBER = String.raw`\d+(?:[.,]\d+)?|[.,]\d+`;
-const NAME = String.raw`[a-z]+|#`;
-const START = String.raw`(?<![\d.,/-])`;
-/** In order of precedence. Each pattern has a size, and optionally a count and the name of a unit. */
-const PACK_PATTERNS = [
-  String.raw`${START}(?<count>\d+) ?[x×*] ?(?:(?<innerCount>\d+) ?[x×*] ?)?(?<size>${NUMBER}) ?(?<name>${NAME})`,
-  String.raw`${START}(?<count>\d{1,3}) ?/ ?(?<size>${NUMBER}) ?(?<name>${NAME})`,
-  String.raw`${START}(?<size>${NUMBER}) ?(?<name>[a-z]+?) ?[x×*] ?(?<count>\d+)(?![\d.,]|[a-z]m)`,
-  String.raw`${START}(?<size>${NUMBER}) ?(?<name>${NAME})`,
-].map(pattern => new RegExp(pattern, 'g'));
-const COUNT_PATTERNS = [
-  /\((\d{1,5})\)/,
-  /(\d{1,5}) ?(?:per|\/) ?(?:case|box|pack|ctn|carton)/,
-  /(?:case|box|pack|tray|carton|caja|colis|boite|caixa|doos) (?:of|de|da|van|a) (\d{1,5})(?![\d.,]| ?[a-z]{1,2}\b)/,
-  /(?<![\d.,] ?|[a-z])[x×] ?(\d{1,4})$/,
-  /(?<![\d.,x])1 ?[x×] ?(\d{1,5})$/,
-];
+const COUNTED_PACK_PATTERN = new RegExp(
+  String.raw`(?<![\d.,/-])(?:(\d+) ?x ?)?(\d+) ?(?:(${DOZEN_NAMES})|${PIECE_NAMES})(?![a-z])`,
+  'g',
+);
 
-function parseSizeUnit(name: string): {unit: Unit; factor: number} | null {
-  const scaledUnit = SCALED_UNIT_NAMES.find(({names}) => names.split(' ').includes(name));
-  if (scaledUnit) return scaledUnit;
-  const unit = parseUnit(name);
-  return unit && isMassOrVolume(unit) ? {unit, factor: 1} : null;
-}
-
-function parseSize(text: string): number {
-  return /^[1-9][.,]000$/.test(text) ? Number(text.replace(/\D/, '')) : Number(text.replace(',', '.'));
-}
-
-function listMeasuredSizes(text: string): PackSize[] {
-  return PACK_PATTERNS.flatMap(pattern => [...text.matchAll(pattern)]).flatMap(({groups = {}}) => {
-    const sizeUnit = parseSizeUnit(groups.name ?? '');
-    if (!sizeUnit) return [];
-    const count = Number(groups.count ?? 1) * Number(groups.innerCount ?? 1);
-    const sizeText = groups.size ?? '';
-    const size = ['kg', 'l'].includes(sizeUnit.unit)
-      ? Number(sizeText.replace(',', '.'))
-      : parseSize(sizeText);
-    return count * size > 0 ? [{count, size: size * sizeUnit.factor, unit: sizeUnit.unit}] : [];
-  });
-}
-
-/** The content of one pack as `text` states it: `6x2.5kg`, `4/10 LB`, `24x33cl`, `500g x 12`, `15 dz`, `(500)`. */
-export function parsePackSize(text: string): PackSize | null {
-  // OCR reads the litre sign of `12x1 l` as a digit.
-  const normalizedText = normalizeText(text)
-    .replace(/(?<=[x×]\d+(?:[.,]\d+)?) 1$/, 'l')
-    .trim();
-  const sizes = listMeasuredSizes(normalizedText);
-  const multipack = sizes.find(size => size.count > 1);
-  if (multipack) return multipack;
-  // With a piece count, a lone measure describes the piece: `12oz cup (500)`.
-  const count = COUNT_PATTERNS.map(pattern => Number(pattern.exec(normalizedText)?.[1])).find(
-    value => value > 1,
+/** Rewrites wholesalers' notations and OCR's misreadings of them to the notation that parsePackSize reads. */
+function normalizePackNotation(text: string): string {
+  return PACK_NOTATIONS.reduce(
+    (result, {pattern, replacement}) => result.replace(pattern, replacement),
+    normalizeText(text),
+  ).replace(
+    COUNTED_PACK_PATTERN,
+    (_match, outerCount = '1', count: string, dozenName?: string) =>
+      ` ${Number(outerCount) * Number(count) * (dozenName ? 12 : 1)} ct`,
   );
-  if (count) return {count: 1, size: count, unit: 'unit'};
-  return sizes.findLast(size => size.unit === 'unit') ?? sizes.at(-1) ?? null;
 }
 
-/** The factors by which a pack in `text` can multiply a price per piece, kg, lb or litre. */
-export function listPackMultipliers(text: string): number[] {
-  const normalizedText = normalizeText(text);
-  const measuredFactors = listMeasuredSizes(normalizedText).flatMap(({count, size, unit}) => [
-    count,
-    count * size * (unit === 'g' || unit === 'ml' ? 0.001 : 1),
-  ]);
-  const bareFactors = [...normalizedText.matchAll(/(\d*) ?[x×] ?(\d+)(?![\d.,])/g)].map(
-    ([, count, size]) => Number(count || 1) * Number(size),
-  );
-  return [...new Set([...measuredFactors, ...bareFactors])];
+/** The content of one pack as `text` states it: `6x2.5kg`, `4/10 LB`, `24x33cl`, `15 dz`, `(500)`. */
+export function readPack(text: string): PrintedPack | null {
+  const notation = normalizePackNotation(text);
+  // Beside a piece count, a measure describes one piece: `12oz cup (500)`.
+  const pack = parsePackSize(notation) ?? parsePackSize(/ \d+ ct\b/.exec(notation)?.[0] ?? '');
+  if (!pack) return null;
+  const [, leadingCount, trailingCount] =
+    /(?<![\d.,])(\d+) ?x ?\d[\d.,x ]*[a-z]|\d ?[a-z]{1,3} ?x ?(\d+)/.exec(notation) ?? [];
+  return {...pack, pieceCount: pack.unit === 'unit' ? 1 : Number(leadingCount ?? trailingCount ?? 1)};
+}
+
+/** One piece of a divided pack: 75 cl of `6x75cl`. */
+export function getPiece(pack: PrintedPack): PrintedPack {
+  return {
+    quantity: new Decimal(pack.quantity).dividedBy(pack.pieceCount).toFixed(),
+    unit: pack.unit,
+    pieceCount: 1,
+  };
+}
+
+/** The content in the unit in which prices are quoted: kg for g, and l for ml. */
+export function getPricedContent({quantity, unit}: PackSize): number {
+  return Number(convertQuantity(quantity, unit, getDisplayUnit(unit)));
+}
+
+/** The factors by which a pack in `texts` can multiply a price per piece, kg, lb or litre. */
+export function listPackMultipliers(texts: string[]): number[] {
+  const packFactors = texts
+    .filter(text => /\d/.test(text) && /\p{L}/u.test(text))
+    .flatMap(text => readPack(text) ?? [])
+    .flatMap(pack => [pack.pieceCount, getPricedContent(pack)]);
+  const bareFactors = texts
+    .flatMap(text => [...text.matchAll(/(\d*) ?[x×] ?(\d+)(?![\d.,])/gi)])
+    .map(([, count, size]) => Number(count || 1) * Number(size));
+  return [...new Set([...packFactors, ...bareFactors])];
 }

@@ -1,23 +1,58 @@
 import {findMinimum} from '../layout/collections.ts';
+import type {Row} from '../layout/types.ts';
 import {getEquationCost} from './equationCost.ts';
 import {findEquations} from './equations.ts';
 import {listPackMultipliers} from './packSize.ts';
 import type {Equation, Operand, TableRow} from './types.ts';
+import {findHeadingUnit} from './units.ts';
 
 export interface RankedEquation {
   equation: Equation;
   cost: number;
+  /** The row beside the total's that supplies a factor. */
+  neighbor?: Row;
 }
 
 /** The cost reduction when every other row uses the same columns. */
 const SUPPORT_WEIGHT = 4;
+const SPLIT_QUANTITY_COST = 2;
 /** An equation with a higher cost is taken for a coincidence. */
 export const MAX_EQUATION_COST = 4.5;
 
+/** For a row that counts full cases and loose pieces in two columns, their sum in cases and in pieces. */
+function listSplitQuantities(operands: Operand[], packMultipliers: number[]): Operand[] {
+  const counts = operands.filter(
+    ({column, value}) => column?.role === 'quantity' && Number.isInteger(value) && value > 0,
+  );
+  const pieces = counts.find(({column}) => findHeadingUnit(column?.heading ?? '') === 'unit');
+  const cases = counts.find(({column}) => findHeadingUnit(column?.heading ?? '') === 'case');
+  if (!pieces) return [];
+  const packCounts = [
+    ...packMultipliers,
+    ...operands.filter(({column}) => column?.role === 'pack').map(({value}) => value),
+  ];
+  return packCounts
+    .filter(packCount => Number.isInteger(packCount) && packCount > pieces.value)
+    .flatMap(packCount =>
+      cases
+        ? [
+            {...cases, value: cases.value + pieces.value / packCount, cost: SPLIT_QUANTITY_COST},
+            {...pieces, value: cases.value * packCount + pieces.value, cost: SPLIT_QUANTITY_COST},
+          ]
+        : [{...pieces, value: pieces.value / packCount, column: null, cost: SPLIT_QUANTITY_COST}],
+    );
+}
+
 export function findRowEquations(tableRows: TableRow[], totals: Operand[]): RankedEquation[] {
   const operands = tableRows.flatMap(tableRow => tableRow.operands);
-  const packMultipliers = tableRows.flatMap(({row}) => listPackMultipliers(row.text));
-  return findEquations(operands, totals, packMultipliers).map(equation => ({
+  const packMultipliers = listPackMultipliers(
+    tableRows.flatMap(({row}) => row.phrases.map(phrase => phrase.text)),
+  );
+  return findEquations(
+    [...operands, ...listSplitQuantities(operands, packMultipliers)],
+    totals,
+    packMultipliers,
+  ).map(equation => ({
     equation,
     cost: getEquationCost(equation),
   }));
@@ -52,9 +87,9 @@ export function createEquationSelector(
     return otherRowCount / keys.length / Math.max(1, keySets.length - 1);
   };
   return candidates => {
-    const supported = candidates.map(({equation, cost}) => ({
-      equation,
-      cost: cost - SUPPORT_WEIGHT * getSupport(equation),
+    const supported = candidates.map(ranked => ({
+      ...ranked,
+      cost: ranked.cost - SUPPORT_WEIGHT * getSupport(ranked.equation),
     }));
     const best = findMinimum(supported, candidate => candidate.cost);
     return best && best.cost <= MAX_EQUATION_COST ? best : undefined;

@@ -1,11 +1,12 @@
 import {getCenterY} from '../layout/geometry.ts';
-import {attachDescriptions, type AmountRow} from './descriptions.ts';
-import {listVariantOperands} from './equations.ts';
-import {isSummaryRow} from './findTableRegions.ts';
+import {findCellOperand} from './analyzeTable.ts';
+import {attachDescriptions} from './descriptions.ts';
+
 import {convertEquation, readAmountsByColumn} from './lineAmounts.ts';
 import {isAmountOperand} from './operands.ts';
 import {createEquationSelector, findRowEquations, type RankedEquation} from './rankEquations.ts';
-import type {Item, Operand, Table, TableRow} from './types.ts';
+import {isSummaryRow} from './summaryRows.ts';
+import type {AmountRow, Item, Operand, Table, TableRow} from './types.ts';
 
 /** The cost of an equation that takes a number from another row. */
 const NEIGHBOR_COST = 1;
@@ -18,8 +19,23 @@ function selectTotals({operands}: TableRow, table: Table): Operand[] {
     operand => operand.column === table.totalColumn && !operand.token.isPercentage,
   );
   const hasPrice = operands.some(operand => operand.column === table.priceColumn && operand.column !== null);
-  const amounts = cellOperands.filter(isAmountOperand);
-  return amounts.length > 0 ? amounts : hasPrice ? cellOperands : [];
+  const amountTokens = cellOperands.filter(isAmountOperand).map(operand => operand.token);
+  return amountTokens.length === 0 && hasPrice
+    ? cellOperands
+    : cellOperands.filter(operand => amountTokens.includes(operand.token));
+}
+
+/** True when the row's billed quantities and its total are all zero or blank. */
+function isUnshipped(tableRow: TableRow, table: Table): boolean {
+  const columns = table.columns.filter(
+    column => column === table.quantityColumn || column.role === 'quantity' || column.role === 'weight',
+  );
+  const values = columns.flatMap(column => findCellOperand(tableRow, column)?.value ?? []);
+  const isBilledQuantityZero = findCellOperand(tableRow, table.quantityColumn)?.value === 0;
+  return (
+    (isBilledQuantityZero || (values.length > 0 && values.every(value => value === 0))) &&
+    !findCellOperand(tableRow, table.totalColumn)?.value
+  );
 }
 
 /** The equations whose factors are printed on a row next to the total's: `2 x 1.49`, or a catch weight. */
@@ -39,9 +55,14 @@ function findNeighborEquations(
         MAX_NEIGHBOR_DISTANCE * tableRow.row.textHeight,
     )
     .filter(isFree)
-    .flatMap(neighbor => findRowEquations([neighbor, tableRow], selectTotals(tableRow, table)))
+    .flatMap(neighbor =>
+      findRowEquations([neighbor, tableRow], selectTotals(tableRow, table)).map(ranked => ({
+        ...ranked,
+        neighbor: neighbor.row,
+      })),
+    )
     .filter(({equation}) => equation.total.value > 0)
-    .map(({equation, cost}) => ({equation, cost: cost + NEIGHBOR_COST}));
+    .map(ranked => ({...ranked, cost: ranked.cost + NEIGHBOR_COST}));
 }
 
 function readAmountRows(table: Table): AmountRow[] {
@@ -56,7 +77,7 @@ function readAmountRows(table: Table): AmountRow[] {
   const amountRows = new Map<TableRow, AmountRow>();
   table.rows.forEach((tableRow, index) => {
     const isSummary = isSummaryRow(tableRow.row);
-    if (!totalsByRow[index]?.length) return;
+    if (!totalsByRow[index]?.length || isUnshipped(tableRow, table)) return;
     const ranked =
       selectEquation(equationsByRow[index] ?? []) ??
       (isSummary
@@ -64,13 +85,7 @@ function readAmountRows(table: Table): AmountRow[] {
         : selectEquation(findNeighborEquations(table, index, ({row}) => !usedRows.has(row))));
     if (!ranked || (isSummary && (tableRow.isAfterEnd || ranked.equation.price.column !== table.priceColumn)))
       return;
-    const {quantity, price} = ranked.equation;
-    const rows = [
-      ...new Set([
-        tableRow.row,
-        ...[quantity, price, ...listVariantOperands(ranked.equation)].map(operand => operand.row),
-      ]),
-    ];
+    const rows = ranked.neighbor ? [tableRow.row, ranked.neighbor] : [tableRow.row];
     rows.forEach(row => usedRows.add(row));
     amountRows.set(tableRow, {tableRow, amounts: convertEquation(ranked), rows});
   });
@@ -78,7 +93,12 @@ function readAmountRows(table: Table): AmountRow[] {
     const totals = totalsByRow[index] ?? [];
     const amountRow = amountRows.get(tableRow);
     if (amountRow) return [amountRow];
-    if (isSummaryRow(tableRow.row) || (totals.length === 0 && usedRows.has(tableRow.row))) return [];
+    if (
+      isSummaryRow(tableRow.row) ||
+      isUnshipped(tableRow, table) ||
+      (totals.length === 0 && usedRows.has(tableRow.row))
+    )
+      return [];
     const amounts = readAmountsByColumn(tableRow, table, totals);
     return amounts ? [{tableRow, amounts, rows: [tableRow.row]}] : [];
   });

@@ -3,6 +3,12 @@ import type {NumberToken} from '../layout/findNumbers.ts';
 import type {NumberReading} from '../layout/parseNumber.ts';
 import type {PageLayout, Row, Word} from '../layout/types.ts';
 
+export interface NumberFormat {
+  isOcr: boolean;
+  /** Undefined when the document prints no number with two decimals. */
+  decimalSeparator: string | undefined;
+}
+
 /** One reading of a printed number. Costs rank hypotheses: lower is more plausible, and 0 is neutral. */
 export interface Operand extends NumberReading {
   token: NumberToken;
@@ -38,6 +44,7 @@ export interface TableRow {
 
 export interface Table {
   page: PageLayout;
+  numberFormat: NumberFormat;
   rows: TableRow[];
   hasHeading: boolean;
   columns: Column[];
@@ -54,6 +61,7 @@ export type AmountCheck =
   | 'derivedPrice'
   | 'totalOnly'
   | 'derivedTotal'
+  | 'repairedFactor'
   | 'mismatch';
 
 export interface LineAmounts {
@@ -66,15 +74,20 @@ export interface LineAmounts {
   /** Null for a value that is not printed or was not read. */
   operands: {quantity: Operand | null; price: Operand | null; total: Operand | null};
   equation: Equation | null;
+  /** A second interpretation, which applies if the invoice's sum confirms it. */
+  alternative: LineAmounts | null;
 }
 
-/** An invoice line as it lies on the page. */
-export interface Item {
-  table: Table;
+export interface AmountRow {
   /** The row that holds the line's total. */
   tableRow: TableRow;
   amounts: LineAmounts;
-  descriptionWords: Word[];
   /** Every row that contributes to the line. */
   rows: Row[];
+}
+
+/** An invoice line as it lies on the page. */
+export interface Item extends AmountRow {
+  table: Table;
+  descriptionWords: Word[];
 }

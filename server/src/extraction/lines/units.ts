@@ -39,3 +39,11 @@ export function findHeadingUnit(heading: string): Unit | null {
   );
   return units.size === 1 ? ([...units][0] ?? null) : null;
 }
+
+/** The unit after a price, as in `2.30/kg` or `9.415 LB`. A bare letter there is a tax code. */
+export function findPriceUnit(price: Operand): Unit | null {
+  const nextWord = price.row.words.find(word => word.left > price.token.right - getHeight(price.token) / 4);
+  return (price.token.suffix || (nextWord?.text ?? '')).length > 1 || /^[€£$/]$/.test(nextWord?.text ?? '')
+    ? findAdjacentUnit(price)
+    : null;
+}

@@ -11,6 +11,7 @@ const CHECK_CONFIDENCE: Record<AmountCheck, {alone: number; withSum: number}> = 
   derivedPrice: {alone: 0.55, withSum: 0.8},
   totalOnly: {alone: 0.5, withSum: 0.8},
   derivedTotal: {alone: 0.4, withSum: 0.8},
+  repairedFactor: {alone: 0.35, withSum: 0.6},
   mismatch: {alone: 0.2, withSum: 0.45},
 };
 

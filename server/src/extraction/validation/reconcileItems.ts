@@ -1,6 +1,14 @@
 import {sumBy} from '../layout/collections.ts';
+import {joinWords} from '../layout/buildRows.ts';
 import {countNameLetters} from '../lines/descriptionCells.ts';
-import type {Item} from '../lines/types.ts';
+import type {Item, Table} from '../lines/types.ts';
+import {isChargeText} from '../vocabulary/rowLabels.ts';
+
+/** The unsigned amounts that the header stage takes for the invoice's subtotal and total. */
+export interface SumTargets {
+  subtotals: number[];
+  totals: number[];
+}
 
 export interface Reconciliation {
   items: Item[];
@@ -8,89 +16,136 @@ export interface Reconciliation {
   isSumConfirmed: boolean;
 }
 
-/** Lines with more than two decimals are summed before rounding. */
+/** An invoice can round the sum of its lines differently from the lines. */
 const SUM_TOLERANCE = 0.0151;
 
 export const sumItems = (items: Item[]): number => sumBy(items, item => item.amounts.lineTotal);
 export const isVerified = ({amounts}: Item): boolean =>
-  amounts.check === 'equation' || amounts.check === 'derivedQuantity';
-const isSameAmount = (first: number, second: number): boolean =>
-  Math.abs(Math.abs(first) - Math.abs(second)) < SUM_TOLERANCE;
+  ['equation', 'derivedQuantity'].includes(amounts.check);
+const hasName = (item: Item): boolean => countNameLetters(item.descriptionWords) > 0;
+const hasPriceAndTotal = ({amounts: {operands}}: Item): boolean =>
+  operands.price !== null && operands.total !== null;
+
+const isGoods = (item: Item): boolean =>
+  item.amounts.lineTotal > 0 && !isChargeText(joinWords(item.descriptionWords));
+
+function matchesAny(items: Item[], targets: number[]): boolean {
+  const sum = Math.abs(sumItems(items));
+  return targets.some(target => Math.abs(target - sum) < SUM_TOLERANCE);
+}
 
 /** Drops the rows without a price whose amount is the sum of the rows before them: subtotals without a known label. */
 function dropGroupSubtotals(items: Item[]): Item[] {
   const kept: Item[] = [];
+
   let groupStart = 0;
-  const hasPrices = items.filter(isVerified).length > items.length / 3;
+  // Where lines print no price, a line can equal one or two before it by chance.
+  const minGroupSize = items.filter(hasPriceAndTotal).length > items.length / 3 ? 1 : 3;
   for (const item of items) {
-    const {check, lineTotal, operands} = item.amounts;
+    const {lineTotal, operands} = item.amounts;
     const isSumOf = (group: Item[]): boolean =>
-      group.length >= (hasPrices ? 1 : 3) && Math.abs(sumItems(group) - lineTotal) < 0.005;
-    const hasNoPrice = !operands.price && check !== 'derivedTotal';
-    if (hasNoPrice && lineTotal !== 0 && (isSumOf(kept.slice(groupStart)) || isSumOf(kept)))
+      group.length >= minGroupSize && Math.abs(sumItems(group) - lineTotal) < 0.005;
+    if (!operands.price && lineTotal !== 0 && (isSumOf(kept.slice(groupStart)) || isSumOf(kept))) {
       groupStart = kept.length;
-    else kept.push(item);
+    } else {
+      kept.push(item);
+    }
   }
   return kept;
 }
 
-function isLikelyLine(item: Item): boolean {
-  if (item.tableRow.isAfterEnd) return false;
-  if (item.amounts.check === 'derivedTotal' && item.table.page.source === 'textLayer') return false;
-  return (
-    isVerified(item) ||
-    countNameLetters(item.descriptionWords) > 0 ||
-    (item.amounts.operands.price !== null && item.amounts.operands.total !== null)
+/** Drops the pages that repeat the line totals of an earlier page: a customer's copy, or one page photographed twice. */
+function dropRepeatedPages(items: Item[]): Item[] {
+  const getPageItems = (pageIndex: number): Item[] =>
+    items.filter(item => item.table.page.pageIndex === pageIndex && !item.tableRow.isAfterEnd);
+  const signatures = Array.from({length: (items.at(-1)?.table.page.pageIndex ?? 0) + 1}, (_, pageIndex) =>
+    getPageItems(pageIndex)
+      .map(item => item.amounts.lineTotal)
+      .join(),
+  );
+  return items.filter(
+    ({table: {page}}) => signatures.indexOf(signatures[page.pageIndex] ?? '') === page.pageIndex,
   );
 }
 
-/** The selections of lines to test against the printed sums, the most plausible first. */
-function listSelections(items: Item[], likelyItems: Item[]): Item[][] {
-  const doubtfulItems = likelyItems.filter(
-    item => !isVerified(item) && item.amounts.check !== 'unusualEquation',
-  );
-  const unlikelyItems = items.filter(item => !likelyItems.includes(item));
-  const laterItems = unlikelyItems.filter(
-    item => item.tableRow.isAfterEnd && countNameLetters(item.descriptionWords) > 0,
-  );
-  const add = (added: Item[]): Item[] =>
-    items.filter(item => likelyItems.includes(item) || added.includes(item));
+function isLikelyLine(item: Item): boolean {
+  if (item.tableRow.isAfterEnd) return false;
+  // A text layer loses no amounts, so there a blank total means that the item is not billed.
+  if (item.amounts.check === 'derivedTotal' && item.table.page.source === 'textLayer') return false;
+  return hasName(item) || hasPriceAndTotal(item);
+}
+
+/** The items after the apparent end whose descriptions line up with the table's, unlike labels of a totals block. */
+function listLaterItems(items: Item[], likelyItems: Item[]): Item[] {
+  const isAligned = ({table, descriptionWords: [word], tableRow}: Item): boolean =>
+    word !== undefined &&
+    tableRow.row.words.includes(word) &&
+    likelyItems.some(
+      other =>
+        other.table === table &&
+        Math.abs((other.descriptionWords[0]?.left ?? Infinity) - word.left) < tableRow.row.textHeight,
+    );
+  return items.filter(item => item.tableRow.isAfterEnd && hasName(item) && isAligned(item));
+}
+
+/** Variations of `likelyItems` to test against the printed sums, the most plausible first. */
+function listAlternatives(items: Item[], likelyItems: Item[]): Item[][] {
+  const removableItems = likelyItems.filter(item => !hasPriceAndTotal(item));
+  const addableItems = items.filter(item => !item.tableRow.isAfterEnd && !likelyItems.includes(item));
   const remove = (removed: Item[]): Item[] => likelyItems.filter(item => !removed.includes(item));
-  const removableItems = doubtfulItems.filter(
-    item => !item.amounts.operands.price || !item.amounts.operands.total,
-  );
+  const ambiguousItems = likelyItems.filter(item => item.amounts.alternative);
+  const reinterpret = (changed: Item[]): Item[] =>
+    likelyItems.map(item =>
+      changed.includes(item) ? {...item, amounts: item.amounts.alternative ?? item.amounts} : item,
+    );
   return [
-    likelyItems,
-    ...unlikelyItems.filter(item => !item.tableRow.isAfterEnd).map(item => add([item])),
+    reinterpret(ambiguousItems),
+    ...ambiguousItems.map(item => reinterpret([item])),
+    ...addableItems.map(item => items.filter(other => other === item || likelyItems.includes(other))),
     ...removableItems.map((_, index) => remove(removableItems.slice(-index - 1))),
+    ...removableItems.map((_, index) => remove(removableItems.slice(0, index + 1))),
     ...removableItems.map(item => remove([item])),
-    ...laterItems.map((_, index) => add(laterItems.slice(0, index + 1))),
   ].filter(selection => selection.length > 0);
 }
 
-/**
- * Chooses the candidate lines that make up the invoice. `targetGroups` lists the printed amounts that their sum can
- * equal, the most telling group first.
- */
+/** The amounts outside the lines, among which is a subtotal whose label was not recognised. */
+function listOtherAmounts(tables: Table[], items: Item[]): number[] {
+  const itemRows = new Set(items.flatMap(item => item.rows));
+  return tables
+    .flatMap(table => table.rows.filter(({row}) => !itemRows.has(row)))
+    .flatMap(({operands}) => operands.filter(({scale}) => scale === 2).map(({value}) => value));
+}
+
+/** Chooses the candidate lines that make up the invoice, preferring a selection whose sum the invoice prints. */
 export function reconcileItems(
+  tables: Table[],
   candidates: Item[],
-  targetGroups: number[][],
-  printedAmounts: number[],
+  {subtotals, totals}: SumTargets,
 ): Reconciliation {
-  const items = dropGroupSubtotals(candidates);
+  const distinctItems = matchesAny(candidates.filter(isLikelyLine), [...subtotals, ...totals])
+    ? candidates
+    : dropRepeatedPages(candidates);
+  const items = dropGroupSubtotals(distinctItems);
   const likelyItems = items.filter(isLikelyLine);
-  const selections = listSelections(items, likelyItems);
-  const matches = (selection: Item[], targets: number[]): boolean =>
-    targets.some(target => isSameAmount(target, sumItems(selection)));
-  const [subtotals = [], totals = []] = targetGroups;
-  const selection =
-    (matches(likelyItems, totals) && !subtotals.length ? likelyItems : undefined) ??
-    selections.find(candidate => matches(candidate, subtotals)) ??
-    selections.find(
-      candidate =>
-        matches(candidate, totals) &&
-        (candidate.length <= likelyItems.length || !matches(likelyItems, printedAmounts)),
-    );
-  if (selection) return {items: selection, isSumConfirmed: true};
-  return {items: likelyItems, isSumConfirmed: likelyItems.length > 1 && matches(likelyItems, printedAmounts)};
+  const alternatives = listAlternatives(items, likelyItems);
+  const laterItems = listLaterItems(items, likelyItems);
+  const extensions = laterItems.map((_, index) =>
+    items.filter(item => likelyItems.includes(item) || laterItems.slice(0, index + 1).includes(item)),
+  );
+  // A receipt can print a subtotal and then go on with more goods.
+  const extensionsWithGoods = extensions.filter(
+    (_, index) => laterItems.slice(0, index + 1).filter(isGoods).length >= 2,
+  );
+  const attempts = [
+    {selections: extensions, targets: subtotals},
+    {selections: extensionsWithGoods, targets: totals},
+    {selections: [likelyItems], targets: [...subtotals, ...totals]},
+    {selections: alternatives, targets: subtotals.slice(0, 1)},
+    {selections: likelyItems.length > 1 ? [likelyItems] : [], targets: listOtherAmounts(tables, likelyItems)},
+    {selections: [...alternatives, ...extensions], targets: totals.slice(0, 1)},
+  ];
+  const [selection] = attempts.flatMap(({selections, targets}) =>
+    selections.filter(candidate => matchesAny(candidate, targets)),
+  );
+  return {items: selection ?? likelyItems, isSumConfirmed: selection !== undefined};
 }

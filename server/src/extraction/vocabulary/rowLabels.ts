@@ -18,14 +18,18 @@ export const isCarriedForwardLabel = createTermMatcher(`
   uebertrag, vortrag, suma y sigue, suma anterior, a reporter, ^report$, ^report page, riporto, a riportare,
   a transportar, ^transportado, van vorige, over te dragen, continued`);
 
+/** An item number with its label, which some layouts print in place of the name on the row of the amounts. */
+export const isReferenceText = createTermMatcher(`
+  ^art nr, ^artikel nr, ^artikelnummer, ^item no, ^item #, ^ref, ^sku, ^ean, ^upc, ^gtin, ^code, ^codigo, ^cod`);
+
 /** Traceability data and references that are printed under or between descriptions. */
 export const isNoteText = createTermMatcher(`
-  ^lot, ^lote, ^lotto, ^lotnr, ^batch, ^charge$, ^chargen*, ^ch nr, ^ean, ^upc, gtin, ^sku, ^isbn, ^serial, ^promo #,
+  ^lot, ^lote, ^lotto, ^lotnr, ^batch, ^charge$, ^chargen*, ^ch nr, gtin, ^isbn, ^serial, ^promo #,
   best before, use by, ^bbd, ^bbe, ^exp, ^expiry, ^mhd, haltbar*, verbrauch bis, ^dlc, ^dluo, ^ddm, ^tht, ^cad,
   caducidad, ^scad*, ^validade, ^origin, ^origine, ^origen, ^origem, ^herkunft, ^herkomst, ^coo, country of origin,
   ^fao, ^albaran, ^n albaran, ^s albaran, delivery note, ^lieferschein*, bon de livraison, ^bl, ^ddt, ^pakbon,
   ^guia, ^order, your order, ^pedido, ^commande, ^ordine, ^bestellung, ^auftrag, ^note, ^notes, ^qty, prix au,
-  ^art nr, ^artikelnummer, ^item no, ^ref, ^code, ^codigo, ^page, ^seite, ^pagina, out of stock, back order*`);
+  ^page, ^seite, ^pagina, out of stock, back order*`);
 
 export const isChargeText = createTermMatcher(`
   delivery, carriage, freight, shipping, postage, haulage, handling, surcharge, fee, fees, charge, charges, levy,

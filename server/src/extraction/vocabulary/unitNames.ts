@@ -23,21 +23,3 @@ export const UNIT_NAMES: Record<Unit, string> = {
     paq paquete paquet pak packung pckg pacco conf cf pacote pct emb roll rolls rl rollo rouleau rolle rol rotolo
     loaf loaves head block wheel sleeve pair set doz dz dozen docena docenas dna douzaine dzn dutzend dtz duzia bib`,
 };
-
-/** Sizes that are printed in a unit outside the Unit enum, as a multiple of one inside it. */
-export const SCALED_UNIT_NAMES: {names: string; unit: Unit; factor: number}[] = [
-  {names: 'cl c1', unit: 'ml', factor: 10},
-  {names: 'dl', unit: 'ml', factor: 100},
-  {names: 'cc m1', unit: 'ml', factor: 1},
-  {names: 'hl', unit: 'l', factor: 100},
-  {names: 'k', unit: 'kg', factor: 1},
-  {names: 'z', unit: 'oz', factor: 1},
-  {names: 'qt quart quarts', unit: 'gal', factor: 0.25},
-  {names: 'doz dz dozen docena docenas douzaine dzn dutzend dtz duzia', unit: 'unit', factor: 12},
-  {
-    names:
-      'ct cnt count ea pc pcs pces pieces pk pack u ud uds unidades pz pezzi st stk stuck stuks rol rolls',
-    unit: 'unit',
-    factor: 1,
-  },
-];

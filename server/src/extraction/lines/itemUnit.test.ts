@@ -1,0 +1,79 @@
+import {expect, it} from 'vitest';
+import {readLineSummaries} from '../../../test/support/textPages.ts';
+
+it('takes the billed weight and its unit, not the count of cases', async () => {
+  const lines = await readLineSummaries(`
+    Qty   Unit   Description   Weight   Price   Amount
+      2   CS     Fries 6/5 LB           20.00    40.00
+      2   CS     Pork butt      41.30    3.00   123.90
+      1   CS     Ribeye         12.00   10.00   120.00
+      3   EA     Salt                    2.00     6.00
+      4   CS     Buns                    5.00    20.00`);
+
+  expect(lines).toEqual([
+    'Fries 6/5 LB | 2 case x 20.00 = 40.00',
+    'Pork butt | 41.3 lb x 3.00 = 123.90',
+    'Ribeye | 12 lb x 10.00 = 120.00',
+    'Salt | 3 unit x 2.00 = 6.00',
+    'Buns | 4 case x 5.00 = 20.00',
+  ]);
+});
+
+it('takes the unit from the heading of the column that is billed', async () => {
+  const lines = await readLineSummaries(`
+    Vino       Cajas   Botellas   Precio   Importe
+    Crianza        2         12     7,00     84,00`);
+
+  expect(lines).toEqual(['Crianza | 12 unit x 7.00 = 84.00']);
+});
+
+it('reads cases and singles from their own columns', async () => {
+  const lines = await readLineSummaries(`
+    Description   Cases   Singles   Price   Amount
+    Cola              2             12.00    24.00
+    Gin                         3   15.00    45.00`);
+
+  expect(lines).toEqual(['Cola | 2 case x 12.00 = 24.00', 'Gin | 3 unit x 15.00 = 45.00']);
+});
+
+it('reads a unit column that precedes the quantity', async () => {
+  const lines = await readLineSummaries(`
+    Descrizione   U.M.   Quantità   Prezzo   Importo
+    Zucchine      KG        5,000     2,00     10,00
+    Basilico      MZ        3,000     1,00      3,00
+    Pelati        CT        2,000    14,00     28,00
+    Olio          LT       10,000     7,00     70,00`);
+
+  expect(lines).toEqual([
+    'Zucchine | 5 kg x 2.00 = 10.00',
+    'Basilico | 3 unit x 1.00 = 3.00',
+    'Pelati | 2 case x 14.00 = 28.00',
+    'Olio | 10 l x 7.00 = 70.00',
+  ]);
+});
+
+it('does not take the unit of a size column for the billed unit', async () => {
+  const lines = await readLineSummaries(`
+    Details    Size    Qty   Price   Amount
+    Milk       2 Ltr     4    1.50     6.00
+    Flour      16 kg     2   12.00    24.00`);
+
+  expect(lines).toEqual(['Milk | 4 unit x 1.50 = 6.00', 'Flour | 2 unit x 12.00 = 24.00']);
+});
+
+it('does not take a tax code for litres or grams', async () => {
+  const lines = await readLineSummaries(`
+    Omschrijving   Aantal   Btw   Prijs   Bedrag
+    Melk                4   L      1,50     6,00`);
+
+  expect(lines).toEqual(['Melk | 4 unit x 1.50 = 6.00']);
+});
+
+it('adds loose pieces to full cases', async () => {
+  const lines = await readLineSummaries(`
+    Description    Pack   Cases   Units   Price   Amount
+    Cola             24       2       0   12.00    24.00
+    Gin               6       1       3   90.00   135.00`);
+
+  expect(lines).toEqual(['Cola | 2 case x 12.00 = 24.00', 'Gin | 1.5 case x 90.00 = 135.00']);
+});

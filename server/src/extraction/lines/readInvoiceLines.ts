@@ -1,0 +1,34 @@
+import {sumDecimals} from '../../domain/decimal.ts';
+import type {TotalsCandidates} from '../header/totals.ts';
+import type {TableSummary} from '../header/types.ts';
+import type {PageLayout} from '../layout/types.ts';
+import type {ExtractedLine} from '../types.ts';
+import {isVerified, reconcileItems, sumItems, type Reconciliation} from '../validation/reconcileItems.ts';
+import {rereadCells, type RegionReader} from '../validation/rereadCells.ts';
+import {createLine} from './createLine.ts';
+import {findTables} from './findTables.ts';
+import {readItems} from './readItems.ts';
+import type {Table} from './types.ts';
+
+export async function readInvoiceLines(
+  pages: PageLayout[],
+  {subtotals, totals, isCreditNote}: TotalsCandidates,
+  readRegions?: RegionReader,
+): Promise<{lines: ExtractedLine[]; summary: TableSummary}> {
+  const targets = {subtotals: subtotals.map(Number), totals: totals.map(Number)};
+  const reconcileTables = (tables: Table[]): Reconciliation =>
+    reconcileItems(tables, tables.flatMap(readItems), targets);
+  const tables = findTables(pages, targets.subtotals);
+  const firstReading = reconcileTables(tables);
+  const rereadTables = readRegions && (await rereadCells(tables, firstReading, readRegions));
+  const {items, isSumConfirmed} = rereadTables ? reconcileTables(rereadTables) : firstReading;
+  const sign = isCreditNote && sumItems(items) > 0 ? -1 : 1;
+  const lines = items.map(item => createLine(item, sign, isSumConfirmed));
+  const summary = {
+    lineSum: sumDecimals(lines.map(line => line.lineTotal)),
+    lineCount: lines.length,
+    verifiedLineCount: items.filter(isVerified).length,
+    rows: new Set(items.flatMap(item => item.rows)),
+  };
+  return {lines, summary};
+}

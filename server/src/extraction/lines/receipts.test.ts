@@ -1,0 +1,188 @@
+import {expect, it} from 'vitest';
+import {createTextPage, readLineSummaries} from '../../../test/support/textPages.ts';
+
+it('joins a name with the factors and total on the next row', async () => {
+  const lines = await readLineSummaries(`
+    COCONUT MILK
+       2 x 1.49          2.98 A
+    OIL 20L             29.99 A
+    LIMES
+       6 x 1.15          6.90 A
+    TOTAL               39.87
+    CASH                40.00`);
+
+  expect(lines).toEqual([
+    'COCONUT MILK | 2 unit x 1.49 = 2.98',
+    'OIL 20L | 1 unit x 29.99 = 29.99',
+    'LIMES | 6 unit x 1.15 = 6.90',
+  ]);
+});
+
+it('takes factors from the row above a name and its total', async () => {
+  const lines = await readLineSummaries(`
+       2 x 0,89
+    Sahne                1,78 A
+    Butter               2,29 A
+       0,756 kg x 1,99 EUR/kg
+    Bananen              1,50 A
+    SUMME                5,57`);
+
+  expect(lines).toEqual([
+    'Sahne | 2 unit x 0.89 = 1.78',
+    'Butter | 1 unit x 2.29 = 2.29',
+    'Bananen | 0.756 kg x 1.99 = 1.50',
+  ]);
+});
+
+it('takes factors from the row below a name and its total', async () => {
+  const lines = await readLineSummaries(`
+    MILK                 3.30
+      3 @ 1.10
+    BREAD                1.40
+    GRAPES               2.48
+      1.24 lb @ 2.00 /lb
+    TOTAL                7.18`);
+
+  expect(lines).toEqual([
+    'MILK | 3 unit x 1.10 = 3.30',
+    'BREAD | 1 unit x 1.40 = 1.40',
+    'GRAPES | 1.24 lb x 2.00 = 2.48',
+  ]);
+});
+
+it('reads a price that precedes its count', async () => {
+  const lines = await readLineSummaries(`
+    Joghurt     0,59 x 4    2,36 A
+    Quark                   1,19 A
+    zu zahlen               3,55`);
+
+  expect(lines).toEqual(['Joghurt | 4 unit x 0.59 = 2.36', 'Quark | 1 unit x 1.19 = 1.19']);
+});
+
+it('reads factors that OCR joined into one word', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    PANEER
+     3×7.25         21.75Z
+    RICE
+     2x11.00        22.00Z
+    TOTAL           43.75`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual(['PANEER | 3 unit x 7.25 = 21.75', 'RICE | 2 unit x 11.00 = 22.00']);
+});
+
+it('takes a leading count as the quantity', async () => {
+  const lines = await readLineSummaries(`
+    2 BAGUETTE           2.40
+    1 BRIOCHE            3.10
+    4 CROISSANT          4.40
+    TOTAL                9.90`);
+
+  expect(lines).toEqual([
+    'BAGUETTE | 2 unit x 1.20 = 2.40',
+    'BRIOCHE | 1 unit x 3.10 = 3.10',
+    'CROISSANT | 4 unit x 1.10 = 4.40',
+  ]);
+});
+
+it('takes a leading count with a multiplication sign on some rows', async () => {
+  const lines = await readLineSummaries(`
+    2x Baguette          2.40
+    Brioche              3.10
+    4 x Croissant        4.40
+    TOTAL                9.90`);
+
+  expect(lines).toEqual([
+    'Baguette | 2 unit x 1.20 = 2.40',
+    'Brioche | 1 unit x 3.10 = 3.10',
+    'Croissant | 4 unit x 1.10 = 4.40',
+  ]);
+});
+
+it('reads a unit price that is printed only for counts above one', async () => {
+  const lines = await readLineSummaries(`
+    Descripción         P. Unit   Importe
+    1 LECHE ENTERA                   0,95
+    3 HARINA TRIGO         0,70      2,10
+    1 TOMATE PERA
+      1,250 kg          2,00 €/kg    2,50
+    TOTAL                            5,55`);
+
+  expect(lines).toEqual([
+    'LECHE ENTERA | 1 unit x 0.95 = 0.95',
+    'HARINA TRIGO | 3 unit x 0.70 = 2.10',
+    'TOMATE PERA | 1.25 kg x 2.00 = 2.50',
+  ]);
+});
+
+it('takes the name from the row under a code and its amounts', async () => {
+  const lines = await readLineSummaries(`
+    Item        Qty   Price   Amount  Tax
+    955610001     2    3.50     7.00   SR
+    CHILLI SAUCE
+    955610444     1    9.90     9.90   SR
+    SESAME OIL
+    Total                      16.90`);
+
+  expect(lines).toEqual(['CHILLI SAUCE | 2 unit x 3.50 = 7.00', 'SESAME OIL | 1 unit x 9.90 = 9.90']);
+});
+
+it('takes the name from the row above a code and its amounts', async () => {
+  const lines = await readLineSummaries(`
+    Cashier Maria
+    CHILLI SAUCE 340G
+    9556100012345   2*3.50     7.00 S
+    SESAME OIL
+    9556104441234   1*9.90     9.90 S
+    Total                     16.90`);
+
+  expect(lines).toEqual(['CHILLI SAUCE 340G | 2 unit x 3.50 = 7.00', 'SESAME OIL | 1 unit x 9.90 = 9.90']);
+});
+
+it('drops item numbers and reads savings as credits', async () => {
+  const lines = await readLineSummaries(`
+    E  41207 PAPER TOWEL      18.99 A
+    E   9921 EGGS 60CT        12.49
+       30055 COUPON            3.00-
+    SUBTOTAL                  28.48
+    TAX                        1.52
+    TOTAL                     30.00`);
+
+  expect(lines).toEqual([
+    'PAPER TOWEL | 1 unit x 18.99 = 18.99',
+    'EGGS 60CT | 1 unit x 12.49 = 12.49',
+    'COUPON | 1 unit x 3.00 = -3.00',
+  ]);
+});
+
+it('does not take a time or a phone number above the items for a line', async () => {
+  const lines = await readLineSummaries(`
+    Tel. 02.41.55.10.20
+    Caisse 2   le 04.03.26    10.42
+    POULET                    12,40
+    RIZ                        3,10
+    TOTAL                     15,50`);
+
+  expect(lines).toEqual(['POULET | 1 unit x 12.40 = 12.40', 'RIZ | 1 unit x 3.10 = 3.10']);
+});
+
+it('goes on after an intermediate subtotal', async () => {
+  const lines = await readLineSummaries(`
+    FLOUR                 4.00
+    SUGAR                 2.10
+    SUBTOTAL              6.10
+    EGGS                  3.20
+    BUTTER                2.70
+    TOTAL                12.00`);
+
+  expect(lines).toEqual([
+    'FLOUR | 1 unit x 4.00 = 4.00',
+    'SUGAR | 1 unit x 2.10 = 2.10',
+    'EGGS | 1 unit x 3.20 = 3.20',
+    'BUTTER | 1 unit x 2.70 = 2.70',
+  ]);
+});

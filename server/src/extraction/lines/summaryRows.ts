@@ -1,0 +1,14 @@
+import type {Row} from '../layout/types.ts';
+import {isCarriedForwardLabel, isSummaryLabel} from '../vocabulary/rowLabels.ts';
+
+/** True for a subtotal, tax, payment or carried-forward row, and for the heading of a totals block. */
+export function isSummaryRow(row: Row): boolean {
+  const labels = row.phrases.filter(phrase => /\p{L}{2}|\p{L}\W\p{L}/u.test(phrase.text));
+  // A short word beside a description is a cell of the item, such as the tax code `VAT`.
+  const longestLength = Math.max(...labels.map(label => label.text.length));
+  return labels.some(
+    ({text}, index) =>
+      (index === 0 || text.length > 8 || text.length === longestLength || /total/i.test(text)) &&
+      (isSummaryLabel(text) || isCarriedForwardLabel(text)),
+  );
+}
