@@ -5,6 +5,7 @@ import {CHEAPEST_WINDOW_DAYS, QUANTITY_WINDOW_DAYS} from '../../domain/priceWind
 import type {Business} from '../businesses/schemas.ts';
 import {
   buildMonthlyQuantity,
+  buildPreviousPoint,
   buildRecentPrices,
   buildSeriesSource,
   NEWEST_FIRST,
@@ -22,6 +23,16 @@ interface PageOptions<SortKey> {
 export type DateSortKey = [string, string];
 /** currency, monthly cost and id. */
 export type CostSortKey = [string, string, string];
+
+/**
+ * The alerts of the business $1, with their positions in a price series. OFFSET 0 keeps the planner from scanning
+ * all price points for a hash join.
+ */
+export const BUSINESS_ALERTS = `
+  SELECT * FROM price_alerts alert, LATERAL (
+    SELECT currency, includes_tax, confirmed_at FROM price_points
+    WHERE business_id = $1 AND invoice_id = alert.invoice_id AND product_id = alert.product_id OFFSET 0) point
+  WHERE business_id = $1`;
 
 const MONTHLY_QUANTITY = buildMonthlyQuantity(buildSeriesSource('a'), '$2');
 
@@ -48,29 +59,28 @@ const CHEAPER_SUPPLIER = `(
     AND includes_tax = a.includes_tax AND normalized_price < a.new_price
   ORDER BY normalized_price, date DESC LIMIT 1)`;
 
-/** Selects a PriceAlert for each row of price_alerts that the query `alerts` returns. */
+/** Selects a PriceAlert for each row of the query `alerts`, which extends BUSINESS_ALERTS. */
 function buildAlertQuery(alerts: string, order: string): string {
   return `
     WITH alerts AS (${alerts}), current_prices AS MATERIALIZED (${CURRENT_PRICES})
     SELECT a.id, a.business_id, a.product_id, p.name AS product_name, p.base_unit, a.supplier_id,
-      s.name AS supplier_name, a.currency, a.includes_tax, a.invoice_id, a.invoice_number, a.date,
-      a.previous_invoice_id, previous.number AS previous_invoice_number, previous.date AS previous_date,
+      s.name AS supplier_name, a.currency, a.includes_tax, a.invoice_id, a.date,
+      (SELECT number FROM invoices WHERE business_id = $1 AND id = a.invoice_id) AS invoice_number,
+      previous.invoice_id AS previous_invoice_id, previous.date AS previous_date,
+      (SELECT number FROM invoices WHERE business_id = $1 AND id = previous.invoice_id) AS previous_invoice_number,
       trim_scale(a.previous_price) AS previous_price, trim_scale(a.new_price) AS new_price, a.change_pct,
       a.read, a.created_at, ${buildRecentPrices('a')} AS recent_prices,
       ${buildMonthlyCost(MONTHLY_QUANTITY)} AS monthly_cost, ${CHEAPER_SUPPLIER} AS cheaper_supplier
-    FROM (SELECT alerts.*, i.number AS invoice_number, i.confirmed_at
-          FROM alerts JOIN invoices i ON i.business_id = $1 AND i.id = alerts.invoice_id) a
+    FROM alerts a
     JOIN products p ON p.business_id = $1 AND p.id = a.product_id
     JOIN suppliers s ON s.business_id = $1 AND s.id = a.supplier_id
-    JOIN invoices previous ON previous.business_id = $1 AND previous.id = a.previous_invoice_id
+    JOIN LATERAL ${buildPreviousPoint('a')} previous ON true
     ORDER BY ${order}`;
 }
 
 function getBusinessValues(business: Business): [string, string] {
   return [business.id, getLocalDate(new Date(), business.timeZone)];
 }
-
-const BUSINESS_ALERTS = 'SELECT * FROM price_alerts WHERE business_id = $1';
 
 export function selectAlertById(db: Database, business: Business, id: string): Promise<PriceAlert | null> {
   return queryOptionalRow(db, buildAlertQuery(`${BUSINESS_ALERTS} AND id = $3`, 'a.id'), [

@@ -9,6 +9,8 @@ import {
 } from '../../http/fieldSchemas.ts';
 import {pageQuerySchema} from '../../http/pagination.ts';
 
+const MAX_INSTANT_LENGTH = 30;
+
 export const recentPricesSchema = z
   .array(decimalSchema)
   .describe('The latest prices of the series up to this one, oldest first.');
@@ -81,6 +83,7 @@ export const alertUpdateSchema = z.object({read: z.boolean()}).meta({id: 'PriceA
 
 export const instantSchema = z.iso
   .datetime()
+  .max(MAX_INSTANT_LENGTH)
   .refine(instant => instant >= '1900', 'expected an instant from 1900');
 
 export const markAllReadSchema = z

@@ -22,7 +22,7 @@ function buildHistoryClause(point: string, operator: '<' | '<='): string {
 
 /** A subquery for the point before `point` in its series. */
 export function buildPreviousPoint(point: string): string {
-  return `(SELECT normalized_price ${buildHistoryClause(point, '<')} LIMIT 1)`;
+  return `(SELECT invoice_id, date, normalized_price ${buildHistoryClause(point, '<')} LIMIT 1)`;
 }
 
 /** A text[] of the latest prices of the series up to `point`, oldest first. */
