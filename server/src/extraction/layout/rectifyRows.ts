@@ -41,7 +41,8 @@ function averageSlopes(samples: SlopeSample[], {x, y}: Point, page: PageSize): n
   for (const {start, end, weight} of samples) {
     const xDistance = ((start.x + end.x) / 2 - x) / (KERNEL_WIDTH * page.width);
     const yDistance = ((start.y + end.y) / 2 - y) / (KERNEL_HEIGHT * page.height);
-    const localWeight = weight / (1 + xDistance ** 2 + yDistance ** 2) ** 3;
+    const falloff = 1 + xDistance * xDistance + yDistance * yDistance;
+    const localWeight = weight / (falloff * falloff * falloff);
     weightSum += localWeight;
     slopeSum += (localWeight * (end.y - start.y)) / (end.x - start.x);
   }

@@ -11,7 +11,7 @@ const MAX_QUANTITY = 100_000;
 const MAX_MULTIPLIER = 2000;
 const MAX_TAX_RATE = 27;
 /** Bounds the search on a row of many numbers, which is cubic in their count. */
-const MAX_OPERAND_COUNT = 20;
+const MAX_OPERAND_COUNT = 24;
 const DIVISORS = [100, 1000, 12, 10];
 const PLAIN_VARIANT: Variant = {multiplier: null, divisor: 1, adjustment: null};
 
@@ -47,18 +47,16 @@ export function areDistinct(first: Operand, second: Operand): boolean {
   return first.row !== second.row || overlap < minWidth / 2;
 }
 
-function testEquation(factors: Factors, variant: Variant): Equation[] {
-  const {quantity, price, total} = factors;
+/** Whether the formula gives the total exactly, only with a rounded price, or not at all (null). */
+function testFormula({quantity, price, total}: Factors, variant: Variant): 'exact' | 'rounded' | null {
   const error = Math.abs(computeTotal(quantity.value, price.value, variant) - total.value);
+  if (!(error <= Math.max(CENT_TOLERANCE, MAX_RELATIVE_PRICE_ROUNDING * total.value))) return null;
   const pricedQuantity = (quantity.value * (variant.multiplier?.value ?? 1)) / variant.divisor;
   const isWholeProduct = Number.isInteger(pricedQuantity) && price.scale <= 2 && !variant.adjustment;
-  if (error <= (isWholeProduct || total.value < 0.5 ? EXACT_TOLERANCE : CENT_TOLERANCE)) {
-    return [{...factors, ...variant, isExact: true}];
-  }
+  if (error <= (isWholeProduct || total.value < 0.5 ? EXACT_TOLERANCE : CENT_TOLERANCE)) return 'exact';
   const priceRounding = pricedQuantity * 0.5 * 10 ** -Math.max(2, price.scale) + EXACT_TOLERANCE;
-  const isRounded =
-    pricedQuantity > 1 && error <= Math.min(priceRounding, MAX_RELATIVE_PRICE_ROUNDING * total.value);
-  return isRounded ? [{...factors, ...variant, isExact: false}] : [];
+  const maxError = Math.min(priceRounding, MAX_RELATIVE_PRICE_ROUNDING * total.value);
+  return pricedQuantity > 1 && error <= maxError ? 'rounded' : null;
 }
 
 function listAdjustments(operands: Operand[]): NonNullable<Equation['adjustment']>[] {
@@ -110,28 +108,38 @@ export function listVariantOperands({multiplier, adjustment}: Variant): Operand[
   return [...(multiplier?.operand ? [multiplier.operand] : []), ...(adjustment?.operands ?? [])];
 }
 
-/** Every way in which `operands` multiply to one of `totals`. */
-export function findEquations(operands: Operand[], totals: Operand[], packMultipliers: number[]): Equation[] {
-  const candidates = operands
-    .filter(operand => operand.value < MAX_QUANTITY || operand.scale > 0)
-    .slice(-MAX_OPERAND_COUNT);
-  const variants = listVariants(candidates, packMultipliers);
+function solveFactors(factors: Factors, variants: Variant[]): Equation[] {
   const equations: Equation[] = [];
-  for (const total of totals) {
-    const factors = candidates.filter(operand => !operand.token.isPercentage && areDistinct(operand, total));
-    for (const quantity of factors.filter(operand => operand.value > 0)) {
-      for (const price of factors.filter(operand => areDistinct(operand, quantity))) {
-        const plainEquations = testEquation({quantity, price, total}, PLAIN_VARIANT);
-        equations.push(...plainEquations);
-        if (plainEquations[0]?.isExact || price.value === 0) continue;
-        for (const variant of variants) {
-          const [equation] = testEquation({quantity, price, total}, variant);
-          const isUnused = (operand: Operand): boolean =>
-            [quantity, price, total].every(used => areDistinct(used, operand));
-          if (equation && listVariantOperands(variant).every(isUnused)) equations.push(equation);
-        }
-      }
-    }
+  for (const variant of variants) {
+    const result = testFormula(factors, variant);
+    if (!result) continue;
+    const isIndependent = listVariantOperands(variant).every(operand =>
+      Object.values(factors).every(factor => areDistinct(factor, operand)),
+    );
+    if (isIndependent) equations.push({...factors, ...variant, isExact: result === 'exact'});
+    if (variant === PLAIN_VARIANT && result === 'exact') break;
   }
   return equations;
+}
+
+/** Every way in which `operands` multiply to one of `totals`. */
+export function findEquations(operands: Operand[], totals: Operand[], packMultipliers: number[]): Equation[] {
+  if (totals.length === 0) return [];
+  const candidates = operands
+    .filter(operand => operand.value < MAX_QUANTITY || operand.scale > 0)
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, MAX_OPERAND_COUNT);
+  const variants = [PLAIN_VARIANT, ...listVariants(candidates, packMultipliers)];
+  return totals.flatMap(total => {
+    const factors = candidates.filter(operand => !operand.token.isPercentage && areDistinct(operand, total));
+    return factors
+      .filter(quantity => quantity.value > 0)
+      .flatMap(quantity =>
+        factors
+          .filter(price => areDistinct(price, quantity))
+          .flatMap(price =>
+            solveFactors({quantity, price, total}, price.value > 0 ? variants : [PLAIN_VARIANT]),
+          ),
+      );
+  });
 }

@@ -44,6 +44,7 @@ function listSplitQuantities(operands: Operand[], packMultipliers: number[]): Op
 }
 
 export function findRowEquations(tableRows: TableRow[], totals: Operand[]): RankedEquation[] {
+  if (totals.length === 0) return [];
   const operands = tableRows.flatMap(tableRow => tableRow.operands);
   const packMultipliers = listPackMultipliers(
     tableRows.flatMap(({row}) => row.phrases.map(phrase => phrase.text)),
