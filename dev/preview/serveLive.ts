@@ -3,7 +3,7 @@ import {loadConfig, runServer} from 'metro';
 import {spawn} from 'node:child_process';
 import path from 'node:path';
 import sirv from 'sirv';
-import {copyStaticFiles, getTailwindArguments, METRO_CONFIG_PATH, PROJECT_DIRECTORY} from './staticFiles';
+import {writeStaticFiles, getTailwindArguments, METRO_CONFIG_PATH, PROJECT_DIRECTORY} from './staticFiles';
 
 const host = process.env.HOST ?? '127.0.0.1';
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
@@ -22,7 +22,7 @@ function watchStyles(): void {
 }
 
 async function serveLivePreview(): Promise<void> {
-  copyStaticFiles(outputDirectory);
+  writeStaticFiles(outputDirectory);
   watchStyles();
   const config = await loadConfig({config: METRO_CONFIG_PATH, port});
   await runServer(

@@ -5,14 +5,14 @@ import {cpSync, mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import {createServer} from 'node:http';
 import path from 'node:path';
 import sirv from 'sirv';
-import {copyStaticFiles, getTailwindArguments, METRO_CONFIG_PATH, PROJECT_DIRECTORY} from './staticFiles';
+import {writeStaticFiles, getTailwindArguments, METRO_CONFIG_PATH, PROJECT_DIRECTORY} from './staticFiles';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 const outputDirectory = path.join(PROJECT_DIRECTORY, `build/preview-${port}`);
 
 async function buildPreview(): Promise<void> {
   rmSync(outputDirectory, {recursive: true, force: true});
-  copyStaticFiles(outputDirectory);
+  writeStaticFiles(outputDirectory);
   execFileSync(process.execPath, getTailwindArguments(outputDirectory), {
     cwd: PROJECT_DIRECTORY,
     stdio: 'pipe',

@@ -1,12 +1,22 @@
-import {copyFileSync, cpSync, mkdirSync, readdirSync, writeFileSync} from 'node:fs';
+import {execFileSync} from 'node:child_process';
+import {copyFileSync, mkdirSync, readdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const METRO_CONFIG_PATH = path.join(__dirname, 'metro.config.js');
-const SAMPLES_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/samples');
 
-/** Copies the page, its styles and fonts, and the stub camera's sample photos to outputDirectory. */
-export function copyStaticFiles(outputDirectory: string): void {
+// Generated on each start, so that the invoices are dated relative to today.
+function writeSamplePhotos(outputDirectory: string): void {
+  const samplesDirectory = path.join(outputDirectory, 'samples');
+  execFileSync('npm', ['run', '--prefix', 'server', 'generate:samples', '--', samplesDirectory], {
+    cwd: PROJECT_DIRECTORY,
+  });
+  const sampleUrls = readdirSync(samplesDirectory).map(fileName => `/samples/${fileName}`);
+  writeFileSync(path.join(outputDirectory, 'samples.json'), JSON.stringify(sampleUrls));
+}
+
+/** Writes the page, its styles and fonts, and the stub camera's sample photos to outputDirectory. */
+export function writeStaticFiles(outputDirectory: string): void {
   mkdirSync(outputDirectory, {recursive: true});
   for (const filePath of [
     'dev/preview/index.html',
@@ -16,12 +26,7 @@ export function copyStaticFiles(outputDirectory: string): void {
   ]) {
     copyFileSync(path.join(PROJECT_DIRECTORY, filePath), path.join(outputDirectory, path.basename(filePath)));
   }
-
-  cpSync(SAMPLES_DIRECTORY, path.join(outputDirectory, 'samples'), {recursive: true});
-  const sampleUrls = readdirSync(SAMPLES_DIRECTORY)
-    .filter(fileName => fileName.endsWith('.jpg'))
-    .map(fileName => `/samples/${fileName}`);
-  writeFileSync(path.join(outputDirectory, 'samples.json'), JSON.stringify(sampleUrls));
+  writeSamplePhotos(outputDirectory);
 }
 
 /** Returns the arguments for `node` that compile global.css into outputDirectory. */
