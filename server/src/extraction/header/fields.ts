@@ -12,7 +12,7 @@ export interface FieldReading {
 export const CONFIDENCE = {verified: 0.98, clear: 0.9, uncertain: 0.55, guessed: 0.3} as const;
 
 /** Below this recogniser probability a character is often wrong. */
-const MIN_RELIABLE_SCORE = 0.8;
+const MIN_RELIABLE_SCORE = 0.7;
 
 export function isReadReliably(words: readonly Word[]): boolean {
   return words.every(word => word.score >= MIN_RELIABLE_SCORE);

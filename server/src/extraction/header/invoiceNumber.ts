@@ -1,6 +1,6 @@
-import {getHeight} from '../layout/geometry.ts';
+import {getCenterX, getHeight} from '../layout/geometry.ts';
 import type {Row, Word} from '../layout/types.ts';
-import {areAdjacent, joinWords} from './cells/buildCells.ts';
+import {areAdjacent, joinWords, splitRuns} from './cells/buildCells.ts';
 import {hasAny, readMeaning, type Meaning} from './cells/concepts.ts';
 import {getLabels} from './cells/findLabels.ts';
 import type {LabelledCell} from './cells/types.ts';
@@ -19,10 +19,12 @@ export interface NumberReading extends FieldReading {
 }
 
 const MIN_CLEAR_SCORE = 3;
-const MIN_CLEAR_MARGIN = 1;
+const MIN_CLEAR_MARGIN = 0.7;
 const MIN_SCORE = 0.7;
 const TITLE_SIZE_RATIO = 1.25;
 const MAX_LENGTH = 32;
+/** In text heights. */
+const MAX_SERIES_GAP = 1.5;
 const SERIES_PATTERN = /^[A-Z]{1,4}[-/]?$/;
 
 /** How strongly label announces this document's number; negative when it announces another number. */
@@ -43,29 +45,43 @@ function scoreLabel(label: Meaning): number {
   return hasAny(label, 'reference') ? 2.2 - 2 * unknownPenalty : 0;
 }
 
-/** Adds a series in front ("FT 2026/14") and parts that a spaced separator joins ("2026 / 14"). */
-function collectWords({cell, cellsBefore}: LabelledCell): Word[] {
-  const words = [...cell.words];
-  const wordBefore = cellsBefore[0]?.words.at(-1);
-  const isSeries =
-    wordBefore &&
-    SERIES_PATTERN.test(wordBefore.text) &&
-    !isLabelWord(wordBefore, cellsBefore[0]?.words.length);
-  if (isSeries && words[0] && areAdjacent(wordBefore, words[0])) words.unshift(wordBefore);
-  for (const word of cell.row.words.filter(other => other.left > cell.right)) {
-    const lastWord = words.at(-1) ?? word;
-    const isJoined = /[-/]$/.test(lastWord.text) ? /\d/.test(word.text) : /^([-/]\d|\/$)/.test(word.text);
-    if (!isJoined || !areAdjacent(lastWord, word)) break;
-    words.push(word);
-  }
-  return words;
-}
-
-function isLabelWord(word: Word, labelWordCount = 1): boolean {
+/** The letters in front of a number, as in "FT 2026/14". */
+function findSeries({cell, cellsBefore: [cellBefore]}: LabelledCell): Word[] {
+  const word = cellBefore?.words.at(-1);
+  if (!cellBefore || !word || !SERIES_PATTERN.test(word.text)) return [];
   const meaning = readMeaning(word.text);
   // After a complete label, a short form of "invoice" is the series: "Invoice no. INV 204".
-  const isSeries = labelWordCount > 2 && word.text.length <= 3 && hasAny(meaning, 'invoice');
-  return meaning.concepts.size > 0 && !isSeries;
+  const isLabelWord =
+    meaning.concepts.size > 0 && !(cellBefore.words.length > 2 && hasAny(meaning, 'invoice'));
+  const isNear = cell.left - word.right < MAX_SERIES_GAP * getHeight(cell);
+  return isNear && !isLabelWord && !cell.text.startsWith(word.text) ? [word] : [];
+}
+
+/** The rest of a number that is printed with spaces: "2026 / 14", "No. 26 00417". */
+function findContinuation({cell, cellsAfter, isInline}: LabelledCell): Word[] {
+  const wordsAfter = cell.row.words.filter(word => getCenterX(word) > cell.right);
+  const [run = []] = splitRuns(
+    [...cell.words, ...wordsAfter],
+    (first, second) => !areAdjacent(first, second),
+  );
+  const followers = run.slice(cell.words.length);
+  const dateCell = cellsAfter.find(other => other.kind === 'date');
+  const endIndex = followers.findIndex(
+    word => /^\p{L}{2}/u.test(word.text) || (dateCell && word.right > dateCell.left),
+  );
+  const words = followers.slice(0, endIndex < 0 ? undefined : endIndex);
+  const text = joinWords([...cell.words, ...words]);
+  const hasSeparators = /^\S+( ?[-/] ?\d\S*)+$/.test(text);
+  const isGroupedDigits = isInline && endIndex < 0 && /^\S+( \d{2,})+$/.test(text);
+  return hasSeparators || isGroupedDigits ? words : [];
+}
+
+/** A number may have the form of a date or an amount, such as 26-01-14, if its label leaves no doubt. */
+function canBeNumber(labelled: LabelledCell): boolean {
+  const labels = getLabels(labelled);
+  const isNumberLabel = (label: Meaning): boolean =>
+    hasAny(label, 'invoice') && hasAny(label, 'number') && !hasAny(label, 'date');
+  return labelled.cell.kind === 'code' || (labels.length > 0 && labels.every(isNumberLabel));
 }
 
 function cleanNumber(text: string, labels: Meaning[]): string {
@@ -77,14 +93,14 @@ function cleanNumber(text: string, labels: Meaning[]): string {
 
 function scoreShape(value: string): number {
   if (value.length > MAX_LENGTH || /@|^\d\d?:\d\d|^\d\d?\/\d\d?$|^\d+[.,]\d{1,2}$/.test(value)) return -5;
-  if (value.length <= 2) return -1.5;
+  if (value.length <= 2 || /,|\p{L}{9}/u.test(value)) return -1.5;
   return /\p{Ll}{4}/u.test(value) ? -0.5 : 0;
 }
 
 function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
   const {cell, page, cellsAfter} = labelled;
   const labels = getLabels(labelled);
-  const words = collectWords(labelled);
+  const words = [...findSeries(labelled), ...cell.words, ...findContinuation(labelled)];
   const value = cleanNumber(joinWords(words), labels);
   const labelScores = labels.map(scoreLabel);
   const repeats = codes.filter(
@@ -101,7 +117,12 @@ function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
   );
   const isTitle = labelScore > 2 && getHeight(cell) > TITLE_SIZE_RATIO * getBodyTextHeight(page);
   const repeatScore = isContradicted ? -1 : Math.min(1, repeats.length) * 0.3;
-  const evidence = repeatScore + (isDated ? 0.5 : 0) + (isTitle ? 1 : 0) + prefixScore / 5;
+  const evidence =
+    repeatScore +
+    (isDated ? 0.5 : 0) +
+    (isTitle ? 1 : 0) +
+    prefixScore / 5 -
+    (cell.kind === 'code' ? 0 : 1.5);
   const positionPenalty = 0.6 * getRelativeY(page, cell.top) + (page.pageIndex > 0 ? 0.3 : 0);
   const score =
     (labelScore === 0 ? prefixScore : labelScore) + scoreShape(value) + evidence - positionPenalty;
@@ -109,7 +130,7 @@ function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
 }
 
 export function findInvoiceNumber(cells: LabelledCell[], tableRows: ReadonlySet<Row>): NumberReading | null {
-  const codes = cells.filter(({cell}) => cell.kind === 'code' && !tableRows.has(cell.row));
+  const codes = cells.filter(labelled => canBeNumber(labelled) && !tableRows.has(labelled.cell.row));
   const candidates = codes.map(labelled => createCandidate(labelled, codes));
   const best = selectBest(candidates, (first, second) => first.value === second.value);
   if (!best || best.score < MIN_SCORE) return null;

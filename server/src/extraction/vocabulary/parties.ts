@@ -7,9 +7,12 @@ const LEGAL_FORMS = `ltd., limited, plc, llp, l.l.c., inc., incorporated, corp.,
   s.a.s., s.a.s.u., e.u.r.l., s.n.c., earl, gaec, scea, gmbh, gmbh & co. kg, mbh, ag, kg, ohg, gbr, ug, e.k., e.g.,
   s.r.l., s.r.l.s., s.p.a., soc. coop., lda., ltda., unipessoal lda., b.v., n.v., v.o.f., bvba, sprl`;
 
+/** These are recognised even when OCR loses the space before them. */
+const DISTINCTIVE_LEGAL_FORM = String.raw`(?:ltd|llc|gmbh|sdn\.? ?bhd|s\.l\.?u?|s\.a|s\.r\.l|s\.p\.a|b\.v|e\.k)\.?`;
+
 /** A legal form that follows at least one other word. */
 export const LEGAL_FORM_SUFFIX = new RegExp(
-  `(?<=[a-z).][ ,]{1,2})${createTermSource(LEGAL_FORMS)}(?![a-z0-9&'-])`,
+  `(?:(?<=[a-z)][ ,.]{1,3})${createTermSource(LEGAL_FORMS)}|(?<=[a-z]{3})${DISTINCTIVE_LEGAL_FORM})(?![a-z0-9&'-])`,
   'g',
 );
 export const LEGAL_FORM_PREFIX = createPrefixPattern(
@@ -26,7 +29,8 @@ export const CUSTOMER_LABEL =
   rechnungsempfanger, rechnungsadresse, rechnungsanschrift, rechnung an, lieferadresse, lieferanschrift, empfanger,
   warenempfanger, zahlbar durch, herrn, herr, frau, z.hd., spett.le, spettabile, spett., intestatario, destinazione,
   cessionario, luogo di consegna, exmo, exmos, adquirente, morada de entrega, factuuradres, afleveradres, factuur aan,
-  klant, debiteur, t.a.v., messrs`);
+  klant, debiteur, t.a.v., messrs, committente, leistungsempfanger, adresse a, mr., mrs., mme, monsieur, madame, sr., sra., sres.,
+  dhr., mevr.`);
 /** Labels that are too common as words to count as a prefix. */
 export const SHORT_CUSTOMER_LABEL = /^(to|for|bill|ship|sold|name|aan|an|para|firma|livre|doit)\s*(:|$)/;
 
@@ -35,7 +39,7 @@ export const SUPPLIER_LABEL =
   remit to, remit, please remit to, remit payment to, pay to, payable to, make checks payable to,
   make all checks payable to, cheques payable to, account name, proveedor, emisor, datos del emisor, fournisseur,
   emetteur, vendeur, vendu par, lieferant, verkaufer, rechnungssteller, konto / zahlbar an, zahlbar an, kontoinhaber,
-  fornitore, mittente, cedente, fornecedor, emitente, leverancier, afzender, t.n.v., ten name van`);
+  fornitore, mittente, cedente, prestatore, service provider, fornecedor, emitente, leverancier, afzender, t.n.v., ten name van`);
 
 /** Turns a party's label into another field: "Customer code", "Customer signature". */
 export const OTHER_PARTY_FIELD = createTermPattern(
@@ -71,6 +75,8 @@ export const STREET = new RegExp(
     z.a., cedex, postfach, via, viale, piazza, corso, rua, largo, estrada, travessa, praca, postbus`).source +
     '|(strasse|str\\.|weg|platz|gasse|straat|laan|plein|kade)(?![a-z])',
 );
+
+export const POSTCODE = /(?<![\d.,])\d{4,5}(?![\d]|[.,]\d)|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z][a-z\d]\b/;
 
 export const COUNTRY =
   createPrefixPattern(`united kingdom, united states, usa, uk, england, scotland, wales, ireland,

@@ -10,9 +10,12 @@ const MAX_WORD_GAP = 0.8;
 
 const MAX_JOINED_WORD_COUNT = 12;
 const SEPARATOR_PATTERN = /^[|·•●▪*=_~.…–—-]+$/;
-/** Letters in front of a value, in one word: "No.4471", "Total12.50". */
-const LABEL_PREFIX_PATTERN =
-  /^(?:[\p{L}.-]{3,}[\p{L}.]|n[or]\.|n\.?[°º]\.?|n\.)(?=[#€£$]?\d)|^[\p{L}.]*[#°º](?=\w)/iu;
+/** Letters in front of a value, in one word: "No.4471", "Rechnung4471", "IVA21%". "INV4471" is a number. */
+const LABEL_PREFIX_PATTERNS = [
+  /^[\p{L}.-]*[#°º]\.?(?=\w)/u,
+  /^(?:[\p{L}.-]{4,}\p{L}|[\p{L}.-]*\p{L}\.)(?=\d)/u,
+  /^[\p{L}.]{3,}(?=\(?[€£$]?\d+(?:[.,]\d+)?%|[€£$]?[\d.,]+[.,]\d\d$|\d\d?[-/.]\d\d?[-/.]\d{2,4}$)/u,
+];
 
 export const joinWords = (words: readonly Word[]): string => words.map(word => word.text).join(' ');
 
@@ -37,8 +40,9 @@ export function splitRuns(
 function getLabelLength(text: string): number {
   const punctuatedPrefix = /^(\D*:|.+?(?=·)|·)(?=.)/.exec(text)?.[0];
   if (punctuatedPrefix) return punctuatedPrefix.length;
-  const prefix = LABEL_PREFIX_PATTERN.exec(text)?.[0] ?? '';
-  return prefix && readMeaning(prefix).unknownCount === 0 ? prefix.length : 0;
+  const prefixes = LABEL_PREFIX_PATTERNS.map(pattern => pattern.exec(text)?.[0] ?? '');
+  const label = prefixes.find(prefix => prefix && readMeaning(prefix, true).concepts.size > 0);
+  return label?.length ?? 0;
 }
 
 /** Separates a label from a value that follows it without a space. Both parts keep the word's corners. */

@@ -13,7 +13,9 @@ const MAX_TERM_LENGTH = 24;
 const MIN_MISSPELLED_LENGTH = 6;
 /** Shorter words are never read as compounds, which would turn "and" into a + n + d. */
 const MIN_COMPOUND_LENGTH = 6;
+const MIN_PREFIX_LENGTH = 4;
 const MISSPELLING_COST = 2.5;
+const UNKNOWN_PREFIX_COST = 8;
 const UNKNOWN_WORD_COST = 10;
 
 /** Splits text into runs of letters, with the characters that OCR confuses (i, l, 1; o, 0) made equal. */
@@ -50,6 +52,16 @@ function findMisspelledTerm(text: string): Concept[] | undefined {
   return variants.map(variant => conceptsByVariant.get(variant)).find(Boolean);
 }
 
+/** The length of the first part of a compound that ends in a long term, as "Sammelrechnung" does; otherwise -1. */
+function findUnknownPrefixLength(token: string): number {
+  return [...token].findIndex(
+    (_, index) =>
+      index >= MIN_PREFIX_LENGTH &&
+      token.length - index >= MIN_COMPOUND_LENGTH &&
+      conceptsByTerm.has(token.slice(index)),
+  );
+}
+
 interface Segmentation {
   cost: number;
   concepts: Concept[];
@@ -74,6 +86,8 @@ export function readMeaning(text: string, allowsMisspelling = false): Meaning {
   for (const token of tokens) {
     const tokenEnd = tokenStart + token.length;
     const lastStart = token.length >= MIN_COMPOUND_LENGTH ? tokenEnd - 1 : tokenStart;
+    const prefixLength = findUnknownPrefixLength(token);
+    if (prefixLength > 0) extend(tokenStart, tokenStart + prefixLength, UNKNOWN_PREFIX_COST);
     for (let start = tokenStart; start <= lastStart; start++) {
       const lastEnd = best[start] ? Math.min(letters.length, start + MAX_TERM_LENGTH) : start;
       for (let end = start + 1; end <= lastEnd; end++) {

@@ -1,7 +1,7 @@
 import {getCenterX, getCenterY, getHeight, getHorizontalOverlap} from '../../layout/geometry.ts';
 import type {PageLayout} from '../../layout/types.ts';
 import {buildCells} from './buildCells.ts';
-import {hasAny, mergeMeanings, type Meaning} from './concepts.ts';
+import {hasAny, mergeMeanings, readMeaning, type Meaning} from './concepts.ts';
 import type {Cell, CellPage, LabelledCell, TextCell} from './types.ts';
 
 /** In text heights. */
@@ -13,6 +13,7 @@ const MAX_COLUMN_OFFSET = 4;
 
 /** A text with more unknown words is a sentence. */
 const MAX_UNKNOWN_COUNT = 4;
+const MAX_STACK_SIZE_RATIO = 1.4;
 const MAX_COLUMN_DEPTH = 5;
 const MAX_SEARCHED_ROW_COUNT = 10;
 
@@ -49,7 +50,12 @@ function findOffsetLabel(cell: Cell, page: CellPage, rowIndex: number): Meaning 
   return labels.length > 0 ? mergeMeanings(labels) : undefined;
 }
 
-function findLeftLabel(cell: Cell, cellsBefore: Cell[]): Pick<LabelledCell, 'leftLabel' | 'isInline'> {
+function findLeftLabel(
+  cell: Cell,
+  cellsBefore: Cell[],
+  page: CellPage,
+  rowIndex: number,
+): Pick<LabelledCell, 'leftLabel' | 'isInline'> {
   const index = cellsBefore.findIndex(other => !isTransparent(other));
   const label = cellsBefore[index];
   if (!isLabel(label)) return {leftLabel: undefined, isInline: false};
@@ -60,7 +66,9 @@ function findLeftLabel(cell: Cell, cellsBefore: Cell[]): Pick<LabelledCell, 'lef
   const firstPart = second?.kind === 'percentage' ? third : isNumberSign && isNearSecond ? second : undefined;
   const gap = cell.left - (cellsBefore[0] ?? label).right;
   return {
-    leftLabel: isLabel(firstPart) ? mergeMeanings([firstPart, label]) : label,
+    leftLabel: isLabel(firstPart)
+      ? mergeMeanings([firstPart, label])
+      : extendLabelUpwards(label, page, rowIndex),
     isInline: gap < MAX_INLINE_GAP * getHeight(cell),
   };
 }
@@ -81,20 +89,21 @@ const isLineTableHeading = (cells: Cell[]): boolean =>
   cells.some(cell => isText(cell) && hasAny(cell, 'price', 'item') && !hasAny(cell, 'total')) &&
   cells.some(cell => isText(cell) && hasAny(cell, 'quantity', 'price'));
 
-/** Adds the row above label when the two form one heading: "INVOICE" over "DATE". */
-function extendLabelUpwards(label: TextCell, page: CellPage, rowIndex: number): Meaning {
-  const upperCells = page.cellRows
-    .slice(Math.max(0, rowIndex - 2), rowIndex)
-    .flatMap(cells =>
-      cells.filter(
-        cell => isLabel(cell) && !hasInlineValue(cell, cells) && getHorizontalOverlap(cell, label) > 0,
-      ),
-    );
+/** Adds the row above label when the two form one label: "INVOICE" over "DATE", "SUB" over "TOTAL". */
+function extendLabelUpwards(label: TextCell, page: CellPage, rowIndex: number, isHeading = false): Meaning {
+  if (label.words.length > 1) return label;
+  const upperCells = page.cellRows.slice(Math.max(0, rowIndex - 2), rowIndex).flatMap(cells =>
+    cells.filter(isText).filter(cell => {
+      // Beside its value, the first row of a label has no value of its own.
+      const hasValue = isHeading ? hasInlineValue(cell, cells) : cell !== cells.at(-1);
+      return !hasValue && cell.words.length <= 2 && getHorizontalOverlap(cell, label) > 0;
+    }),
+  );
   const upperCell = upperCells.at(-1);
-  const isStacked = isText(upperCell) && label.top - upperCell.bottom < MAX_STACK_GAP * getHeight(label);
-  return isStacked && label.words.length === 1 && upperCell.words.length <= 2
-    ? mergeMeanings([upperCell, label])
-    : label;
+  if (!upperCell || label.top - upperCell.bottom > MAX_STACK_GAP * getHeight(label)) return label;
+  const meaning = readMeaning(`${upperCell.text} ${label.text}`, page.source === 'ocr');
+  const isSameSize = getHeight(upperCell) < MAX_STACK_SIZE_RATIO * getHeight(label);
+  return meaning.unknownCount === 0 && isSameSize && !upperCell.text.endsWith(':') ? meaning : label;
 }
 
 function findUpperLabel(
@@ -111,7 +120,7 @@ function findUpperLabel(
     if (top - upperCell.bottom > MAX_LABEL_GAP * getHeight(cell)) break;
     if (isLabel(upperCell)) {
       if (hasInlineValue(upperCell, cells) || (cell.kind === 'amount' && isLineTableHeading(cells))) break;
-      return {upperLabel: extendLabelUpwards(upperCell, page, index), columnDepth};
+      return {upperLabel: extendLabelUpwards(upperCell, page, index, true), columnDepth};
     }
     // Only amounts form columns below one heading, as in a table of tax rates.
     const isColumnValue =
@@ -128,7 +137,7 @@ function labelPage(page: CellPage): LabelledCell[] {
     cells.flatMap((cell, index) => {
       if (cell.kind === 'text' || cell.kind === 'percentage') return [];
       const cellsBefore = cells.slice(0, index).reverse();
-      const {leftLabel, isInline} = findLeftLabel(cell, cellsBefore);
+      const {leftLabel, isInline} = findLeftLabel(cell, cellsBefore, page, rowIndex);
       return {
         cell,
         page,

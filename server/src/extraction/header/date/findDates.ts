@@ -106,6 +106,8 @@ export function parseCompactDate(text: string): PrintedDate | null {
   const formats = [
     /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
     /^(?<first>\d\d)(?<second>\d\d)(?<year>(20)?\d\d)$/,
+    // Both slashes were read as digits.
+    /^(?<first>\d\d)[71](?<second>\d\d)[71](?<year>(20)?\d\d)(?!\d)/,
   ];
   const readings = formats.map(format => readGroups(format.exec(text)?.groups ?? {}));
   const reading = readings.find(({dayFirst, monthFirst}) => dayFirst ?? monthFirst);

@@ -16,6 +16,9 @@ import {resolveDate} from './dateOrder.ts';
 import {parseCompactDate, type PrintedDate} from './findDates.ts';
 
 const UNLABELLED_SCORE = 2.6;
+/** The town in front of a letter's date: "Bremen, den 3. Mai 2026". */
+const DATELINE_PATTERN = /^\p{Lu}[\p{L} -]+, ?(den|le|a|il|li|em)?$/u;
+const DATELINE_SCORE = 4;
 const MIN_CLEAR_SCORE = 2;
 const MIN_CLEAR_MARGIN = 1;
 const MIN_SCORE = 0.3;
@@ -27,8 +30,8 @@ const MAX_PLAUSIBLE_AGE_YEARS = 5;
 function scoreLabel(label: Meaning): number | null {
   const isDocument = hasAny(label, 'invoice', 'creditNote', 'document', 'receipt');
   if (hasAny(label, 'original', 'previous')) return -1;
-  if (hasAny(label, 'due', 'payable', 'payment')) return -1;
-  if (hasAny(label, 'otherDate')) return 0.8;
+  if (hasAny(label, 'due', 'payable')) return -1;
+  if (hasAny(label, 'otherDate', 'payment')) return 0.8;
   if (hasAny(label, 'delivery', 'deliveryNote')) return isDocument ? 4.5 : 2;
   if (hasAny(label, 'order')) return 1.4;
   if (hasAny(label, 'issue') || (isDocument && hasAny(label, 'date')))
@@ -47,13 +50,10 @@ function scoreOwner({cellsBefore}: LabelledCell): number | null {
   const [number, ...owners] = isConnector ? others : cellsBefore;
   const owner = owners.find(isLabel);
   if (number?.kind !== 'code' || !owner) return null;
-  if (hasAny(owner, 'invoice', 'creditNote') && !hasAny(owner, 'original', 'previous')) return 5.2;
+  if (hasAny(owner, 'original', 'previous')) return -1;
+  if (hasAny(owner, 'invoice', 'creditNote')) return 5.2;
   const isOwnField = isConnector && hasAny(first, 'date');
-  return hasAny(owner, 'order', 'deliveryNote', 'otherNumber')
-    ? isOwnField
-      ? 3.4
-      : scoreLabel(owner)
-    : null;
+  return hasAny(owner, 'order', 'deliveryNote') ? (isOwnField ? 3.4 : scoreLabel(owner)) : null;
 }
 
 function scoreCell(labelled: LabelledCell): number {
@@ -61,8 +61,11 @@ function scoreCell(labelled: LabelledCell): number {
     .map(scoreLabel)
     .filter(score => score !== null);
   const labelScore = labelScores.length > 0 ? Math.max(...labelScores) : null;
+  const isDateline = DATELINE_PATTERN.test(labelled.cellsBefore[0]?.text ?? '');
   const hasOwnLabel = labelled.upperLabel && !labelled.isInline && labelScore !== null;
-  const score = (hasOwnLabel ? labelScore : (scoreOwner(labelled) ?? labelScore)) ?? UNLABELLED_SCORE;
+  const score =
+    (hasOwnLabel ? labelScore : (scoreOwner(labelled) ?? labelScore)) ??
+    (isDateline ? DATELINE_SCORE : UNLABELLED_SCORE);
   return (
     score - 0.6 * getRelativeY(labelled.page, labelled.cell.top) - (labelled.page.pageIndex > 0 ? 0.3 : 0)
   );

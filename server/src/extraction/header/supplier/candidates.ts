@@ -4,13 +4,14 @@ import {
   CONTACT,
   CUSTOMER_TRADE,
   MAIL_PROVIDER,
+  POSTCODE,
   REGISTRATION,
   STREET,
   SUPPLIER_TRADE,
 } from '../../vocabulary/parties.ts';
 import {getRelativeY} from '../fields.ts';
-import {areRelatedKeys, getNameKey, listDistinctiveWords, type PrintedName} from './names.ts';
-import type {findLabelledParties} from './partyLabels.ts';
+import {areRelatedKeys, getNameKey, isBusinessName, listDistinctiveWords, type PrintedName} from './names.ts';
+import type {LabelledParties} from './partyLabels.ts';
 import {createSegment, findSegmentAbove, listSegmentsBelow, type Segment} from './segments.ts';
 import {parseTaxId} from './taxIds.ts';
 
@@ -22,14 +23,11 @@ export interface NameCandidate extends PrintedName {
   score: number;
 }
 
-type Parties = ReturnType<typeof findLabelledParties>;
-
 const MAX_BLOCK_ROW_COUNT = 7;
 const LARGE_TEXT_RATIO = 1.25;
-const POSTCODE_PATTERN = /(?<![\d.,])\d{4,5}(?![\d.,])|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b/;
 
 /** The names of the web and mail domains on the pages: "hartley" for orders@hartley.co.uk. */
-export function listDomainKeys(segments: Segment[], parties: Parties): string[] {
+export function listDomainKeys(segments: Segment[], parties: LabelledParties): string[] {
   return segments
     .filter(segment => parties.get(segment)?.party !== 'customer')
     .flatMap(({normalizedText}) => [
@@ -66,10 +64,11 @@ function joinSecondRow(segment: Segment, second: Segment | undefined, isLarge: b
 function scoreDetails(remainder: string, block: Segment[]): number {
   const details = [remainder, ...block.map(({text}) => text)].join('\n');
   const normalizedDetails = normalizeText(details);
-  const hasAddress = (text: string): boolean => STREET.test(text) || POSTCODE_PATTERN.test(text);
+  const hasAddress = (text: string): boolean => STREET.test(text) || POSTCODE.test(text);
   return (
     (hasAddress(normalizedDetails) ? 1 : 0) +
     (hasAddress(normalizeText(remainder)) ? 1.2 : 0) +
+    (REGISTRATION.test(normalizeText(remainder)) ? 1.5 : 0) +
     (CONTACT.test(normalizedDetails) ? 1.2 : 0) +
     (REGISTRATION.test(normalizedDetails) ? 1 : parseTaxId(details) ? 0.6 : 0)
   );
@@ -78,11 +77,12 @@ function scoreDetails(remainder: string, block: Segment[]): number {
 function scoreWording({name, hasLegalForm}: PrintedName, domainKeys: string[]): number {
   const normalizedName = normalizeText(name);
   const isSupplierTrade = SUPPLIER_TRADE.test(normalizedName);
+  const isSingleWord = !hasLegalForm && /^\p{L}{1,9}$/u.test(name);
   return (
     (hasLegalForm ? 2 : 0) +
     (isSupplierTrade ? 0.8 : 0) +
     scoreDomain(name, domainKeys) -
-    (isSupplierTrade && !/[ -]/.test(name) && name.length < 10 ? 2.5 : 0) -
+    (isSingleWord ? (isSupplierTrade ? 3 : 0.5) : 0) -
     (CUSTOMER_TRADE.test(normalizedName) && !isSupplierTrade ? 1.5 : 0) -
     (STREET.test(normalizedName) && !hasLegalForm && !isSupplierTrade ? 1.5 : 0) -
     (/^\p{Ll}/u.test(name) ? 1 : 0) -
@@ -94,13 +94,13 @@ function scorePosition(segment: Segment, sizeRatio: number, isBlockStart: boolea
   const y = getRelativeY(segment.page, segment.top);
   const topScore = segment.page.pageIndex === 0 ? Math.max(0, 2 - 10 * y) : 0;
   const sizeScore = Math.min(3.5, Math.max(0, 4 * (sizeRatio - 1.1))) * (y < 0.35 ? 1 : 0.3);
-  return topScore + sizeScore + (isBlockStart ? 0.5 : -1.2) - (y > 0.35 && y < 0.75 ? 1 : 0);
+  return topScore + sizeScore + (isBlockStart ? 0.5 : -1.5) - (y > 0.35 && y < 0.75 ? 1 : 0);
 }
 
-/** Scores each possible business name on the pages as the supplier's. Names of the customer are left out. */
+/** Scores each possible business name on the pages as the supplier's. businessName is left out. */
 export function listNameCandidates(
   segments: Segment[],
-  parties: Parties,
+  parties: LabelledParties,
   businessName?: string,
 ): NameCandidate[] {
   const domainKeys = listDomainKeys(segments, parties);
@@ -119,16 +119,16 @@ export function listNameCandidates(
       scoreWording(printedName, domainKeys) +
       scoreDetails(printedName.remainder, block) +
       scorePosition(firstRow, sizeRatio, !continuesBlock) +
-      (labelled?.party === 'supplier' && labelled.rowIndex === 0 ? 4 : 0) -
+      (labelled?.party === 'supplier' && labelled.isName ? 4 : 0) -
       (labelled?.party === 'customer' ? 5 : 0);
-    const isCustomer = labelled?.party === 'customer' && labelled.rowIndex === 0;
+    const isCustomer = labelled?.party === 'customer' && labelled.isName;
     return [{...printedName, key: getNameKey(printedName.name), segment, block, score, isCustomer}];
   });
 
   const customerKeys = candidates.filter(({isCustomer}) => isCustomer).map(({key}) => key);
-  const businessKey = getNameKey(businessName ?? '');
+
   return candidates
-    .filter(({key}) => !isBusinessKey(key, businessKey))
+    .filter(({name}) => !isBusinessName(name, businessName))
     .map(candidate => {
       const isRepeated = candidates.some(
         other =>
@@ -139,10 +139,4 @@ export function listNameCandidates(
       const isCustomer = customerKeys.some(key => areRelatedKeys(key, candidate.key));
       return {...candidate, score: candidate.score + (isCustomer ? -4 : isRepeated ? 0.8 : 0)};
     });
-}
-
-/** A short business name such as "Olive" does not exclude the supplier "Olive Grove Imports". */
-function isBusinessKey(key: string, businessKey: string): boolean {
-  const lengthRatio = Math.min(key.length, businessKey.length) / Math.max(key.length, businessKey.length);
-  return areRelatedKeys(key, businessKey) && lengthRatio >= 0.5;
 }

@@ -1,3 +1,4 @@
+import {distance} from 'fastest-levenshtein';
 import type {PageLayout, Row} from '../../layout/types.ts';
 import type {ExtractionHints} from '../../types.ts';
 import {
@@ -12,32 +13,34 @@ import {listDomainKeys, listNameCandidates, type NameCandidate} from './candidat
 import {areRelatedKeys, getNameKey, listDistinctiveWords} from './names.ts';
 import {findLabelledParties} from './partyLabels.ts';
 import {splitSegments, type Segment} from './segments.ts';
-import {findSupplierTaxId, normalizeTaxId} from './taxIds.ts';
+import {areEqualTaxIds, findSupplierTaxId} from './taxIds.ts';
 
 export interface Supplier {
   name: FieldReading | null;
   taxId: string | null;
 }
 
-type KnownSupplier = NonNullable<ExtractionHints['knownSuppliers']>[number];
+type KnownSupplier = NonNullable<ExtractionHints['knownSuppliers']>[number] & {key: string};
 
 const KNOWN_NAME_SCORE = 4;
+const LETTERS_PER_MISREADING = 12;
 const MIN_SCORE = 1.2;
 const MIN_CLEAR_SCORE = 3.5;
 const MIN_CLEAR_MARGIN = 1.5;
-const MIN_TAX_ID_LENGTH = 8;
+
 const LETTERHEAD_END_Y = 0.12;
 const FOOTER_START_Y = 0.8;
 
-/** The known supplier whose tax id is printed, with or without its country prefix. */
-function findByTaxId(segments: Segment[], knownSuppliers: KnownSupplier[]) {
-  const texts = segments.map(segment => normalizeTaxId(segment.text));
-  return knownSuppliers.flatMap(supplier => {
-    const taxId = normalizeTaxId(supplier.taxId ?? '').replace(/^[A-Z]{2}(?=.{8})/, '');
-    const segment =
-      taxId.length >= MIN_TAX_ID_LENGTH ? segments[texts.findIndex(text => text.includes(taxId))] : undefined;
-    return segment ? [{supplier, segment}] : [];
-  });
+/** The known supplier of that name. A long name from OCR may have misread letters. */
+function findByName(
+  {key, segment}: NameCandidate,
+  knownSuppliers: KnownSupplier[],
+): KnownSupplier | undefined {
+  const maxDistance = segment.page.source === 'ocr' ? Math.floor(key.length / LETTERS_PER_MISREADING) : 0;
+  const [nearest] = knownSuppliers
+    .map(supplier => ({supplier, distance: distance(key, supplier.key)}))
+    .sort((first, second) => first.distance - second.distance);
+  return nearest && nearest.distance <= maxDistance ? nearest.supplier : undefined;
 }
 
 /** A trade name and a legal name share a word; a slogan or a town is in the name's own block. */
@@ -47,7 +50,8 @@ function isSameBusiness(first: NameCandidate, second: NameCandidate): boolean {
 }
 
 /** When the name is only in a logo, the web or mail domain is the best guess. */
-function guessFromDomain([domainKey]: string[]): FieldReading | null {
+function guessFromDomain(domainKeys: string[], businessName = ''): FieldReading | null {
+  const domainKey = domainKeys.find(key => !areRelatedKeys(key, getNameKey(businessName)));
   if (!domainKey) return null;
   return {
     value: domainKey.charAt(0).toUpperCase() + domainKey.slice(1),
@@ -64,53 +68,76 @@ function findFullestName(best: NameCandidate, candidates: NameCandidate[]): Name
   );
 }
 
+function findTaxId(
+  best: NameCandidate | null,
+  candidates: NameCandidate[],
+  ownSegments: Segment[],
+): string | null {
+  const listSegments = (matches: NameCandidate[]): Segment[] =>
+    matches.flatMap(({segment, block}) => [segment, ...block]);
+  const supplierSegments = listSegments(candidates.filter(({key}) => best && areRelatedKeys(key, best.key)));
+  const otherPartySegments = listSegments(
+    candidates.filter(other => best && other.hasLegalForm && !isSameBusiness(best, other)),
+  );
+  const marginSegments = ownSegments.filter(segment => {
+    const y = getRelativeY(segment.page, segment.top);
+    return (y < LETTERHEAD_END_Y || y > FOOTER_START_Y) && !otherPartySegments.includes(segment);
+  });
+  return findSupplierTaxId(
+    supplierSegments.filter(segment => ownSegments.includes(segment)),
+    marginSegments,
+  );
+}
+
+function createNameReading(
+  best: NameCandidate & {margin: number},
+  candidates: NameCandidate[],
+  isKnown: boolean,
+): FieldReading {
+  const {name, segment} = isKnown ? best : findFullestName(best, candidates);
+  const isClear =
+    best.score + Math.min(1, best.margin / 3) >= MIN_CLEAR_SCORE && best.margin >= MIN_CLEAR_MARGIN;
+  const isReliable = isKnown || isReadReliably(segment.words);
+  return createReading(
+    name,
+    isClear && isReliable ? CONFIDENCE.clear : CONFIDENCE.uncertain,
+    segment.page,
+    segment.words,
+  );
+}
+
+/** A known supplier is returned under its stored name. The business's own name is never returned. */
 export function findSupplier(
   pages: readonly PageLayout[],
   tableRows: ReadonlySet<Row>,
   hints: ExtractionHints,
 ): Supplier {
   const segments = pages.flatMap(page => splitSegments(page, tableRows));
-  const parties = findLabelledParties(segments);
-  const ownSegments = segments.filter(segment => parties.get(segment)?.party !== 'customer');
-  const knownSuppliers = hints.knownSuppliers ?? [];
-  const knownNames = new Map(knownSuppliers.map(({name}) => [getNameKey(name), name]));
+  const parties = findLabelledParties(segments, hints.businessName);
+  const knownSuppliers = (hints.knownSuppliers ?? []).map(supplier => ({
+    ...supplier,
+    key: getNameKey(supplier.name),
+  }));
   const candidates = listNameCandidates(segments, parties, hints.businessName).map(candidate => {
-    const knownName = knownNames.get(candidate.key);
+    const knownName = findByName(candidate, knownSuppliers)?.name;
     return knownName ? {...candidate, name: knownName, score: candidate.score + KNOWN_NAME_SCORE} : candidate;
   });
+  const guess = guessFromDomain(listDomainKeys(segments, parties), hints.businessName);
+  const minScore = guess ? MIN_CLEAR_SCORE : MIN_SCORE;
   const best = selectBest(candidates, isSameBusiness);
+  const named = best && best.score >= minScore ? best : null;
+  const isKnown = knownSuppliers.some(({name}) => name === named?.name);
+  const name = named ? createNameReading(named, candidates, isKnown) : guess;
 
-  const [taxIdMatch, ...otherMatches] = findByTaxId(ownSegments, knownSuppliers);
-  if (taxIdMatch && otherMatches.length === 0) {
-    const {supplier} = taxIdMatch;
-    const named = candidates.find(({key}) => areRelatedKeys(key, getNameKey(supplier.name)));
-    const {page, words} = named?.segment ?? taxIdMatch.segment;
-    // A clearly printed other name means that the stored id may be the business's own, or the supplier renamed.
-    const isContradicted = !named && best !== null && best.score >= MIN_CLEAR_SCORE;
-    const confidence = isContradicted ? CONFIDENCE.uncertain : CONFIDENCE.verified;
-    return {name: createReading(supplier.name, confidence, page, words), taxId: supplier.taxId};
-  }
-  const guess = guessFromDomain(listDomainKeys(segments, parties));
-  if (!best || best.score < (guess ? MIN_CLEAR_SCORE : MIN_SCORE)) return {name: guess, taxId: null};
-
-  const isKnown = knownNames.has(best.key);
-  const {name, segment} = isKnown ? best : findFullestName(best, candidates);
-  const isClear =
-    best.score >= MIN_CLEAR_SCORE &&
-    best.margin >= MIN_CLEAR_MARGIN &&
-    (isKnown || isReadReliably(segment.words));
-  const supplierBlock = candidates
-    .filter(({key}) => areRelatedKeys(key, best.key))
-    .flatMap(other => [other.segment, ...other.block]);
-  const marginSegments = ownSegments.filter(({page, top}) => {
-    const y = getRelativeY(page, top);
-    return y < LETTERHEAD_END_Y || y > FOOTER_START_Y;
-  });
-  return {
-    name: createReading(name, isClear ? CONFIDENCE.clear : CONFIDENCE.uncertain, segment.page, segment.words),
-    taxId: findSupplierTaxId(
-      supplierBlock.filter(other => parties.get(other)?.party !== 'customer'),
-      marginSegments,
-    ),
-  };
+  const taxId = findTaxId(
+    named,
+    candidates,
+    segments.filter(segment => parties.get(segment)?.party !== 'customer'),
+  );
+  const taxIdOwner = knownSuppliers.find(
+    supplier => taxId && supplier.taxId && areEqualTaxIds(supplier.taxId, taxId),
+  );
+  if (!taxIdOwner) return {name, taxId};
+  const confidence = isKnown && taxIdOwner.name !== named?.name ? CONFIDENCE.uncertain : CONFIDENCE.verified;
+  return {name: {value: taxIdOwner.name, confidence, location: name?.location}, taxId: taxIdOwner.taxId};
 }

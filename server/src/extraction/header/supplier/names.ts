@@ -8,6 +8,7 @@ import {
   LEGAL_FORM_PREFIX,
   LEGAL_FORM_SUFFIX,
   NAME_LABEL,
+  POSTCODE,
   SHORT_CUSTOMER_LABEL,
   STREET,
   SUPPLIER_LABEL,
@@ -24,11 +25,12 @@ export interface PrintedName {
 }
 
 const MAX_WORD_COUNT = 8;
+const MAX_PLAIN_WORD_COUNT = 6;
+const MIN_IMPRINT_NAME_LENGTH = 10;
 const MIN_KEY_LENGTH = 3;
 const MIN_PARTIAL_KEY_LENGTH = 5;
 /** Ends the name in an imprint. A dash or a comma does so only when an address with a number follows. */
-const PART_SEPARATOR =
-  /\s*[·•●▪|]\s*|\s[-–—]\s(?=.*[\d@])|(?<= .*)[-–—](?=\p{L}+\.?\s?\S*\s?\d)|,\s*(?=\d)|\s?\((?=[\d\s-]{4})/u;
+const PART_SEPARATOR = /\s*[·•●▪|]\s*|\s[-–—]\s(?=.*[\d@])|,\s*(?=\d)|\s?\((?=[\d\s-]{4})/u;
 
 /** The letters and digits of a name without its legal form, for comparison. */
 export function getNameKey(name: string): string {
@@ -37,6 +39,10 @@ export function getNameKey(name: string): string {
     .replace(LEGAL_FORM_PREFIX, '')
     .replace(/^the /, '')
     .replace(/[^a-z0-9]/g, '');
+}
+
+export function isLegalForm(text: string): boolean {
+  return normalizeText(`name ${text}`).replace(LEGAL_FORM_SUFFIX, '') === 'name ';
 }
 
 /** The keys of the words of name that can identify a business, unlike "and" or "wholesale". */
@@ -52,17 +58,34 @@ export function areRelatedKeys(first: string, second: string): boolean {
   return longer.startsWith(shorter) || longer.endsWith(shorter);
 }
 
+/** A short businessName such as "Olive" does not match the supplier "Olive Grove Imports". */
+export function isBusinessName(name: string, businessName = ''): boolean {
+  const [key, businessKey] = [getNameKey(name), getNameKey(businessName)];
+  const lengthRatio = Math.min(key.length, businessKey.length) / Math.max(key.length, businessKey.length);
+  return areRelatedKeys(key, businessKey) && lengthRatio >= 0.5;
+}
+
+/** Removes "Bill to:" or "Name:" from the start of text. A bilingual form prints two such labels. */
 function removeLabel(text: string): string {
   const normalizedText = normalizeText(text);
-  const colonIndex = text.indexOf(':');
-  const hasLabel = [CUSTOMER_LABEL, SHORT_CUSTOMER_LABEL, SUPPLIER_LABEL, NAME_LABEL].some(pattern =>
-    pattern.test(normalizedText),
+  const [label] = [CUSTOMER_LABEL, SUPPLIER_LABEL, SHORT_CUSTOMER_LABEL, NAME_LABEL].flatMap(
+    pattern => pattern.exec(normalizedText)?.[0] ?? [],
   );
-  if (!hasLabel) return text;
-  if (colonIndex >= 0) return text.slice(colonIndex + 1).trimStart();
-  const label = SUPPLIER_LABEL.exec(normalizedText) ?? CUSTOMER_LABEL.exec(normalizedText);
-  // A bilingual form prints two labels.
-  return label ? removeLabel(text.slice(label[0].length)) : '';
+  if (label === undefined) return text;
+  if (text.includes(':')) return removeLabel(text.slice(text.indexOf(':') + 1).trimStart());
+  // A name may start with the word of a label: "Vendor Foods Ltd".
+  const isPartOfName = SUPPLIER_LABEL.test(label) && /^\w+$/.test(label) && findLegalFormEnd(text) !== null;
+  return isPartOfName ? text : removeLabel(text.slice(label.length));
+}
+
+/** Removes a document title that follows a name on the same row. */
+function removeTitle(name: string): string {
+  const words = name.split(' ');
+  const titleIndex = words.findIndex((_, index) => {
+    const meaning = index >= 2 ? readMeaning(words.slice(index).join(' ')) : undefined;
+    return meaning?.unknownCount === 0 && hasAny(meaning, 'invoice');
+  });
+  return titleIndex < 0 ? name : words.slice(0, titleIndex).join(' ');
 }
 
 function findLegalFormEnd(text: string): number | null {
@@ -75,11 +98,25 @@ function findLegalFormEnd(text: string): number | null {
   return lastMatch ? lastMatch.index + lastMatch[0].length : null;
 }
 
+/** The offset of a complete address (a street and a postcode) that follows a name without a separator. */
+function findAddressStart(text: string): number | undefined {
+  const normalizedText = normalizeText(text);
+  const streetIndex = normalizedText.search(STREET);
+  const numberIndex = normalizedText.search(/\d/);
+  const numberCount = normalizedText.match(/\d+/g)?.length ?? 0;
+  if (numberCount < 2 || !POSTCODE.test(normalizedText)) return undefined;
+  const isStreetFirst = streetIndex >= 0 && streetIndex < numberIndex;
+  const start = isStreetFirst ? normalizedText.slice(0, streetIndex).search(/[a-z-]*$/) : numberIndex;
+  const isNumberFirst = /^\d+,? ?[a-z]/.test(normalizedText.slice(numberIndex));
+  return start >= MIN_IMPRINT_NAME_LENGTH && (isStreetFirst || isNumberFirst) ? start : undefined;
+}
+
 function isLabelOrSentence(name: string, hasLegalForm: boolean): boolean {
   const words = name.split(' ');
   const lowerCaseCount = words.filter(word => /^\p{Ll}{3}/u.test(word)).length;
-  if (words.length > MAX_WORD_COUNT || lowerCaseCount > 2 || /[:@%=]/.test(name)) return true;
+  if (lowerCaseCount > 2 || /[:@%=#]/.test(name)) return true;
   if (hasLegalForm) return false;
+  if (words.filter(word => word.length > 1).length > MAX_PLAIN_WORD_COUNT) return true;
   const meaning = readMeaning(name, words.length === 1 && name.length > 7);
   const isMostlyTerms =
     meaning.unknownCount < [...meaning.concepts].filter(concept => concept !== 'on').length;
@@ -90,25 +127,36 @@ function isLabelOrSentence(name: string, hasLegalForm: boolean): boolean {
 
 function isAddressOrContact(name: string): boolean {
   const normalizedName = normalizeText(name);
-  const hasNumber = /\d{3}|^\d+[a-z]?,? |[ ,]\d+[a-z]?$|\d[.,]\d/.test(normalizedName);
+  const hasNumber = /\d.*\d.*\d|^\d+[a-z]?,? |[ ,]\d+[a-z]?$|\d[.,]\d/.test(normalizedName);
   const isStreet = STREET.test(normalizedName) && /\d/.test(name);
   const isCountry = normalizedName.replace(COUNTRY, '').length < MIN_KEY_LENGTH;
-  return hasNumber || isStreet || isCountry || CONTACT.test(normalizedName) || findDates(name).length > 0;
+  return (
+    hasNumber ||
+    POSTCODE.test(normalizedName) ||
+    isStreet ||
+    isCountry ||
+    CONTACT.test(normalizedName) ||
+    findDates(name).length > 0
+  );
 }
 
 /** Returns the business name with which text starts, or null when text cannot be one. */
 export function parseName(printedText: string): PrintedName | null {
   const text = removeLabel(printedText.normalize('NFC')).replace(/^[^\p{L}0-9]+/u, '');
   const legalFormEnd = findLegalFormEnd(text);
-  const [firstPart = ''] = text.split(PART_SEPARATOR);
+  const [firstPart = ''] = text.slice(0, findAddressStart(text)).split(PART_SEPARATOR);
   const hasSuffix = legalFormEnd !== null && !/\d{2}|[·•●|]/.test(text.slice(0, legalFormEnd));
   const nameText = hasSuffix ? text.slice(0, legalFormEnd) : firstPart.replace(/,.*\d.*$/, '');
-  const name = nameText.replace(/[\s,;*–—-]+$/, '').replace(/,(?=\S)/g, ', ');
+  if (nameText.split(' ').length > MAX_WORD_COUNT) return null;
+  const name = removeTitle(nameText)
+    .replace(/[\s,;*–—-]+$/, '')
+    .replace(/,(?=\S)/g, ', ');
   const hasLegalForm = hasSuffix || LEGAL_FORM_PREFIX.test(normalizeText(name));
   const isRejected =
-    getNameKey(name).replace(/\d/g, '').length < MIN_KEY_LENGTH ||
-    isLabelOrSentence(name, hasLegalForm) ||
-    BANK_NAME.test(normalizeText(name).replace(/\w+bank\b(?= \w+ \w)/, '')) ||
-    (!hasSuffix && isAddressOrContact(name));
+    name.replace(/\P{L}/gu, '').length < MIN_KEY_LENGTH ||
+    isLegalForm(name) ||
+    (!hasSuffix && isAddressOrContact(name)) ||
+    (BANK_NAME.test(normalizeText(name)) && !SUPPLIER_TRADE.test(normalizeText(name))) ||
+    isLabelOrSentence(name, hasLegalForm);
   return isRejected ? null : {name, hasLegalForm, remainder: text.slice(nameText.length)};
 }

@@ -2,15 +2,18 @@ import {getHorizontalOverlap} from '../../layout/geometry.ts';
 import {normalizeText} from '../../layout/normalizeText.ts';
 import {
   CUSTOMER_LABEL,
+  NAME_LABEL,
   OTHER_PARTY_FIELD,
   SHORT_CUSTOMER_LABEL,
   SUPPLIER_LABEL,
 } from '../../vocabulary/parties.ts';
 import {hasAny, readMeaning} from '../cells/concepts.ts';
 
+import {isBusinessName} from './names.ts';
 import {listSegmentsBelow, type Segment} from './segments.ts';
 
-export type Party = 'supplier' | 'customer';
+type Party = 'supplier' | 'customer';
+export type LabelledParties = Map<Segment, {party: Party; isName: boolean}>;
 
 /** In text heights. */
 const MAX_VERTICAL_GAP = 3;
@@ -18,6 +21,8 @@ const MAX_HORIZONTAL_GAP = 10;
 const MAX_INDENT = 6;
 
 const MAX_BLOCK_ROW_COUNT = 5;
+/** A number or a tax id may precede the name. */
+const MAX_NAME_ROW_COUNT = 3;
 
 function readPartyLabel({text, normalizedText}: Segment): Party | null {
   const isSupplier = SUPPLIER_LABEL.test(normalizedText);
@@ -36,7 +41,7 @@ function findNamedSegment(label: Segment, segments: Segment[]): Segment | undefi
   if (label.printedName) return label;
   if (/\d/.test(label.text)) return undefined;
   const followers = segments.slice(segments.indexOf(label) + 1).filter(other => other.page === label.page);
-  const below = followers.find(other => {
+  const segmentsBelow = followers.filter(other => {
     const isInColumn =
       getHorizontalOverlap(label, other) > 0 ||
       Math.abs(other.left - label.left) < MAX_INDENT * label.textHeight;
@@ -47,21 +52,28 @@ function findNamedSegment(label: Segment, segments: Segment[]): Segment | undefi
       !readPartyLabel(other)
     );
   });
+  const [below] = segmentsBelow
+    .filter(other => other.row === segmentsBelow[0]?.row)
+    .sort((first, second) => Math.abs(first.left - label.left) - Math.abs(second.left - label.left));
   const [next] = followers;
   const isBeside = next?.row === label.row && next.left - label.right < MAX_HORIZONTAL_GAP * label.textHeight;
   const isBelowAligned = below && Math.abs(below.left - label.left) < label.textHeight && below.printedName;
   return isBeside && !isBelowAligned && !readPartyLabel(next) ? next : below;
 }
 
-/** Maps each segment of a block with a label such as "Bill to" or "Remit to" to its party and its row in the block. */
-export function findLabelledParties(segments: Segment[]): Map<Segment, {party: Party; rowIndex: number}> {
-  const parties = new Map<Segment, {party: Party; rowIndex: number}>();
+/** Maps each segment of a block that starts with businessName, or a label such as "Bill to", to its party. */
+export function findLabelledParties(segments: Segment[], businessName?: string): LabelledParties {
+  const parties: LabelledParties = new Map();
   for (const label of segments) {
-    const party = readPartyLabel(label);
+    // "Name:" means the customer only outside a labelled block.
+    if (parties.has(label) && NAME_LABEL.test(label.normalizedText)) continue;
+    const isOwnName = label.printedName !== null && isBusinessName(label.printedName.name, businessName);
+    const party = isOwnName ? 'customer' : readPartyLabel(label);
     const namedSegment = party && findNamedSegment(label, segments);
     if (!party || !namedSegment) continue;
     const block = [namedSegment, ...listSegmentsBelow(namedSegment, segments, MAX_BLOCK_ROW_COUNT)];
-    block.forEach((segment, rowIndex) => parties.set(segment, {party, rowIndex}));
+    const nameRow = block.slice(0, MAX_NAME_ROW_COUNT).find(segment => segment.printedName);
+    for (const segment of block) parties.set(segment, {party, isName: segment === nameRow});
   }
   return parties;
 }

@@ -1,9 +1,9 @@
 import {getCenterX, getHeight, getHorizontalOverlap, getMedian, mergeExtents} from '../../layout/geometry.ts';
 import {normalizeText} from '../../layout/normalizeText.ts';
 import type {Extent, PageLayout, Row, Word} from '../../layout/types.ts';
-import {LEGAL_FORM_SUFFIX} from '../../vocabulary/parties.ts';
+import {NAME_LABEL} from '../../vocabulary/parties.ts';
 import {areAdjacent, joinWords, splitRuns} from '../cells/buildCells.ts';
-import {parseName, type PrintedName} from './names.ts';
+import {isLegalForm, parseName, type PrintedName} from './names.ts';
 
 /** One row of a block of text: a name, an address line or a label. */
 export interface Segment extends Extent {
@@ -22,9 +22,10 @@ const MAX_BLOCK_GAP = 1.9;
 const MAX_ALIGNMENT_OFFSET = 2;
 const MAX_LEGAL_FORM_GAP = 4;
 
-function isDetachedLegalForm(first: Word, second: Word): boolean {
-  const isNear = second.left - first.right < MAX_LEGAL_FORM_GAP * getHeight(first);
-  return isNear && normalizeText(`name ${second.text}`).replace(LEGAL_FORM_SUFFIX, '') === 'name ';
+/** A gap does not separate a name from its legal form, nor "Name:" from the name. */
+function areJoined(first: Word, second: Word): boolean {
+  if (areAdjacent(first, second) || NAME_LABEL.test(normalizeText(first.text))) return true;
+  return second.left - first.right < MAX_LEGAL_FORM_GAP * getHeight(first) && isLegalForm(second.text);
 }
 
 export function createSegment(words: Word[], row: Row, page: PageLayout): Segment {
@@ -47,10 +48,9 @@ export function splitSegments(page: PageLayout, tableRows: ReadonlySet<Row>): Se
   return page.rows
     .filter(row => !tableRows.has(row))
     .flatMap(row =>
-      splitRuns(
-        row.words,
-        (first, second) => !areAdjacent(first, second) && !isDetachedLegalForm(first, second),
-      ).map(words => createSegment(words, row, page)),
+      splitRuns(row.words, (first, second) => !areJoined(first, second)).map(words =>
+        createSegment(words, row, page),
+      ),
     );
 }
 

@@ -65,18 +65,28 @@ export function createBreakdownFinder(
     .filter(({strength, role}) => strength < 3 || role === 'total')
     .map(({cents}) => cents);
 
+  const printedTotals = listDistinctAmounts(amounts, ['total'], MAX_TAX_AMOUNT_COUNT).filter(
+    ({strength}) => strength >= 3,
+  );
+
   return total => {
+    // Some invoices call both the net and the gross sum "Total".
+    const earlierTotals = printedTotals
+      .filter(other => other.cents !== total.cents && amounts.indexOf(other) < amounts.indexOf(total))
+      .map(({cents}) => cents);
     for (const adjustments of adjustmentSets) {
-      // Without adjustments, coincidences are rare enough to accept a tax whose label was not read.
-      const taxOptions = adjustments.length === 0 ? [...taxSums, ...unlabelledCents] : taxSums;
-      for (const baseCents of [...bases, sumCents(subtotals)].filter(cents => cents > 0)) {
+      for (const baseCents of [...bases, sumCents(subtotals), ...earlierTotals].filter(cents => cents > 0)) {
         const remainder = total.cents - baseCents - sumCents(adjustments);
-        const taxCents =
-          taxOptions.find(cents => cents === remainder) ??
-          taxSums.find(cents => cents > 0 && areEqualCents(cents, remainder));
         const isOwnBase = total.role === 'subtotal' && remainder === 0 && baseCents !== lineSumCents;
-        if (taxCents === undefined || taxCents > MAX_TAX_RATE * total.cents || isOwnBase) continue;
-        return {baseCents, taxCents, adjustments};
+        if (remainder < 0 || remainder > MAX_TAX_RATE * total.cents || isOwnBase) continue;
+        // Without adjustments, coincidences are rare enough to accept a tax whose label was not read.
+        const isUnlabelledTax =
+          adjustments.length === 0 && bases.includes(baseCents) && unlabelledCents.includes(remainder);
+        const taxCents =
+          isUnlabelledTax || taxSums.includes(remainder)
+            ? remainder
+            : taxSums.find(cents => cents > 0 && areEqualCents(cents, remainder));
+        if (taxCents !== undefined) return {baseCents, taxCents, adjustments};
       }
     }
     return null;

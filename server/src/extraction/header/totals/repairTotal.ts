@@ -1,3 +1,4 @@
+import {distance} from 'fastest-levenshtein';
 import {getLabels} from '../cells/findLabels.ts';
 import type {LabelledCell} from '../cells/types.ts';
 import {CONFIDENCE} from '../fields.ts';
@@ -8,15 +9,10 @@ import type {SelectedTotal} from './selectTotal.ts';
 const MIN_LABEL_STRENGTH = 4;
 const MIN_DIGIT_COUNT = 4;
 
-/** True when printedDigits is expectedDigits with at most one digit wrong or missing, or without its zero cents. */
+/** True when printedDigits is expectedDigits with at most one digit wrong, missing or added, or without its zero cents. */
 function isMisreading(printedDigits: string, expectedDigits: string): boolean {
   if (`${printedDigits}00` === expectedDigits) return true;
-  const variants = [...expectedDigits].map(
-    (_, index) => `${expectedDigits.slice(0, index)}.?${expectedDigits.slice(index + 1)}`,
-  );
-  return (
-    expectedDigits.length >= MIN_DIGIT_COUNT && new RegExp(`^(${variants.join('|')})$`).test(printedDigits)
-  );
+  return expectedDigits.length >= MIN_DIGIT_COUNT && distance(printedDigits, expectedDigits) <= 1;
 }
 
 function isLabelledTotal(labelled: LabelledCell): boolean {

@@ -20,6 +20,7 @@ export interface SelectedTotal extends Pick<LabelledCell, 'cell' | 'page'> {
 const MIN_SCORE = 2.4;
 const MIN_CLEAR_STRENGTH = 4;
 const MIN_CLEAR_MARGIN = 1;
+const MAX_GROSS_RATIO = 1.3;
 
 /** The score of an amount whose label does not call it the total. */
 const OTHER_ROLE_SCORES: Partial<Record<AmountRole, number>> = {subtotal: 0.5, payment: 1, other: 0};
@@ -53,6 +54,12 @@ function isAccountBalance(amount: Amount, amounts: Amount[]): boolean {
   );
 }
 
+/** True when other is also called the total, and exceeds amount by no more than a tax could. */
+function isLargerTotal(other: Amount, amount: Amount, amounts: Amount[]): boolean {
+  const isSlightlyLarger = other.cents > amount.cents && other.cents < MAX_GROSS_RATIO * amount.cents;
+  return isSlightlyLarger && scoreLabel(other) >= MIN_CLEAR_STRENGTH && !isAccountBalance(other, amounts);
+}
+
 /** Ranks each amount as the invoice's total, by its label and by the sums that it takes part in. */
 export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandidate[] {
   const findBreakdown = createBreakdownFinder(amounts, lineSumCents);
@@ -78,6 +85,7 @@ export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandid
       (isRepeated ? 0.5 : 0) +
       (0.4 * index) / entries.length -
       (isBaseOfTotal ? 3 : 0) -
+      (!addsToBase(breakdown) && amounts.some(other => isLargerTotal(other, amount, amounts)) ? 2.2 : 0) -
       (!breakdown && isAccountBalance(amount, amounts) ? 3 : 0) -
       (amount.cents < 0.6 * lineSumCents ? 2 : 0);
     return {amount, breakdown, score};
@@ -96,10 +104,14 @@ export function selectTotal(amounts: Amount[], lineSumCents: number): SelectedTo
   const isVerified = isLabelled ? breakdown !== null : matchesLines && addsToBase(breakdown);
   const isClear = isLabelled && amount.page.source === 'textLayer' && isReadReliably(amount.cell.words);
   const confidence = isVerified ? CONFIDENCE.verified : isClear ? CONFIDENCE.clear : CONFIDENCE.uncertain;
+  const hasRival = amounts.some(
+    other => other.cents !== breakdown?.baseCents && isLargerTotal(other, amount, amounts),
+  );
+  const isContested = margin < MIN_CLEAR_MARGIN || hasRival;
   return {
     ...amount,
     isNegative: amount.cell.cents < 0,
     breakdown,
-    confidence: margin >= MIN_CLEAR_MARGIN ? confidence : CONFIDENCE.uncertain,
+    confidence: isContested ? CONFIDENCE.uncertain : confidence,
   };
 }
