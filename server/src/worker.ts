@@ -3,7 +3,7 @@ import {databaseConfigSchema, loadConfig} from './config.ts';
 import {createPool} from './db/pool.ts';
 import {createExtractor} from './extraction/createExtractor.ts';
 import {createLogger} from './logger.ts';
-import {startWorker} from './jobs/startWorker.ts';
+import {startWorker} from './modules/extractionJobs/startWorker.ts';
 
 const config = loadConfig(databaseConfigSchema);
 const logger = createLogger(config.LOG_LEVEL);

@@ -48,6 +48,7 @@ function createCondition(
     // The conditions on sort_date are implied by those on date; they bound the index scan.
     from && `i.date >= ${bind(from)} AND i.sort_date >= ${bind(from)}`,
     to && `i.date <= ${bind(to)}`,
+    to && isConfirmed && `i.sort_date <= ${bind(to)}`,
     ...searchTerms.map(
       term =>
         `(i.search_text LIKE ANY (${bind(term.textPatterns)}) OR i.supplier_id = ANY (${bind(term.supplierIds)})

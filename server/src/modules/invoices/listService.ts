@@ -52,8 +52,13 @@ export async function listInvoices(
   const after = decodeCursor(cursor, sortKeySchema);
   await failTimedOutInvoices(pool, business.id);
   const filter = {...fields, ...(search ? await createSearchFilter(pool, business.id, search) : {})};
-  const rows = await selectInvoiceSummaries(pool, business.id, filter, {after, limit: limit + 1});
-  const {items, nextCursor} = createPage(rows, limit, row => [row.sortDate, row.createdAt, row.id]);
+  // With one query for each part of the list, `to` bounds the index scan of the confirmed invoices.
+  const parts = await Promise.all(
+    [false, true].map(isConfirmed =>
+      selectInvoiceSummaries(pool, business.id, {...filter, isConfirmed}, {after, limit: limit + 1}),
+    ),
+  );
+  const {items, nextCursor} = createPage(parts.flat(), limit, row => [row.sortDate, row.createdAt, row.id]);
   return {items: await addMonthTotals(pool, business.id, filter, items), nextCursor};
 }
 

@@ -47,6 +47,8 @@ export function isDecimalAmount(text: string): boolean {
 }
 
 function createTextPatterns(word: string): string[] {
+  // The trigram index finds one or two letters only at the start of a word.
+  if (/^[a-z]{1,2}$/.test(word)) return [createSubstringPattern(` ${word}`)];
   const digits = AMOUNT_PATTERN.exec(word)?.[1];
   if (digits === undefined || /^\d+$/.test(word)) return [createSubstringPattern(normalizeSearchText(word))];
   // An amount matches from its first digit, so that 2.50 does not find 12.50. "1,250" is 1.25 or 1250.

@@ -1,10 +1,10 @@
 import {Logger as JobLogger, parseCronItems, run} from 'graphile-worker';
 import type {Logger} from 'pino';
 import {z} from 'zod';
-import {idSchema} from '../http/fieldSchemas.ts';
-import {deleteExpiredAuthRows} from '../modules/auth/queries.ts';
-import {EXTRACTION_TASK, failTimedOutInvoices} from '../modules/extractionJobs/queries.ts';
-import {runExtractionJob, type WorkerDependencies} from '../modules/extractionJobs/service.ts';
+import {idSchema} from '../../http/fieldSchemas.ts';
+import {deleteExpiredAuthRows} from '../auth/queries.ts';
+import {EXTRACTION_TASK, failTimedOutInvoices} from './queries.ts';
+import {runExtractionJob, type WorkerDependencies} from './service.ts';
 
 export interface Worker {
   /** Takes no new job, and resolves when the current one is stored. The caller closes the extractor and the pool. */
