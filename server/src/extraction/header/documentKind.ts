@@ -42,11 +42,11 @@ export function isCreditNote(pages: readonly PageLayout[]): boolean {
 /** True when the most prominent title calls the document a menu, a price list, a statement or a quotation. */
 function hasNonInvoiceTitle(pages: readonly PageLayout[]): boolean {
   const titles = listTitleCells(pages);
+  // An invoice may have a field such as "Quote no." or "Price list:".
+  const isField = (cell: TextCell): boolean =>
+    cell.text.endsWith(':') || (hasAny(cell, 'order') && hasAny(cell, 'number', 'reference'));
   const otherTitles = titles.filter(
-    cell =>
-      NON_INVOICE_TITLE.test(normalizeText(cell.text)) &&
-      !hasAny(cell, 'number', 'reference') &&
-      !cell.text.endsWith(':'),
+    cell => NON_INVOICE_TITLE.test(normalizeText(cell.text)) && !isField(cell),
   );
   const purchaseTitles = titles.filter(cell => hasAny(cell, ...PURCHASE_CONCEPTS) && cell.unknownCount <= 1);
   const [largestTitle] = otherTitles.toSorted((first, second) => getHeight(second) - getHeight(first));

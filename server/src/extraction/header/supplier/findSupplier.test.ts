@@ -1,0 +1,101 @@
+import {describe, expect, it} from 'vitest';
+import {readHeader} from '../../../../test/support/headers.ts';
+
+const PAGE_BODY = '\n'.repeat(40);
+
+describe('supplier', () => {
+  it('is not the labelled customer above it', () => {
+    const header = readHeader(`
+      Bill to:
+      Mill House Ltd
+      8 Mill Street
+
+      
+      Farrow Provisions
+      12 Quarry Road
+      Tel 01632 960111`);
+
+    expect(header.supplierName).toBe('Farrow Provisions');
+  });
+
+  it('is read from the imprint in the footer', () => {
+    const header = readHeader(`
+      Casa Olmedo
+      C/ Olivar, 3${PAGE_BODY}
+      Almacenes Quintana, S.L. - CIF B12345678 - Avda. del Puerto 9, 46011 Valencia`);
+
+    expect(header).toMatchObject({supplierName: 'Almacenes Quintana, S.L.', supplierTaxId: 'B12345678'});
+  });
+
+  it('is cut from an imprint whose separators OCR lost', () => {
+    const header = readHeader(`Invoice${PAGE_BODY}Loxley Valley Farms357 Harbor Ave Tacoma WA 98411`);
+
+    expect(header.supplierName).toBe('Loxley Valley Farms');
+  });
+
+  it('is the name that the mail domain repeats', () => {
+    const header = readHeader(`
+      Little Penrose                      Kestrel Larder
+      8 Mill Street                       12 Quarry Road${PAGE_BODY}
+      orders@kestrel-larder.example`);
+
+    expect(header.supplierName).toBe('Kestrel Larder');
+  });
+
+  it('joins a name that is set on two rows', () => {
+    expect(readHeader('Grupo Alimentario\nOlmedo S.L.\nC/ Olivar, 3').supplierName).toBe(
+      'Grupo Alimentario Olmedo S.L.',
+    );
+  });
+
+  it('is flagged when two parties are equally likely', () => {
+    const header = readHeader(`
+      Penrose Ltd                         Kestrel Ltd
+      8 Mill Street                       12 Quarry Road`);
+
+    expect(header.fieldConfidence.supplier).toBeLessThan(0.7);
+  });
+
+  it("does not take the customer's tax id", () => {
+    const header = readHeader(`
+      Almacenes Quintana S.L.             Cliente:
+      Avda. del Puerto 9                  Casa Olmedo
+                                          CIF B87654321`);
+
+    expect(header.supplierTaxId).toBeNull();
+  });
+});
+
+describe('supplier hints', () => {
+  const TWO_PARTIES = `
+    Penrose Ltd                         Kestrel Provisions Ltd
+    8 Mill Street                       12 Quarry Road
+    VAT no. GB 111 2222 33              VAT no. GB 417 2093 55`;
+
+  it("exclude the business's own name and tax id", () => {
+    expect(readHeader(TWO_PARTIES, {businessName: 'Penrose'})).toMatchObject({
+      supplierName: 'Kestrel Provisions Ltd',
+      supplierTaxId: 'GB417209355',
+    });
+  });
+
+  it('give the stored name of the supplier with the printed tax id', () => {
+    const knownSuppliers = [{name: 'Veg man', taxId: '417209355'}];
+
+    expect(readHeader(TWO_PARTIES, {businessName: 'Penrose', knownSuppliers}).supplierName).toBe('Veg man');
+  });
+
+  it('correct a misread letter of a known name', () => {
+    const knownSuppliers = [{name: 'Kestrel Provisions', taxId: null}];
+
+    expect(readHeader('Kestrel Provisiona Ltd', {source: 'ocr', knownSuppliers}).supplierName).toBe(
+      'Kestrel Provisions',
+    );
+  });
+
+  it('do not replace a different name in a text layer', () => {
+    const knownSuppliers = [{name: 'Hartley Provisions', taxId: null}];
+
+    expect(readHeader('Harley Provisions', {knownSuppliers}).supplierName).toBe('Harley Provisions');
+  });
+});

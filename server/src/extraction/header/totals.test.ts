@@ -1,0 +1,133 @@
+import {describe, expect, it} from 'vitest';
+import {readHeader} from '../../../test/support/headers.ts';
+
+describe('totals', () => {
+  it('sums the tax of several rates', () => {
+    const header = readHeader(`
+      Base imponible    1.300,00
+      IVA 10%             100,00
+      IVA 21%              63,00
+      Total             1.463,00`);
+
+    expect(header).toMatchObject({
+      subtotal: '1300.00',
+      tax: '163.00',
+      total: '1463.00',
+      pricesIncludeTax: false,
+    });
+    expect(header.fieldConfidence.total).toBeGreaterThanOrEqual(0.7);
+  });
+
+  it('reads amounts below their headings', () => {
+    const header = readHeader(`
+      Total HT      TVA       Net à payer
+        200,00      11,00          211,00`);
+
+    expect(header).toMatchObject({subtotal: '200.00', tax: '11.00', total: '211.00'});
+  });
+
+  it("takes this invoice's total, not the amount due on the account", () => {
+    const header = readHeader(`
+      Total               120.00
+      Previous balance    500.00
+      Amount due          620.00`);
+
+    expect(header.total).toBe('120.00');
+  });
+
+  it('takes the total before a payment', () => {
+    const header = readHeader(`
+      Total          120.00
+      Paid            50.00
+      Balance due     70.00`);
+
+    expect(header.total).toBe('120.00');
+  });
+
+  it('takes the gross sum when the net sum is also called total', () => {
+    expect(readHeader('Total   100.00\nVAT      20.00\nTotal   120.00', {lineSum: '100'}).total).toBe(
+      '120.00',
+    );
+  });
+
+  it('finds an unlabelled total by its sum', () => {
+    expect(readHeader('100.00     20.00     120.00', {lineSum: '100'})).toMatchObject({
+      tax: '20.00',
+      total: '120.00',
+    });
+  });
+
+  it('recognises prices that include tax', () => {
+    const header = readHeader(
+      `
+      TOTAL                 24.00
+      CASH                  50.00
+      CHANGE                26.00
+      VAT included 20%       4.00`,
+      {lineSum: '24'},
+    );
+
+    expect(header).toMatchObject({total: '24.00', tax: '4.00', pricesIncludeTax: true});
+  });
+
+  it('lists the fees and rebates that explain the total', () => {
+    const header = readHeader(
+      `
+      Subtotal     100.00
+      Discount      10.00
+      Carriage:      6.50
+      VAT           19.30
+      Total        115.80`,
+      {lineSum: '100'},
+    );
+
+    expect(header.adjustments).toEqual([
+      {description: 'Discount', amount: '-10.00'},
+      {description: 'Carriage', amount: '6.50'},
+    ]);
+  });
+
+  it('is negative on a credit note that prints positive amounts', () => {
+    const header = readHeader('Gutschrift\nNetto   40,00\nMwSt     2,80\nGesamt  42,80', {lineSum: '-40'});
+
+    expect(header).toMatchObject({subtotal: '-40.00', tax: '-2.80', total: '-42.80'});
+  });
+
+  it('is null on a page that only carries a sum forward', () => {
+    expect(readHeader('Carried forward   310.00', {lineSum: '310'}).total).toBeNull();
+  });
+
+  it('repairs and flags a total that lacks one digit of its sum', () => {
+    const header = readHeader('Subtotal   100.40\nVAT   20.08\nTotal   120.8', {
+      source: 'ocr',
+      lineSum: '100.40',
+    });
+
+    expect(header.total).toBe('120.48');
+    expect(header.fieldConfidence.total).toBeLessThan(0.7);
+  });
+
+  it('flags a photographed total that no sum confirms', () => {
+    expect(readHeader('Total   180.00', {source: 'ocr', lineSum: '100'}).fieldConfidence.total).toBeLessThan(
+      0.7,
+    );
+  });
+});
+
+describe('currency', () => {
+  it.each([
+    ['Total  £12.00', 'GBP'],
+    ['Total CHF  12.00', 'CHF'],
+    ['Dayton, OH 45402\nTotal  $12.00', 'USD'],
+    ['ABN 00 187 550 921\nTotal  $12.00', 'AUD'],
+    ['Total  $12.00', null],
+    ['Factura\nTotal  12,00', null],
+    ['Total  £12.00  €14.00', null],
+  ])('of "%s" is %s', (text, expected) => {
+    expect(readHeader(text).currency).toBe(expected);
+  });
+
+  it("reads $ as the business's own dollar", () => {
+    expect(readHeader('Total  $12.00', {businessCurrency: 'NZD'}).currency).toBe('NZD');
+  });
+});
