@@ -1662,7 +1662,7 @@ export type Invoice = {
   number: string | null;
   date: string | null;
   currency: string;
-  /** Set while the page shows another currency than the business's and the user has not chosen. */
+  /** Set while the invoice is unconfirmed and the page shows a currency other than `currency`. */
   printedCurrency: string | null;
   subtotal: string | null;
   tax: string | null;

@@ -34,11 +34,8 @@ export const BUSINESS_ALERTS = `
     WHERE business_id = $1 AND invoice_id = alert.invoice_id AND product_id = alert.product_id OFFSET 0) point
   WHERE business_id = $1`;
 
-const MONTHLY_QUANTITY = buildMonthlyQuantity(buildSeriesSource('a'), '$2');
-
-function buildMonthlyCost(monthlyQuantity: string): string {
-  return `round((a.new_price - a.previous_price) * ${monthlyQuantity}, ${AMOUNT_SCALE})`;
-}
+const MONTHLY_COST = `round((a.new_price - a.previous_price)
+  * ${buildMonthlyQuantity(buildSeriesSource('a'), '$2')}, ${AMOUNT_SCALE})`;
 
 /** The last recent price of each series of the products in `alerts`, read once for each product. */
 const CURRENT_PRICES = `
@@ -70,7 +67,7 @@ function buildAlertQuery(alerts: string, order: string): string {
       (SELECT number FROM invoices WHERE business_id = $1 AND id = previous.invoice_id) AS previous_invoice_number,
       trim_scale(a.previous_price) AS previous_price, trim_scale(a.new_price) AS new_price, a.change_pct,
       a.read, a.created_at, ${buildRecentPrices('a')} AS recent_prices,
-      ${buildMonthlyCost(MONTHLY_QUANTITY)} AS monthly_cost, ${CHEAPER_SUPPLIER} AS cheaper_supplier
+      ${MONTHLY_COST} AS monthly_cost, ${CHEAPER_SUPPLIER} AS cheaper_supplier
     FROM alerts a
     JOIN products p ON p.business_id = $1 AND p.id = a.product_id
     JOIN suppliers s ON s.business_id = $1 AND s.id = a.supplier_id
@@ -142,14 +139,11 @@ export function selectAlertsByCost(
   return queryRows(
     db,
     buildAlertQuery(
-      `WITH recent AS (${BUSINESS_ALERTS} AND date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT read)),
-         quantities AS MATERIALIZED (
-           SELECT *, ${MONTHLY_QUANTITY} AS quantity
-           FROM (SELECT DISTINCT supplier_id, product_id, currency, includes_tax FROM recent) a)
-       SELECT a.*, ${buildMonthlyCost('quantity')} AS cost
-       FROM recent a JOIN quantities USING (supplier_id, product_id, currency, includes_tax)
-       WHERE $4::text IS NULL
-         OR (currency = $8, currency, ${buildMonthlyCost('quantity')}, id) < ($4 = $8, $4, $5, $6)
+      `WITH recent AS MATERIALIZED (
+         SELECT a.*, ${MONTHLY_COST} AS cost
+         FROM (${BUSINESS_ALERTS} AND date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT read)) a)
+       SELECT * FROM recent
+       WHERE $4::text IS NULL OR (currency = $8, currency, cost, id) < ($4 = $8, $4, $5, $6)
        ORDER BY currency = $8 DESC, currency DESC, cost DESC, id DESC LIMIT $7`,
       'a.currency = $8 DESC, a.currency DESC, a.cost DESC, a.id DESC',
     ),

@@ -11,6 +11,17 @@ import {pageQuerySchema} from '../../http/pagination.ts';
 
 const MAX_INSTANT_LENGTH = 30;
 
+/** The series and the invoice that a price comes from. */
+export const priceSourceShape = {
+  supplierId: idSchema,
+  supplierName: z.string(),
+  currency: z.string(),
+  includesTax: z.boolean(),
+  invoiceId: idSchema,
+  invoiceNumber: z.string().nullable(),
+  date: dateSchema,
+};
+
 export const recentPricesSchema = z
   .array(decimalSchema)
   .describe('The latest prices of the series up to this one, oldest first.');
@@ -29,13 +40,7 @@ export const priceAlertSchema = z
     productId: idSchema,
     productName: z.string(),
     baseUnit: unitSchema,
-    supplierId: idSchema,
-    supplierName: z.string(),
-    currency: z.string(),
-    includesTax: z.boolean(),
-    invoiceId: idSchema,
-    invoiceNumber: z.string().nullable(),
-    date: dateSchema,
+    ...priceSourceShape,
     previousInvoiceId: idSchema,
     previousInvoiceNumber: z.string().nullable(),
     previousDate: dateSchema,

@@ -3,14 +3,13 @@ import {MAX_DESCRIPTION_LENGTH} from '../../domain/limits.ts';
 import {UNITS} from '../../domain/units.ts';
 import {
   createSingleLineSchema,
-  dateSchema,
   decimalSchema,
   idSchema,
   nameSchema,
   unitSchema,
 } from '../../http/fieldSchemas.ts';
 import {createPageSchema} from '../../http/pagination.ts';
-import {priceAlertSchema, recentPricesSchema} from '../alerts/schemas.ts';
+import {priceAlertSchema, priceSourceShape, recentPricesSchema} from '../alerts/schemas.ts';
 import {categoryFilterSchema} from '../categories/schemas.ts';
 import {nameListQuerySchema} from './nameSearch.ts';
 
@@ -19,13 +18,7 @@ const MAX_BATCH_SIZE = 5000;
 const priceEntrySchema = z
   .object({
     seriesKey: z.string().describe('Equal for prices of one supplier, currency and tax basis.'),
-    supplierId: idSchema,
-    supplierName: z.string(),
-    currency: z.string(),
-    includesTax: z.boolean(),
-    invoiceId: idSchema,
-    invoiceNumber: z.string().nullable(),
-    date: dateSchema,
+    ...priceSourceShape,
     normalizedPrice: decimalSchema.describe("Per the product's baseUnit."),
     unitPrice: decimalSchema.describe('Per unit, as billed.'),
     unit: unitSchema,
