@@ -21,6 +21,8 @@ export function createPool(databaseUrl: string, logger: Logger, size = 10): pg.P
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // JIT compilation adds about 1 s to queries whose estimated cost is high and whose run time is short.
+    options: '-c jit=off',
     types: createTypeParsers(),
   });
   // Without both listeners, a dropped connection raises an unhandled 'error' event and ends the process.
