@@ -18,7 +18,6 @@ export type LineWarning =
   | {code: 'unit_not_convertible'; field: 'unit'};
 
 export interface CheckedLine extends PricedLine {
-  proposedPack?: PackSize | null;
   fieldConfidence?: Record<LineField, number>;
 }
 

@@ -13,6 +13,12 @@ export interface PackFields {
   packUnit?: Unit | null;
 }
 
+export interface PackedLine extends PackFields {
+  unit: Unit;
+  /** The printed pack size, accepted or not. */
+  proposedPack?: PackSize | null;
+}
+
 const MEASURES: {pattern: string; unit: Unit; factor?: string}[] = [
   {pattern: 'kgs?|kilos?', unit: 'kg'},
   {pattern: 'g|grs?|gms?', unit: 'g'},
@@ -80,8 +86,8 @@ export function removePackSize(description: string): string {
 }
 
 /**
- * The pack size to propose for a line, or null when its unit cannot have one. A "12 pack" that is billed by the
- * unit is itself the unit. `extractedPack` takes precedence over the description.
+ * The pack size to propose for a line, or null when its unit cannot have one. `extractedPack` takes precedence
+ * over the description. "Eggs 12pk" billed by the unit has none: the count is part of the product's name.
  */
 export function proposePackSize(
   line: {rawDescription: string; unit: Unit},
@@ -89,7 +95,9 @@ export function proposePackSize(
 ): PackSize | null {
   if (!isCountUnit(line.unit)) return null;
   const pack = extractedPack ?? parsePackSize(line.rawDescription);
-  return pack?.unit === line.unit ? null : pack;
+  if (pack?.unit !== line.unit) return pack;
+  const isCountNamed = line.rawDescription.split(/\D+/).includes(pack.quantity);
+  return isCountNamed || pack.quantity === '1' ? null : pack;
 }
 
 export function getPackSize({packQuantity, packUnit}: PackFields): PackSize | null {
@@ -102,8 +110,10 @@ export function arePackSizesEqual(first: PackSize | null, second: PackSize | nul
 }
 
 /** The number of base units in one `unit` of the line, or null when it does not convert. */
-export function getBaseUnitFactor(line: PackFields & {unit: Unit}, baseUnit: Unit): Decimal | null {
+export function getBaseUnitFactor(line: PackedLine, baseUnit: Unit): Decimal | null {
   const pack = isCountUnit(line.unit) ? getPackSize(line) : null;
   const packFactor = pack && convertQuantity(pack.quantity, pack.unit, baseUnit);
-  return packFactor?.gt(0) ? packFactor : convertQuantity('1', line.unit, baseUnit);
+  if (packFactor?.gt(0)) return packFactor;
+  // Until a printed "500 unit" is accepted, the price of the pack would pass for that of one piece.
+  return line.proposedPack?.unit === line.unit ? null : convertQuantity('1', line.unit, baseUnit);
 }

@@ -6,15 +6,13 @@ import {
   type DecimalValue,
 } from './decimal.ts';
 import {getNetUnitPrice, type LineAmounts} from './lineAmounts.ts';
-import {getBaseUnitFactor, type PackFields} from './packSize.ts';
+import {getBaseUnitFactor, type PackedLine} from './packSize.ts';
 import type {Unit} from './units.ts';
 
 const CHANGE_PCT_SCALE = 4;
 const DISPLAYED_CHANGE_PCT_SCALE = 1;
 
-export interface PricedLine extends LineAmounts, PackFields {
-  unit: Unit;
-}
+export type PricedLine = LineAmounts & PackedLine;
 
 export interface ProductPrice {
   /** The net price per `unit`: the billed unit, or baseUnit when the lines are billed in different ones. */

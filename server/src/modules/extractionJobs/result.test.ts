@@ -96,6 +96,22 @@ describe('an extraction result', () => {
       {product: {name: 'Tomatoes'}, packQuantity: null, proposedPack: {quantity: '12'}},
     ]);
   });
+
+  it('prices per piece when only a column counts the pieces, and writes no price for an unaccepted count', async () => {
+    const business = await createBusiness();
+    const confirmPack = async packQuantity => {
+      const lines = [
+        buildExtractedLine({rawDescription: 'Cups', unit: 'unit', packQuantity, packUnit: 'unit'}),
+      ];
+      const {id} = await scanInvoice(business, {lines});
+      return (await getBody(business.post(`/invoices/${id}/confirm`))).pricePoints;
+    };
+
+    expect([await confirmPack('50'), await confirmPack('100')]).toMatchObject([
+      [{normalizedPrice: '0.04'}],
+      [],
+    ]);
+  });
 });
 
 describe('saving an extracted line', () => {

@@ -132,6 +132,16 @@ describe('products', () => {
     expect(pricePoints).toEqual([]);
   });
 
+  it('are created for a description whose alias key is too long to index', async () => {
+    const rawDescription = String.fromCodePoint(
+      ...Array.from({length: 300}, (_, index) => 0x3300 + ((index * index + index) % 87)),
+    );
+
+    const {pricePoints} = await confirmPurchase(await createBusiness(), {rawDescription});
+
+    expect(pricePoints).toHaveLength(1);
+  });
+
   it('are not proposed for a charge', async () => {
     const line = await matchLine(await createBusiness(), {rawDescription: 'Delivery', kind: 'charge'});
 

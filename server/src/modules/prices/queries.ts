@@ -1,7 +1,7 @@
 import {queryRows, type Database} from '../../db/query.ts';
 import type {PricedLine, ProductPrice} from '../../domain/prices.ts';
 import type {Unit} from '../../domain/units.ts';
-import type {InvoiceKey} from '../invoices/types.ts';
+import type {InvoiceKey, StoredLine} from '../invoices/types.ts';
 import type {PreviousPrice, PricePoint} from './schemas.ts';
 
 /** Identifies a price point, and its alert. */
@@ -13,7 +13,7 @@ export interface PointKey {
 /** The price points of one invoice, or of some products on all invoices. */
 export type PointFilter = {invoiceId: string; productIds?: never} | {invoiceId?: never; productIds: string[]};
 
-/** A place in each price series of a supplier. `confirmedAt` is null for an invoice that is not confirmed yet. */
+/** A position in each price series of a supplier. `confirmedAt` is null for an invoice that is not confirmed yet. */
 export interface SeriesPosition extends InvoiceKey {
   supplierId: string;
   currency: string;
@@ -22,7 +22,9 @@ export interface SeriesPosition extends InvoiceKey {
   confirmedAt: string | null;
 }
 
-export type PurchaseLine = PricedLine & PointKey & {baseUnit: Unit};
+export type PurchaseLine = PricedLine &
+  PointKey &
+  Pick<StoredLine, 'rawDescription' | 'extractedPack'> & {baseUnit: Unit};
 
 /** Rows of `other` in the price series of `point`. */
 export const SAME_SERIES = `other.business_id = point.business_id AND other.supplier_id = point.supplier_id
@@ -40,7 +42,7 @@ export function selectPurchaseLines(
   return queryRows(
     db,
     `SELECT l.invoice_id, l.product_id, p.base_unit, l.kind, l.quantity, l.unit, l.unit_price, l.discount_pct,
-       l.line_total, l.pack_quantity, l.pack_unit
+       l.line_total, l.pack_quantity, l.pack_unit, l.raw_description, l.extracted_pack
      FROM (SELECT * FROM invoice_lines WHERE ${POINT_FILTER}) l
      JOIN invoices i ON i.business_id = $1 AND i.id = l.invoice_id AND i.status = 'confirmed'
      JOIN products p ON p.business_id = $1 AND p.id = l.product_id

@@ -1,4 +1,5 @@
 import type {PoolClient} from 'pg';
+import {proposePackSize} from '../../domain/packSize.ts';
 import {computeProductPrice, getPriceChangePct, isAlertRequired} from '../../domain/prices.ts';
 import type {InvoiceKey} from '../invoices/types.ts';
 import {deleteAlerts, moveMergedAlerts, selectPriceComparisons, upsertAlerts} from './alertQueries.ts';
@@ -34,7 +35,10 @@ async function rebuildPricePoints(
   }
   const points = [...linesByKey.values()].flatMap(lines => {
     const [{invoiceId, productId, baseUnit}] = lines;
-    const price = computeProductPrice(lines, baseUnit);
+    const price = computeProductPrice(
+      lines.map(line => ({...line, proposedPack: proposePackSize(line, line.extractedPack)})),
+      baseUnit,
+    );
     return price ? [{invoiceId, productId, ...price}] : [];
   });
   await insertPricePoints(client, businessId, points);
