@@ -1,10 +1,17 @@
 import {CHANNEL_COUNT, type RasterImage} from '../pages/rasterImage.ts';
-import {getPoint, type RotatedRectangle} from './rectangle.ts';
+import {getPoint, type Rectangle} from './rectangle.ts';
+
+/** Linear interpolation between evenly spaced values. `fraction` is at least 0 and below 1. */
+function interpolateValues(values: number[], fraction: number): number {
+  const position = fraction * (values.length - 1);
+  const index = Math.floor(position);
+  return (values[index] ?? 0) * (index + 1 - position) + (values[index + 1] ?? 0) * (position - index);
+}
 
 /** Samples `rectangle` from `image` into an upright image of the given size. Edge pixels extend outwards. */
 export function cropRectangle(
   image: RasterImage,
-  rectangle: RotatedRectangle,
+  rectangle: Rectangle,
   width: number,
   height: number,
 ): RasterImage {
@@ -12,6 +19,9 @@ export function cropRectangle(
   const data = new Uint8Array(width * height * CHANNEL_COUNT);
   const stepX = (Math.cos(rectangle.angle) * rectangle.width) / width;
   const stepY = (Math.sin(rectangle.angle) * rectangle.width) / width;
+  const offsets = Array.from({length: width}, (_, column) =>
+    interpolateValues(rectangle.baselineOffsets ?? [], (column + 0.5) / width),
+  );
   let targetIndex = 0;
   for (let row = 0; row < height; row++) {
     const start = getPoint(
@@ -21,7 +31,10 @@ export function cropRectangle(
     );
     for (let column = 0; column < width; column++) {
       const x = Math.max(0, Math.min(start.x + column * stepX - 0.5, image.width - 1.001));
-      const y = Math.max(0, Math.min(start.y + column * stepY - 0.5, image.height - 1.001));
+      const y = Math.max(
+        0,
+        Math.min(start.y + column * stepY + (offsets[column] ?? 0) - 0.5, image.height - 1.001),
+      );
       const weightX = x - Math.floor(x);
       const weightY = y - Math.floor(y);
       const upperIndex = (Math.floor(y) * image.width + Math.floor(x)) * CHANNEL_COUNT;

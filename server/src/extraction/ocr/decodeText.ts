@@ -1,9 +1,4 @@
-/** The recogniser's output classes, reduced to Latin script. */
-export interface Alphabet {
-  classCount: number;
-  /** Several classes can stand for one character, such as the ASCII and the full-width comma. */
-  entries: {character: string; classIndices: number[]}[];
-}
+import {BLANK, SPACE, type Alphabet} from './alphabet.ts';
 
 export interface RecognizedCharacter {
   character: string;
@@ -12,66 +7,115 @@ export interface RecognizedCharacter {
   score: number;
 }
 
-const BLANK = '';
-const SPACE = ' ';
-/** The model is trained mostly on Chinese, which has no spaces, so it underrates them. */
-const SPACE_THRESHOLD = 0.15;
-const LATIN_CHARACTER_PATTERN = /^[\x20-\u017f]?$/;
-const EQUIVALENT_CHARACTERS: Record<string, string> = {
-  '、': ',',
-  '。': '.',
-  '—': '-',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-};
-
-/** `dictionary` has one character a line. The model adds the CTC blank before them and the space after them. */
-export function createAlphabet(dictionary: string): Alphabet {
-  const characters = [BLANK, ...dictionary.replace(/\n$/, '').split('\n'), SPACE];
-  const classIndices = new Map<string, number[]>();
-  characters.forEach((rawCharacter, classIndex) => {
-    const character = EQUIVALENT_CHARACTERS[rawCharacter] ?? rawCharacter.normalize('NFKC');
-    if (LATIN_CHARACTER_PATTERN.test(character))
-      classIndices.set(character, [...(classIndices.get(character) ?? []), classIndex]);
-  });
-  return {
-    classCount: characters.length,
-    entries: [...classIndices].map(([character, indices]) => ({character, classIndices: indices})),
-  };
+export interface DecodedCharacter extends RecognizedCharacter {
+  /** The highest probability of a space between the previous character and this one. */
+  spaceProbability: number;
 }
 
-function decodeStep(probabilities: Float32Array, alphabet: Alphabet): {character: string; score: number} {
-  let best = {character: BLANK, score: 0};
-  let spaceScore = 0;
-  for (const {character, classIndices} of alphabet.entries) {
-    const score = classIndices.reduce((sum, classIndex) => sum + (probabilities[classIndex] ?? 0), 0);
-    if (score > best.score) best = {character, score};
-    if (character === SPACE) spaceScore = score;
+/** A character with the step of the recogniser's output at which it appears. */
+interface Emission {
+  character: string;
+  step: number;
+  score: number;
+}
+
+type GetProbability = (character: string, step: number) => number;
+
+/** A faint decimal separator between two digits rarely beats the blank, and losing it multiplies an amount by 100. */
+const MIN_SEPARATOR_PROBABILITY = 0.1;
+const MIN_HOMOGLYPH_PROBABILITY = 0.02;
+/** Each pattern matches a character whose neighbours show that it is its homoglyph. */
+const HOMOGLYPH_RULES = [
+  {pattern: /(?<=\d[.,]?O*)O(?![A-FH-JNP-Z])|(?<![A-Za-z])O(?=[.,]?\d)/g, replacement: '0'},
+  {pattern: /(?<=[A-Z]{2})0(?![\d.,])|(?<![\d.,]O*)0(?=[A-Z]{2})/g, replacement: 'O'},
+  {pattern: /(?<=[a-z]{2})0(?![\d.,])/g, replacement: 'o'},
+];
+
+function findBestEmission(characters: string[], steps: number[], getProbability: GetProbability): Emission {
+  let best = {character: BLANK, step: 0, score: 0};
+  for (const step of steps) {
+    for (const character of characters) {
+      const score = getProbability(character, step);
+      if (score > best.score) best = {character, step, score};
+    }
   }
-  return best.character === BLANK && spaceScore > SPACE_THRESHOLD ? {character: SPACE, score: 1} : best;
+  return best;
 }
 
-/** Greedy CTC decoding. `probabilities` holds alphabet.classCount values for each step along the crop. */
-export function decodeText(probabilities: Float32Array, alphabet: Alphabet): RecognizedCharacter[] {
-  const stepCount = probabilities.length / alphabet.classCount;
-  const characters: RecognizedCharacter[] = [];
+function listSteps(first: number, last: number): number[] {
+  return Array.from({length: last - first + 1}, (_, index) => first + index);
+}
+
+function decodeGreedily(characters: string[], stepCount: number, getProbability: GetProbability): Emission[] {
+  const emissions: Emission[] = [];
   let previousCharacter = BLANK;
   for (let step = 0; step < stepCount; step++) {
-    const {character, score} = decodeStep(probabilities.subarray(step * alphabet.classCount), alphabet);
-    const last = characters.at(-1);
-    const isRedundantSpace = character === SPACE && (last?.character ?? SPACE) === SPACE;
-    if (character !== BLANK && !isRedundantSpace) {
-      if (last && character === previousCharacter) last.score = Math.max(last.score, score);
-      else
-        characters.push({
-          character,
-          position: (step + 0.5) / stepCount,
-          score: character === SPACE ? 1 : score,
-        });
+    const emission = findBestEmission(characters, [step], getProbability);
+    const last = emissions.at(-1);
+    if (emission.character !== BLANK && emission.character !== SPACE) {
+      if (last && emission.character === previousCharacter) last.score = Math.max(last.score, emission.score);
+      else emissions.push(emission);
     }
-    previousCharacter = character;
+    previousCharacter = emission.character;
   }
-  return characters.at(-1)?.character === SPACE ? characters.slice(0, -1) : characters;
+  return emissions;
+}
+
+function restoreSeparators(emissions: Emission[], getProbability: GetProbability): Emission[] {
+  return emissions.flatMap((emission, index) => {
+    const previous = emissions[index - 1];
+    if (!previous || !/^\d\d$/.test(previous.character + emission.character)) return emission;
+    const separator = findBestEmission(
+      ['.', ',', SPACE],
+      listSteps(previous.step + 1, emission.step - 1),
+      getProbability,
+    );
+    return separator.character !== SPACE && separator.score > MIN_SEPARATOR_PROBABILITY
+      ? [separator, emission]
+      : emission;
+  });
+}
+
+function resolveHomoglyphs(emissions: Emission[], getProbability: GetProbability): void {
+  for (const {pattern, replacement} of HOMOGLYPH_RULES) {
+    for (const match of emissions
+      .map(({character}) => character)
+      .join('')
+      .matchAll(pattern)) {
+      const emission = emissions[match.index];
+      const probability = emission ? getProbability(replacement, emission.step) : 0;
+      if (!emission || probability < MIN_HOMOGLYPH_PROBABILITY) continue;
+      emission.character = replacement;
+      emission.score = Math.min(1, emission.score + probability);
+    }
+  }
+}
+
+/** Greedy CTC decoding, without spaces. `probabilities` holds classCount values for each step along the crop. */
+export function decodeText(
+  probabilities: Float32Array,
+  {classCount, classIndices}: Alphabet,
+): DecodedCharacter[] {
+  const stepCount = probabilities.length / classCount;
+  const getProbability: GetProbability = (character, step) =>
+    (classIndices.get(character) ?? []).reduce(
+      (sum, classIndex) => sum + (probabilities[step * classCount + classIndex] ?? 0),
+      0,
+    );
+
+  const emissions = restoreSeparators(
+    decodeGreedily([...classIndices.keys()], stepCount, getProbability),
+    getProbability,
+  );
+  resolveHomoglyphs(emissions, getProbability);
+  return emissions.map(({character, step, score}, index) => ({
+    character,
+    position: (step + 0.5) / stepCount,
+    score,
+    spaceProbability: findBestEmission(
+      [SPACE],
+      listSteps(emissions[index - 1]?.step ?? step, step),
+      getProbability,
+    ).score,
+  }));
 }

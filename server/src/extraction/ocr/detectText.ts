@@ -1,20 +1,28 @@
-import {CHANNEL_COUNT, createSharpPipeline, readRasterImage, type RasterImage} from '../pages/rasterImage.ts';
+import {
+  CHANNEL_COUNT,
+  createSharpPipeline,
+  getPageScale,
+  readRasterImage,
+  type RasterImage,
+} from '../pages/rasterImage.ts';
 import type {Point} from '../pages/types.ts';
 import {findComponents} from './findComponents.ts';
 import type {RunModel} from './loadModel.ts';
-import {computeConvexHull, fitMinAreaRectangle, fitRectangle, type RotatedRectangle} from './rectangle.ts';
-import {getQuantile} from './statistics.ts';
+import {fitTextLines, type TextCore} from './fitTextLines.ts';
+import type {Rectangle} from './rectangle.ts';
 
+/** The detector takes images whose sides are multiples of this. */
 const SIZE_MULTIPLE = 32;
+/** The input planes in the order and with the normalisation that the detector was trained on. */
 const CHANNEL_STATISTICS = [
   {channel: 2, mean: 0.485, deviation: 0.229},
   {channel: 1, mean: 0.456, deviation: 0.224},
   {channel: 0, mean: 0.406, deviation: 0.225},
 ];
+const MAX_SCALE = 2;
 const PIXEL_THRESHOLD = 0.3;
 const COMPONENT_THRESHOLD = 0.5;
 const MIN_PIXEL_COUNT = 6;
-const UNCLIP_RATIO = 1.6;
 
 function createInput({data, width, height}: RasterImage): Float32Array {
   const pixelCount = width * height;
@@ -28,31 +36,28 @@ function createInput({data, width, height}: RasterImage): Float32Array {
   return input;
 }
 
-function getOutline(pixels: Point[], scaleX: number, scaleY: number): Point[] {
-  const rows = new Map<number, {left: number; right: number}>();
+function getCore(pixels: Point[], scaleX: number, scaleY: number): TextCore {
+  const columns = new Map<number, {top: number; bottom: number}>();
   for (const {x, y} of pixels) {
-    const row = rows.get(y) ?? {left: x, right: x + 1};
-    row.left = Math.min(row.left, x);
-    row.right = Math.max(row.right, x + 1);
-    rows.set(y, row);
+    const column = columns.get(x);
+    columns.set(x, {top: Math.min(y, column?.top ?? y), bottom: Math.max(y + 1, column?.bottom ?? y)});
   }
-  return computeConvexHull(
-    [...rows].flatMap(([y, {left, right}]) =>
-      [left, right].flatMap(x => [y, y + 1].map(edge => ({x: x * scaleX, y: edge * scaleY}))),
-    ),
-  );
+  return [...columns]
+    .map(([x, {top, bottom}]) => ({
+      x: (x + 0.5) / scaleX,
+      y: (top + bottom) / 2 / scaleY,
+      thickness: (bottom - top) / scaleY,
+    }))
+    .sort((a, b) => a.x - b.x);
 }
 
-function unclipRectangle(core: RotatedRectangle): RotatedRectangle {
-  const offset = (core.width * core.height * UNCLIP_RATIO) / (2 * (core.width + core.height));
-  return {...core, width: core.width + 2 * offset, height: core.height + 2 * offset};
-}
-
+/** Returns the lines of text in `image`, which the detector sees scaled to about `pixelCount` pixels. */
 export async function detectText(
   runDetector: RunModel,
   image: RasterImage,
-  scale: number,
-): Promise<RotatedRectangle[]> {
+  pixelCount: number,
+): Promise<Rectangle[]> {
+  const scale = Math.min(MAX_SCALE, getPageScale(image, pixelCount));
   const scaleSide = (side: number): number =>
     Math.max(1, Math.round((side * scale) / SIZE_MULTIPLE)) * SIZE_MULTIPLE;
   const width = scaleSide(image.width);
@@ -62,22 +67,7 @@ export async function detectText(
   );
   const data = await runDetector(input, width, height);
   const cores = findComponents({data, width, height}, PIXEL_THRESHOLD)
-    .filter(
-      ({pixels, meanProbability}) =>
-        pixels.length >= MIN_PIXEL_COUNT && meanProbability >= COMPONENT_THRESHOLD,
-    )
-    .map(({pixels}) => getOutline(pixels, image.width / width, image.height / height))
-    .map(hull => ({hull, rectangle: fitMinAreaRectangle(hull)}));
-  const skewAngle =
-    getQuantile(
-      cores
-        .filter(({rectangle}) => rectangle.width > 4 * rectangle.height)
-        .map(({rectangle}) => rectangle.angle),
-      0.5,
-    ) ?? 0;
-  return cores.map(({hull, rectangle}) => {
-    const isShort =
-      Math.max(rectangle.width, rectangle.height) < 3 * Math.min(rectangle.width, rectangle.height);
-    return unclipRectangle(isShort ? fitRectangle(hull, skewAngle) : rectangle);
-  });
+    .filter(({pixels, meanValue}) => pixels.length >= MIN_PIXEL_COUNT && meanValue >= COMPONENT_THRESHOLD)
+    .map(({pixels}) => getCore(pixels, width / image.width, height / image.height));
+  return fitTextLines(cores);
 }

@@ -1,7 +1,7 @@
 import type {Point} from '../pages/types.ts';
 
-/** The detector's output: for each pixel, the probability that it lies in the core of a line of text. */
-export interface ProbabilityMap {
+/** One value for each pixel, row by row. */
+export interface FloatMap {
   data: Float32Array;
   width: number;
   height: number;
@@ -9,23 +9,23 @@ export interface ProbabilityMap {
 
 export interface Component {
   pixels: Point[];
-  meanProbability: number;
+  meanValue: number;
 }
 
-/** Returns the 4-connected sets of pixels whose probability exceeds `threshold`. */
-export function findComponents({data, width, height}: ProbabilityMap, threshold: number): Component[] {
+/** Returns the 4-connected sets of pixels whose value exceeds `threshold`. */
+export function findComponents({data, width, height}: FloatMap, threshold: number): Component[] {
   const isVisited = new Uint8Array(data.length);
   const components: Component[] = [];
   let pixels: Point[] = [];
-  let probabilitySum = 0;
+  let valueSum = 0;
 
   function visitPixel(x: number, y: number): void {
     if (x < 0 || y < 0 || x >= width || y >= height) return;
     const index = y * width + x;
-    const probability = data[index] ?? 0;
-    if (probability <= threshold || isVisited[index]) return;
+    const value = data[index] ?? 0;
+    if (value <= threshold || isVisited[index]) return;
     isVisited[index] = 1;
-    probabilitySum += probability;
+    valueSum += value;
     pixels.push({x, y});
   }
 
@@ -40,9 +40,9 @@ export function findComponents({data, width, height}: ProbabilityMap, threshold:
         visitPixel(x, y - 1);
         visitPixel(x, y + 1);
       }
-      components.push({pixels, meanProbability: probabilitySum / pixels.length});
+      components.push({pixels, meanValue: valueSum / pixels.length});
       pixels = [];
-      probabilitySum = 0;
+      valueSum = 0;
     }
   }
   return components;

@@ -1,6 +1,8 @@
 import {parentPort, workerData} from 'node:worker_threads';
 import {CHANNEL_COUNT, type RasterImage} from '../pages/rasterImage.ts';
-import {decodeText, type Alphabet} from './decodeText.ts';
+import type {Alphabet} from './alphabet.ts';
+import {decodeText} from './decodeText.ts';
+import {insertSpaces} from './insertSpaces.ts';
 import {loadModel} from './loadModel.ts';
 
 export interface RecognizerThreadData {
@@ -23,8 +25,7 @@ function createInput({data, width, height}: RasterImage): Float32Array {
 const {model, alphabet}: RecognizerThreadData = workerData;
 const runRecognizer = await loadModel(model, 1);
 parentPort?.on('message', async (crop: RasterImage) => {
-  parentPort?.postMessage(
-    decodeText(await runRecognizer(createInput(crop), crop.width, crop.height), alphabet),
-  );
+  const probabilities = await runRecognizer(createInput(crop), crop.width, crop.height);
+  parentPort?.postMessage(insertSpaces(decodeText(probabilities, alphabet), crop));
 });
 parentPort?.postMessage('ready');

@@ -6,3 +6,7 @@ export function sumValues(values: number[]): number {
 export function getQuantile(values: number[], fraction: number): number | undefined {
   return values.toSorted((a, b) => a - b)[Math.min(values.length - 1, Math.floor(values.length * fraction))];
 }
+
+export function getMean(values: number[]): number {
+  return values.length === 0 ? 0 : sumValues(values) / values.length;
+}

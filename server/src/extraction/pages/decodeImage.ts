@@ -3,12 +3,7 @@ import sharp, {type Sharp} from 'sharp';
 import {MAX_IMAGE_PIXELS} from '../../domain/limits.ts';
 import {DocumentError} from '../DocumentError.ts';
 import type {SupportedMimeType} from './detectMimeType.ts';
-import {readRasterImage, type RasterImage} from './rasterImage.ts';
-
-/** An A4 page at about 240 dpi. The limit is an area, so that a long receipt keeps its width. */
-export const MAX_PAGE_PIXELS = 5_600_000;
-/** JPEG, the format of page images, allows 65,500 pixels a side. */
-const MAX_PAGE_SIDE = 16_000;
+import {getPageScale, MAX_PAGE_PIXELS, readRasterImage, type RasterImage} from './rasterImage.ts';
 
 async function openImage(content: Uint8Array, mimeType: SupportedMimeType): Promise<Sharp> {
   // Many cameras write JPEG files that cause decoder warnings, so only errors fail.
@@ -25,8 +20,9 @@ export async function decodeImage(content: Uint8Array, mimeType: SupportedMimeTy
   try {
     const image = await openImage(content, mimeType);
     const {width, height} = await image.metadata();
-    const scale = Math.min(1, Math.sqrt(MAX_PAGE_PIXELS / (width * height)));
-    const side = Math.min(MAX_PAGE_SIDE, Math.round(Math.max(width, height) * scale));
+    const side = Math.round(
+      Math.max(width, height) * Math.min(1, getPageScale({width, height}, MAX_PAGE_PIXELS)),
+    );
     return await readRasterImage(
       image.resize(side, side, {fit: 'inside'}).flatten({background: 'white'}).toColourspace('srgb'),
     );

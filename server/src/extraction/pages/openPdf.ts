@@ -6,16 +6,21 @@ import {DocumentError} from '../DocumentError.ts';
 
 const packageDirectory = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
-/** The caller releases the document with destroy(). */
-export async function openPdf(content: Uint8Array): Promise<PDFDocumentProxy> {
+/** Images above `maxImagePixels` are left out. The caller releases the document with destroy(). */
+export async function openPdf(
+  content: Uint8Array,
+  maxImagePixels = MAX_IMAGE_PIXELS,
+): Promise<PDFDocumentProxy> {
   const loadingTask = getDocument({
     // PDF.js detaches the buffer that it is given.
     data: new Uint8Array(content),
     cMapUrl: `${packageDirectory}/cmaps/`,
     standardFontDataUrl: `${packageDirectory}/standard_fonts/`,
+    iccUrl: `${packageDirectory}/iccs/`,
+    useSystemFonts: false,
     wasmUrl: `${packageDirectory}/wasm/`,
     isEvalSupported: false,
-    maxImageSize: MAX_IMAGE_PIXELS,
+    maxImageSize: maxImagePixels,
     verbosity: VerbosityLevel.ERRORS,
   });
   try {

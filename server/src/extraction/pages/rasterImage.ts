@@ -2,6 +2,10 @@ import sharp, {type Sharp} from 'sharp';
 import type {PageImage} from '../types.ts';
 
 export const CHANNEL_COUNT = 3;
+/** An A4 page at about 240 dpi. The limit is an area, so that a long receipt keeps its width. */
+export const MAX_PAGE_PIXELS = 5_600_000;
+/** Below the limit of JPEG, the format of page images. */
+const MAX_PAGE_SIDE = 16_000;
 const JPEG_QUALITY = 80;
 
 /** Interleaved 8-bit RGB pixels. */
@@ -9,6 +13,11 @@ export interface RasterImage {
   data: Uint8Array;
   width: number;
   height: number;
+}
+
+/** Returns the scale that gives a page `pixelCount` pixels, or fewer when it is extremely long. */
+export function getPageScale({width, height}: {width: number; height: number}, pixelCount: number): number {
+  return Math.min(Math.sqrt(pixelCount / (width * height)), MAX_PAGE_SIDE / Math.max(width, height));
 }
 
 export function createSharpPipeline({data, width, height}: RasterImage): Sharp {

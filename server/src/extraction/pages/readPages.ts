@@ -1,13 +1,12 @@
-import type {PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {MAX_PAGE_COUNT} from '../../domain/limits.ts';
 import {DocumentError} from '../DocumentError.ts';
 import type {OcrEngine} from '../ocr/createOcrEngine.ts';
-import {decodeImage, MAX_PAGE_PIXELS} from './decodeImage.ts';
+import {decodeImage} from './decodeImage.ts';
 import {detectMimeType} from './detectMimeType.ts';
 import {openPdf} from './openPdf.ts';
 import {getViewport, readTextLayer, renderPage} from './pdfPage.ts';
-import type {RasterImage} from './rasterImage.ts';
-import type {PageText} from './types.ts';
+import {MAX_PAGE_PIXELS, type RasterImage} from './rasterImage.ts';
+import type {PageText, TextBox} from './types.ts';
 
 /** An upright page. The coordinates in `text` are pixels of `image`. */
 export interface Page {
@@ -15,18 +14,16 @@ export interface Page {
   image: RasterImage;
 }
 
-/** An A4 page at about 160 dpi, enough to display a page that needs no OCR. */
-const DISPLAY_PIXELS = 2_500_000;
+/** An A4 page at about 160 dpi. */
+const TEXT_LAYER_PAGE_PIXELS = 2_500_000;
 
-async function readImagePage(source: RasterImage, ocrEngine: OcrEngine): Promise<Page> {
-  const {image, boxes} = await ocrEngine.readPage(source);
-  return {image, text: {source: 'ocr', width: image.width, height: image.height, boxes}};
+function createPage(source: PageText['source'], image: RasterImage, boxes: TextBox[]): Page {
+  return {image, text: {source, width: image.width, height: image.height, boxes}};
 }
 
-async function readPdfPage(page: PDFPageProxy, ocrEngine: OcrEngine): Promise<Page> {
-  const {text, viewport} = await readTextLayer(page, DISPLAY_PIXELS);
-  if (text.boxes.length >= 10) return {text, image: await renderPage(page, viewport)};
-  return readImagePage(await renderPage(page, getViewport(page, MAX_PAGE_PIXELS)), ocrEngine);
+export async function readImagePage(source: RasterImage, ocrEngine: OcrEngine): Promise<Page> {
+  const {image, boxes} = await ocrEngine.readPage(source);
+  return createPage('ocr', image, boxes);
 }
 
 function assertPageCount(pageCount: number): void {
@@ -38,27 +35,52 @@ function assertPageCount(pageCount: number): void {
   }
 }
 
+function throwUnreadablePage(cause: unknown): never {
+  throw new DocumentError('unreadable_file', 'PDF.js cannot read a page of content', {cause});
+}
+
+async function readPdfPages(
+  content: Uint8Array,
+  otherPageCount: number,
+  ocrEngine: OcrEngine,
+): Promise<Page[]> {
+  const document = await openPdf(content);
+  // Listing a page's operators decodes its images, so the text is read from a second copy that has none.
+  const textDocument = await openPdf(content, 0);
+  try {
+    assertPageCount(otherPageCount + document.numPages);
+    const pages: Page[] = [];
+    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
+      const textLayer = await textDocument
+        .getPage(pageNumber)
+        .then(page => readTextLayer(page, TEXT_LAYER_PAGE_PIXELS))
+        .catch(throwUnreadablePage);
+      const image = await document
+        .getPage(pageNumber)
+        .then(page => renderPage(page, textLayer?.viewport ?? getViewport(page, MAX_PAGE_PIXELS)))
+        .catch(throwUnreadablePage);
+      pages.push(
+        textLayer ? createPage('textLayer', image, textLayer.boxes) : await readImagePage(image, ocrEngine),
+      );
+    }
+    return pages;
+  } finally {
+    await Promise.all([document.destroy(), textDocument.destroy()]);
+  }
+}
+
 /** Throws a DocumentError when a file cannot be read or the files have more than MAX_PAGE_COUNT pages. */
 export async function readPages(files: Uint8Array[], ocrEngine: OcrEngine): Promise<Page[]> {
   const pages: Page[] = [];
   for (const [fileIndex, content] of files.entries()) {
-    const remainingFileCount = files.length - fileIndex - 1;
+    // Each later file has at least one page.
+    const otherPageCount = pages.length + files.length - fileIndex - 1;
+    assertPageCount(otherPageCount + 1);
     const mimeType = await detectMimeType(content);
     if (!mimeType) throw new DocumentError('unreadable_file', `files[${fileIndex}] is of no supported type`);
-    if (mimeType !== 'application/pdf') {
-      assertPageCount(pages.length + 1 + remainingFileCount);
-      pages.push(await readImagePage(await decodeImage(content, mimeType), ocrEngine));
-      continue;
-    }
-    const document = await openPdf(content);
-    try {
-      assertPageCount(pages.length + document.numPages + remainingFileCount);
-      for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
-        pages.push(await readPdfPage(await document.getPage(pageNumber), ocrEngine));
-      }
-    } finally {
-      await document.destroy();
-    }
+    if (mimeType === 'application/pdf')
+      pages.push(...(await readPdfPages(content, otherPageCount, ocrEngine)));
+    else pages.push(await readImagePage(await decodeImage(content, mimeType), ocrEngine));
   }
   return pages;
 }

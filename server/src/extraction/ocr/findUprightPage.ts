@@ -1,0 +1,84 @@
+import {createSharpPipeline, readRasterImage, type RasterImage} from '../pages/rasterImage.ts';
+import type {Recognizer} from './createRecognizer.ts';
+import type {Rectangle} from './rectangle.ts';
+import {getMean, getQuantile, sumValues} from './statistics.ts';
+
+export interface DetectedPage {
+  image: RasterImage;
+  rectangles: Rectangle[];
+}
+
+const SAMPLE_COUNT = 6;
+const SAMPLE_ASPECT_RATIO = 4;
+const MIN_LINE_ASPECT_RATIO = 2.2;
+/** An orientation with this score is accepted without trying the others. */
+const CONCLUSIVE_SCORE = 0.85;
+/** Lines that slope by less are followed one by one, which spares resampling the page. */
+const MIN_DESKEW_DEGREES = 7;
+
+function findHorizontalLines(rectangles: Rectangle[]): Rectangle[] {
+  return rectangles.filter(({width, height}) => width > MIN_LINE_ASPECT_RATIO * height);
+}
+
+/** Returns 0 to 1: how well the longest lines read, reduced when much of the text runs vertically. */
+async function scoreOrientation(
+  {image, rectangles}: DetectedPage,
+  angleOffset: number,
+  recognizer: Recognizer,
+): Promise<number> {
+  const lines = findHorizontalLines(rectangles).sort((a, b) => b.width - a.width);
+  if (lines.length === 0) return 0;
+  const stride = Math.max(1, Math.floor(lines.length / SAMPLE_COUNT / 2));
+  const samples = lines
+    .filter((_, index) => index % stride === 0)
+    .slice(0, SAMPLE_COUNT)
+    .map(({center, width, height, angle}) => ({
+      center,
+      width: Math.min(width, SAMPLE_ASPECT_RATIO * height),
+      height,
+      angle: angle + angleOffset,
+    }));
+  const texts = await recognizer.recognizeText(image, samples);
+  const meanScore = getMean(
+    texts.map(({characters}) => (characters.length > 2 ? getMean(characters.map(({score}) => score)) : 0)),
+  );
+  const horizontalLength = sumValues(lines.map(({width}) => width));
+  const verticalLength = sumValues(rectangles.map(({width, height}) => (height > 1.5 * width ? height : 0)));
+  return meanScore * Math.min(1, horizontalLength / (horizontalLength + verticalLength) / 0.8);
+}
+
+/**
+ * Turns the page upright and detects its text. The shapes of the boxes alone misjudge a sideways table in a
+ * monospaced font, whose columns look like lines, so orientations are ranked by the recogniser's scores.
+ */
+export async function findUprightPage(
+  source: RasterImage,
+  detectLines: (image: RasterImage) => Promise<Rectangle[]>,
+  recognizer: Recognizer,
+): Promise<DetectedPage> {
+  async function detectRotated(degrees: number): Promise<DetectedPage> {
+    const image =
+      degrees === 0
+        ? source
+        : await readRasterImage(createSharpPipeline(source).rotate(degrees, {background: 'white'}));
+    return {image, rectangles: await detectLines(image)};
+  }
+
+  let page = await detectRotated(0);
+  let best = {page, degrees: 0, score: 0};
+  for (const degrees of [0, 180, 90, 270]) {
+    if (degrees === 90) page = await detectRotated(degrees);
+    const score = await scoreOrientation(page, degrees < 180 ? 0 : Math.PI, recognizer);
+    if (score > best.score) best = {page, degrees, score};
+    if (score > CONCLUSIVE_SCORE) break;
+  }
+  const skewDegrees =
+    ((getQuantile(
+      findHorizontalLines(best.page.rectangles).map(({angle}) => angle),
+      0.5,
+    ) ?? 0) *
+      180) /
+    Math.PI;
+  if (Math.abs(skewDegrees) >= MIN_DESKEW_DEGREES) return detectRotated(best.degrees - skewDegrees);
+  return best.degrees < 180 ? best.page : detectRotated(best.degrees);
+}
