@@ -12,8 +12,19 @@ import {CONFIDENCE, getRelativeY} from './fields.ts';
 
 const MAX_TITLE_Y = 0.5;
 const MAX_TITLE_WORD_COUNT = 5;
+const LARGER_TEXT_RATIO = 1.2;
 const MIN_EVIDENCE_SCORE = 3;
 const MIN_LEDGER_ROW_COUNT = 3;
+const CREDIT_TITLE_CONCEPTS: Concept[] = [
+  'creditNote',
+  'invoice',
+  'document',
+  'number',
+  'date',
+  'tax',
+  'customer',
+  'on',
+];
 const PURCHASE_CONCEPTS: Concept[] = ['invoice', 'creditNote', 'receipt', 'deliveryNote'];
 
 /** The short texts in the upper half of the first page. */
@@ -26,17 +37,30 @@ function listTitleCells([firstPage]: readonly PageLayout[]): TextCell[] {
 
 const getMaxHeight = (cells: TextCell[]): number => Math.max(0, ...cells.map(getHeight));
 
-/** A form may print "Invoice / Credit note" on both kinds, so the credit title has to be the larger or stand alone. */
+/** Excludes payment terms ("Abono en cuenta") and forms for both kinds ("Invoice / Credit note"). */
+function isCreditTitle(cell: TextCell): boolean {
+  const isDualForm = hasAny(cell, 'invoice') && cell.text.includes('/');
+  return (
+    hasAny(cell, 'creditNote') &&
+    !isDualForm &&
+    [...cell.concepts].every(concept => CREDIT_TITLE_CONCEPTS.includes(concept))
+  );
+}
+
+/** True when a title calls the document a credit note, and no clearly larger one calls it an invoice. */
 export function isCreditNote(pages: readonly PageLayout[]): boolean {
   const titles = listTitleCells(pages).filter(cell => cell.unknownCount <= 1);
-  const creditTitles = titles.filter(
+  const creditTitles = titles.filter(isCreditTitle);
+  // An invoice form may have a field "Credit no." beside "Invoice no.".
+  const isFieldOnly = creditTitles.every(cell => hasAny(cell, 'number', 'date'));
+  const invoiceTitles = titles.filter(
     cell =>
-      hasAny(cell, 'creditNote') &&
-      !(hasAny(cell, 'invoice') && cell.text.includes('/')) &&
-      !hasAny(cell, 'payment', 'account'),
+      hasAny(cell, 'invoice') &&
+      !hasAny(cell, 'creditNote', 'original') &&
+      (isFieldOnly || cell.concepts.size === 1),
   );
-  const invoiceTitles = titles.filter(cell => hasAny(cell, 'invoice') && cell.concepts.size === 1);
-  return creditTitles.length > 0 && getMaxHeight(creditTitles) >= 0.8 * getMaxHeight(invoiceTitles);
+  const minRatio = isFieldOnly ? LARGER_TEXT_RATIO : 1 / LARGER_TEXT_RATIO;
+  return creditTitles.length > 0 && getMaxHeight(creditTitles) >= minRatio * getMaxHeight(invoiceTitles);
 }
 
 /** True when the most prominent title calls the document a menu, a price list, a statement or a quotation. */
@@ -53,7 +77,9 @@ function hasNonInvoiceTitle(pages: readonly PageLayout[]): boolean {
   if (!largestTitle) return false;
   // A statement lists invoices below its title, in the same or smaller type.
   return purchaseTitles.every(
-    cell => getHeight(cell) < getHeight(largestTitle) * (cell.top > largestTitle.bottom ? 1.15 : 0.8),
+    cell =>
+      getHeight(cell) <
+      getHeight(largestTitle) * (cell.top > largestTitle.bottom ? LARGER_TEXT_RATIO : 1 / LARGER_TEXT_RATIO),
   );
 }
 
@@ -86,10 +112,11 @@ export function isInvoice(
   if (!isSale && (hasNonInvoiceTitle(pages) || isLedger(pages, table, labels))) return false;
 
   const hasTableHeadings = hasLabel('quantity') && hasLabel('amount', 'total') && hasLabel('price');
-  if (header.total === null && table.lineCount === 0 && !hasTableHeadings) return false;
+  const hasTotal = header.fieldConfidence.total > CONFIDENCE.guessed;
+  if (!hasTotal && table.lineCount === 0 && !hasTableHeadings) return false;
   const evidence = [
     {isPresent: hasLabel(...PURCHASE_CONCEPTS), score: 1.5},
-    {isPresent: header.total !== null, score: hasVerifiedTotal ? 3 : 2},
+    {isPresent: hasTotal, score: hasVerifiedTotal ? 3 : 2},
     {isPresent: table.verifiedLineCount > 0, score: table.verifiedLineCount >= 2 ? 2 : 1},
     {isPresent: header.number !== null, score: 1},
     {isPresent: header.date !== null, score: 0.5},

@@ -88,7 +88,7 @@ function cleanNumber(text: string, labels: Meaning[]): string {
   const number = text.replace(/^[^\p{L}\d]+|[^\p{L}0-9]+$/gu, '');
   // The recogniser drops the degree sign of "N°4471".
   const lacksNumberSign = labels.length > 0 && !labels.some(label => hasAny(label, 'number'));
-  return lacksNumberSign ? number.replace(/^N[o°]?(?=\d)/, '') : number;
+  return lacksNumberSign ? number.replace(/^[Nn][o°]?(?=\d)/, '') : number;
 }
 
 function scoreShape(value: string): number {

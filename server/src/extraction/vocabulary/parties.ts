@@ -55,15 +55,18 @@ export const SUPPLIER_TRADE = new RegExp(
   createTermSource(`food, wholesale, suppl, distrib, produce, farm, dairy, creamer, meats, butcher, fisher, baker, brew,
     roaster, wines, beverage, trading, import, market, merchant, & sons, brothers, enterprise, fruta, carnic, pescado,
     bodega, vinos, vins, bebida, comercial, aliment, mayorista, hermanos, hijos, suministro, boucherie, primeur, maree, domaine,
-    fromage, grossiste, & fils, freres, handel, getranke, metzgerei, backerei, brauerei, molkerei, weingut, ingrosso,
+    fromage, grossiste, & fils, freres, handel, bedarf, getranke, metzgerei, backerei, brauerei, molkerei, weingut, ingrosso,
     caseificio, salumi, cantin, fratelli, f.lli, & figl, torrefaz, comercio, irmaos, & filhos, slagerij, bakkerij`),
 );
 
 /** The businesses that use the app, and so are the customer. */
-export const CUSTOMER_TRADE =
-  createTermPattern(`restaurant, restaurante, ristorante, bistro, bistrot, brasserie, cafe,
-  caffe, cafeteria, eetcafe, bar, pub, inn, tavern, taberna, tasca, meson, asador, hotel, kitchen, grill, diner, eatery,
-  pizzeria, trattoria, osteria, gasthof, gasthaus, gaststatte, wirtshaus, auberge, hospitality, cervejaria`);
+export const CUSTOMER_TRADE = new RegExp(
+  createTermPattern('cafe, caffe, bar, pub, inn, grill, diner, arms, lodge, club, chez, meson').source +
+    '|' +
+    createTermSource(`restaurant, ristorante, bistro, brasserie, cafeteria, eetcafe, tavern, taberna, tasca, asador, hotel,
+      kitchen, eatery, pizzeria, trattoria, osteria, locanda, gasthof, gasthaus, gaststatte, wirtshaus, auberge,
+      hospitality, cervejaria`),
+);
 
 export const BANK_NAME =
   /bank|banque|banco|banca|sparkasse|caixa|credit (agricole|mutuel)|paribas|\biban\b|\bbic\b|swift/;

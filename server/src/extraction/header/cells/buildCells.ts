@@ -15,6 +15,9 @@ const LABEL_PREFIX_PATTERNS = [
   /^[\p{L}.-]*[#°º]\.?(?=\w)/u,
   /^(?:[\p{L}.-]{4,}\p{L}|[\p{L}.-]*\p{L}\.)(?=\d)/u,
   /^[\p{L}.]{3,}(?=\(?[€£$]?\d+(?:[.,]\d+)?%|[€£$]?[\d.,]+[.,]\d\d$|\d\d?[-/.]\d\d?[-/.]\d{2,4}$)/u,
+  // In front of a series: "FaturaFT", "NoA/12", "FACTUREINV-12".
+  /^\p{Lu}[\p{Ll}.]+(?=[A-Z]{2,4}$|[A-Z]{1,4}[-/]?\d)/u,
+  /^[A-Z]{7,}?(?=[A-Z]{1,3}[-/]\d)/,
 ];
 
 export const joinWords = (words: readonly Word[]): string => words.map(word => word.text).join(' ');

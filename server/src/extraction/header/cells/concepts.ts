@@ -11,6 +11,7 @@ export interface Meaning {
 
 const MAX_TERM_LENGTH = 24;
 const MIN_MISSPELLED_LENGTH = 6;
+const MIN_MISSPELLED_CREDIT_LENGTH = 10;
 /** Shorter words are never read as compounds, which would turn "and" into a + n + d. */
 const MIN_COMPOUND_LENGTH = 6;
 const MIN_PREFIX_LENGTH = 4;
@@ -34,10 +35,14 @@ for (const [concept, terms] of Object.entries(LABEL_TERMS) as [Concept, string][
 const replaceLetter = (text: string, index: number, letter: string): string =>
   text.slice(0, index) + letter + text.slice(index + 1);
 
+/** A false credit note would invert every amount, and "credito" is one letter away from "credit no". */
+const getMinMisspelledLength = (concepts: Concept[]): number =>
+  concepts.includes('creditNote') ? MIN_MISSPELLED_CREDIT_LENGTH : MIN_MISSPELLED_LENGTH;
+
 /** Each long term with one letter replaced by "?", and with one letter missing. */
 const conceptsByVariant = new Map(
   [...conceptsByTerm]
-    .filter(([term]) => term.length >= MIN_MISSPELLED_LENGTH)
+    .filter(([term, concepts]) => term.length >= getMinMisspelledLength(concepts))
     .flatMap(([term, concepts]) =>
       [...term].flatMap((_, index) =>
         ['?', ''].map(letter => [replaceLetter(term, index, letter), concepts] as const),

@@ -12,7 +12,13 @@ import {
 import {getRelativeY} from '../fields.ts';
 import {areRelatedKeys, getNameKey, isBusinessName, listDistinctiveWords, type PrintedName} from './names.ts';
 import type {LabelledParties} from './partyLabels.ts';
-import {createSegment, findSegmentAbove, listSegmentsBelow, type Segment} from './segments.ts';
+import {
+  createSegment,
+  findSegmentAbove,
+  listSegmentsBelow,
+  listSegmentsBeside,
+  type Segment,
+} from './segments.ts';
 import {parseTaxId} from './taxIds.ts';
 
 export interface NameCandidate extends PrintedName {
@@ -23,6 +29,7 @@ export interface NameCandidate extends PrintedName {
   score: number;
 }
 
+export const FOOTER_START_Y = 0.8;
 const MAX_BLOCK_ROW_COUNT = 7;
 const LARGE_TEXT_RATIO = 1.25;
 
@@ -93,8 +100,11 @@ function scoreWording({name, hasLegalForm}: PrintedName, domainKeys: string[]): 
 function scorePosition(segment: Segment, sizeRatio: number, isBlockStart: boolean): number {
   const y = getRelativeY(segment.page, segment.top);
   const topScore = segment.page.pageIndex === 0 ? Math.max(0, 2 - 10 * y) : 0;
+  const leftScore = 0.5 * (0.5 - segment.left / segment.page.width);
   const sizeScore = Math.min(3.5, Math.max(0, 4 * (sizeRatio - 1.1))) * (y < 0.35 ? 1 : 0.3);
-  return topScore + sizeScore + (isBlockStart ? 0.5 : -1.5) - (y > 0.35 && y < 0.75 ? 1 : 0);
+  return (
+    topScore + sizeScore + (isBlockStart ? 0.5 : -1.5) - (y > 0.35 && y < FOOTER_START_Y ? 1 : 0) + leftScore
+  );
 }
 
 /** Scores each possible business name on the pages as the supplier's. businessName is left out. */
@@ -113,16 +123,29 @@ export function listNameCandidates(
     const {printedName} = segment;
     if (!printedName) return [];
     const above = findSegmentAbove(firstRow, segments);
-    const continuesBlock = above && (above.printedName ?? STREET.test(above.normalizedText));
+    const continuesBlock =
+      above && !/^\p{Ll}/u.test(above.text) && (above.printedName ?? STREET.test(above.normalizedText));
+    const isInFooter = getRelativeY(firstRow.page, firstRow.top) > FOOTER_START_Y;
+    const imprint = isInFooter ? listSegmentsBeside(firstRow, segments) : [];
+    const remainder = [printedName.remainder, ...imprint.map(({text}) => text)].join(' ');
     const labelled = parties.get(firstRow);
     const score =
       scoreWording(printedName, domainKeys) +
-      scoreDetails(printedName.remainder, block) +
+      scoreDetails(remainder, block) +
       scorePosition(firstRow, sizeRatio, !continuesBlock) +
       (labelled?.party === 'supplier' && labelled.isName ? 4 : 0) -
       (labelled?.party === 'customer' ? 5 : 0);
     const isCustomer = labelled?.party === 'customer' && labelled.isName;
-    return [{...printedName, key: getNameKey(printedName.name), segment, block, score, isCustomer}];
+    return [
+      {
+        ...printedName,
+        key: getNameKey(printedName.name),
+        segment,
+        block: [...imprint, ...block],
+        score,
+        isCustomer,
+      },
+    ];
   });
 
   const customerKeys = candidates.filter(({isCustomer}) => isCustomer).map(({key}) => key);

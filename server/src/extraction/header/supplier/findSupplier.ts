@@ -9,7 +9,7 @@ import {
   selectBest,
   type FieldReading,
 } from '../fields.ts';
-import {listDomainKeys, listNameCandidates, type NameCandidate} from './candidates.ts';
+import {FOOTER_START_Y, listDomainKeys, listNameCandidates, type NameCandidate} from './candidates.ts';
 import {areRelatedKeys, getNameKey, listDistinctiveWords} from './names.ts';
 import {findLabelledParties} from './partyLabels.ts';
 import {splitSegments, type Segment} from './segments.ts';
@@ -29,7 +29,6 @@ const MIN_CLEAR_SCORE = 3.5;
 const MIN_CLEAR_MARGIN = 1.5;
 
 const LETTERHEAD_END_Y = 0.12;
-const FOOTER_START_Y = 0.8;
 
 /** The known supplier of that name. A long name from OCR may have misread letters. */
 function findByName(

@@ -30,7 +30,7 @@ const MIN_IMPRINT_NAME_LENGTH = 10;
 const MIN_KEY_LENGTH = 3;
 const MIN_PARTIAL_KEY_LENGTH = 5;
 /** Ends the name in an imprint. A dash or a comma does so only when an address with a number follows. */
-const PART_SEPARATOR = /\s*[·•●▪|]\s*|\s[-–—]\s(?=.*[\d@])|,\s*(?=\d)|\s?\((?=[\d\s-]{4})/u;
+const PART_SEPARATOR = /\s*[·•●▪|]\s*|\s[-–—]\s(?=.*[\d@])|,\s*(?=\d)|\s?#\s?(?=\d+$)|\s?\((?=[\d\s-]{4})/u;
 
 /** The letters and digits of a name without its legal form, for comparison. */
 export function getNameKey(name: string): string {

@@ -10,7 +10,7 @@ import {
 import {hasAny, readMeaning} from '../cells/concepts.ts';
 
 import {isBusinessName} from './names.ts';
-import {listSegmentsBelow, type Segment} from './segments.ts';
+import {listSegmentsBelow, takeParagraph, type Segment} from './segments.ts';
 
 type Party = 'supplier' | 'customer';
 export type LabelledParties = Map<Segment, {party: Party; isName: boolean}>;
@@ -71,7 +71,10 @@ export function findLabelledParties(segments: Segment[], businessName?: string):
     const party = isOwnName ? 'customer' : readPartyLabel(label);
     const namedSegment = party && findNamedSegment(label, segments);
     if (!party || !namedSegment) continue;
-    const block = [namedSegment, ...listSegmentsBelow(namedSegment, segments, MAX_BLOCK_ROW_COUNT)];
+    const block = takeParagraph([
+      namedSegment,
+      ...listSegmentsBelow(namedSegment, segments, MAX_BLOCK_ROW_COUNT),
+    ]);
     const nameRow = block.slice(0, MAX_NAME_ROW_COUNT).find(segment => segment.printedName);
     for (const segment of block) parties.set(segment, {party, isName: segment === nameRow});
   }

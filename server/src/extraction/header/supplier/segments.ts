@@ -19,8 +19,12 @@ export interface Segment extends Extent {
 
 /** In text heights. */
 const MAX_BLOCK_GAP = 1.9;
+const MAX_PARAGRAPH_GAP = 1;
+const MAX_IMPRINT_GAP = 2.5;
 const MAX_ALIGNMENT_OFFSET = 2;
 const MAX_LEGAL_FORM_GAP = 4;
+
+const MAX_PITCH_RATIO = 1.6;
 
 /** A gap does not separate a name from its legal form, nor "Name:" from the name. */
 function areJoined(first: Word, second: Word): boolean {
@@ -54,9 +58,9 @@ export function splitSegments(page: PageLayout, tableRows: ReadonlySet<Row>): Se
     );
 }
 
-function isDirectlyBelow(upper: Segment, lower: Segment): boolean {
+function isDirectlyBelow(upper: Segment, lower: Segment, maxGap = MAX_BLOCK_GAP): boolean {
   const textHeight = Math.min(upper.textHeight, lower.textHeight);
-  const isNear = lower.top > upper.top && lower.top - upper.bottom < MAX_BLOCK_GAP * textHeight;
+  const isNear = lower.top > upper.top && lower.top - upper.bottom < maxGap * textHeight;
   if (!isNear || lower.row === upper.row || getHorizontalOverlap(upper, lower) <= 0) return false;
   const offsets = [upper.left - lower.left, upper.right - lower.right, getCenterX(upper) - getCenterX(lower)];
   return offsets.some(offset => Math.abs(offset) < MAX_ALIGNMENT_OFFSET * textHeight);
@@ -71,6 +75,25 @@ export function listSegmentsBelow(segment: Segment, segments: Segment[], maxCoun
   return next ? [next, ...listSegmentsBelow(next, segments, maxCount - 1)] : [];
 }
 
+/** The rows of block up to the first gap that is clearly wider than the one before it. */
+export function takeParagraph(block: Segment[]): Segment[] {
+  const pitches = block.slice(1).map((segment, index) => segment.bottom - (block[index]?.bottom ?? 0));
+  const breakIndex = pitches.findIndex(
+    (pitch, index) => pitch > MAX_PITCH_RATIO * (pitches[index - 1] ?? Infinity),
+  );
+  return breakIndex < 0 ? block : block.slice(0, breakIndex + 1);
+}
+
+/** The segments that closely follow `segment` in its row, as the parts of an imprint do. */
+export function listSegmentsBeside(segment: Segment, segments: Segment[]): Segment[] {
+  const next = segments[segments.indexOf(segment) + 1];
+  const isBeside =
+    next?.row === segment.row && next.left - segment.right < MAX_IMPRINT_GAP * segment.textHeight;
+  return isBeside ? [next, ...listSegmentsBeside(next, segments)] : [];
+}
+
 export function findSegmentAbove(segment: Segment, segments: Segment[]): Segment | undefined {
-  return segments.findLast(other => other.page === segment.page && isDirectlyBelow(other, segment));
+  return segments.findLast(
+    other => other.page === segment.page && isDirectlyBelow(other, segment, MAX_PARAGRAPH_GAP),
+  );
 }

@@ -28,6 +28,8 @@ export interface Amount extends RoleReading, LabelledCell<AmountCell> {
   label: Meaning | undefined;
 }
 
+const RATE_TOTAL_STRENGTH = 2.5;
+
 function readRole(label: Meaning): RoleReading | null {
   const isTotal = hasAny(label, 'total');
   const isSum = isTotal || hasAny(label, 'amount');
@@ -111,8 +113,25 @@ function classifyAmount(labelled: LabelledCell<AmountCell>): Amount {
   return {...labelled, cents: Math.abs(labelled.cell.cents), role, strength, label};
 }
 
+/** In a table of tax rates, each amount of the "Total" column is the total of one rate. */
+function weakenRateTotal(amount: Amount, amounts: Amount[]): Amount {
+  const isColumnTotal = ({role, label, upperLabel}: Amount): boolean =>
+    role === 'total' && label === upperLabel;
+  const isRateTotal =
+    isColumnTotal(amount) &&
+    amounts.some(
+      other =>
+        isColumnTotal(other) &&
+        other.label === amount.label &&
+        other.cents > 0 &&
+        other.cents !== amount.cents,
+    );
+  return isRateTotal ? {...amount, strength: Math.min(RATE_TOTAL_STRENGTH, amount.strength)} : amount;
+}
+
 export function findAmounts(pages: readonly PageLayout[]): Amount[] {
   return findLabelledCells(pages)
     .filter((labelled): labelled is LabelledCell<AmountCell> => labelled.cell.kind === 'amount')
-    .map(classifyAmount);
+    .map(classifyAmount)
+    .map((amount, _, amounts) => weakenRateTotal(amount, amounts));
 }

@@ -67,7 +67,10 @@ export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandid
     .filter(({cents}) => cents > 0)
     .map(amount => ({amount, breakdown: findBreakdown(amount)}));
   const sums = entries.filter(({amount, breakdown}) => addsToBase(breakdown) && scoreLabel(amount) >= 0);
-  const largestSumCents = Math.max(0, ...sums.map(({amount}) => amount.cents));
+  const labelledTotals = entries.filter(
+    ({amount, breakdown}) => breakdown && scoreLabel(amount) >= MIN_CLEAR_STRENGTH,
+  );
+  const largestSumCents = Math.max(0, ...[...sums, ...labelledTotals].map(({amount}) => amount.cents));
 
   return entries.map(({amount, breakdown}, index) => {
     const isBaseOfTotal = sums.some(
@@ -82,6 +85,7 @@ export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandid
     const score =
       scoreLabel(amount) +
       sumScore +
+      (addsToBase(breakdown) && breakdown.baseCents === lineSumCents ? 1 : 0) +
       (isRepeated ? 0.5 : 0) +
       (0.4 * index) / entries.length -
       (isBaseOfTotal ? 3 : 0) -
@@ -92,12 +96,23 @@ export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandid
   });
 }
 
+/** Without a label or a sum, the last amount is taken if nothing on the pages exceeds it. */
+function guessTotal(amounts: Amount[], lineSumCents: number): SelectedTotal | null {
+  const last = amounts.at(-1);
+  if (!last || last.strength >= MIN_CLEAR_STRENGTH || last.cents === 0 || last.cents < lineSumCents)
+    return null;
+  const isLargest = amounts.every(({cents}) => cents <= last.cents);
+  return isLargest
+    ? {...last, isNegative: last.cell.cents < 0, breakdown: null, confidence: CONFIDENCE.guessed}
+    : null;
+}
+
 export function selectTotal(amounts: Amount[], lineSumCents: number): SelectedTotal | null {
   const best = selectBest(
     rankTotals(amounts, lineSumCents),
     (first, second) => first.amount.cents === second.amount.cents,
   );
-  if (!best || best.score < MIN_SCORE) return null;
+  if (!best || best.score < MIN_SCORE) return guessTotal(amounts, lineSumCents);
   const {amount, breakdown, margin} = best;
   const isLabelled = scoreLabel(amount) >= MIN_CLEAR_STRENGTH;
   const matchesLines = breakdown !== null && areEqualCents(breakdown.baseCents, lineSumCents);
