@@ -1,4 +1,4 @@
-import {act, render, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, render, screen, userEvent, waitFor, within} from '@testing-library/react-native';
 import axios from 'axios';
 import {createStubDevice, type StubDevice} from '../dev/device/createStubDevice';
 import {App} from '../src/App';
@@ -58,7 +58,9 @@ export async function renderApp({
 
     async openDrawerItem(label: string) {
       await user.press(await screen.findByRole('button', {name: 'Open menu'}));
-      await user.press(await screen.findByRole('button', {name: new RegExp(`^${label}(,|$)`)}));
+      // Reanimated does not apply animated props under Jest, so the open drawer still counts as hidden.
+      const drawer = within(screen.getByTestId('drawer', {includeHiddenElements: true}));
+      await user.press(drawer.getByLabelText(new RegExp(`^${label}(,|$)`), {includeHiddenElements: true}));
     },
   };
 }

@@ -40,7 +40,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps): ReactE
   }
 
   return (
-    <View aria-hidden={!isOpen} className="flex-1 bg-surface">
+    <View testID="drawer" aria-hidden={!isOpen} className="flex-1 bg-surface">
       <View className="bg-header px-5 pb-3" style={{paddingTop: insets.top + 16}}>
         <Logo size={52} />
         <Pressable

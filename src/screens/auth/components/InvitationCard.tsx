@@ -33,7 +33,7 @@ export function InvitationCard({invitation}: {invitation: Invitation}): ReactEle
     const isConfirmed = await requestConfirmation({
       title: `Decline ${businessName}?`,
       message: 'To join later, you’ll need a new invitation.',
-      confirmLabel: 'Decline',
+      confirmLabel: 'Decline invitation',
       isDestructive: true,
     });
     if (!isConfirmed) return;
