@@ -5,7 +5,8 @@ import {existsSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 250;
-const {HOST = '127.0.0.1', PORT = '3000', PREVIEW_PORT = '8090', METRO_PORT = '8081'} = process.env;
+const LOOPBACK_HOST = '127.0.0.1';
+const {HOST = LOOPBACK_HOST, PORT = '3000', PREVIEW_PORT = '8090', METRO_PORT = '8081'} = process.env;
 
 const runningCommands: Command[] = [];
 const shutdown = new AbortController();
@@ -48,8 +49,8 @@ async function startDevelopment(): Promise<void> {
     return;
   }
 
-  const apiUrl = `http://${HOST}:${PORT}`;
-  const previewUrl = `http://${HOST}:${PREVIEW_PORT}`;
+  const apiUrl = `http://${HOST === '0.0.0.0' ? LOOPBACK_HOST : HOST}:${PORT}`;
+  const previewUrl = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
 
   // The server starts alone, so that its message stands alone when PostgreSQL does not answer.
   startCommand(`npm run --silent --prefix server dev -- ${process.argv.slice(2).join(' ')}`);
@@ -61,9 +62,9 @@ async function startDevelopment(): Promise<void> {
   if (!(await waitForUrl(`${previewUrl}/dev/index.bundle?platform=web&dev=true&lazy=false`))) return;
 
   console.log(`
-  Pricelark is running. Press Ctrl-C to stop.
+  Pricelark is running. The test logins and the mail inbox are listed above. Press Ctrl-C to stop.
 
-  Open the app    ${previewUrl}${PORT === '3000' ? '' : `/?apiUrl=${apiUrl}`}
+  Open the app    ${previewUrl}${apiUrl === `http://${LOOPBACK_HOST}:3000` ? '' : `/?apiUrl=${apiUrl}`}
   API             ${apiUrl}
   Metro (phones)  http://${HOST}:${METRO_PORT}
 `);

@@ -1,11 +1,11 @@
-// Serves the preview on HOST and PREVIEW_PORT. Metro and Tailwind watch the source; a reload shows current code.
+// Serves the preview on loopback at PREVIEW_PORT. Metro and Tailwind watch the source; a reload shows current code.
 import {loadConfig, runServer} from 'metro';
 import {spawn} from 'node:child_process';
 import path from 'node:path';
 import sirv from 'sirv';
 import {writeStaticFiles, getTailwindArguments, METRO_CONFIG_PATH, PROJECT_DIRECTORY} from './staticFiles';
 
-const host = process.env.HOST ?? '127.0.0.1';
+const host = '127.0.0.1';
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 const outputDirectory = path.join(PROJECT_DIRECTORY, 'build/preview-live');
 
@@ -13,6 +13,7 @@ function watchStyles(): void {
   // In watch mode Tailwind exits when its stdin closes, so it does not outlive this process.
   const tailwind = spawn(process.execPath, [...getTailwindArguments(outputDirectory), '--watch'], {
     cwd: PROJECT_DIRECTORY,
+    env: {...process.env, BROWSERSLIST_IGNORE_OLD_DATA: 'true'},
     stdio: ['pipe', 'inherit', 'pipe'],
   });
   tailwind.stderr.setEncoding('utf8').on('data', (text: string) => {
