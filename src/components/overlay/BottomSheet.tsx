@@ -28,6 +28,8 @@ export interface BottomSheetProps extends Pick<
   footer?: ReactNode;
   /** A fitted sheet scrolls its children. A full sheet leaves scrolling to them, as a list needs. */
   height?: 'fitted' | 'full';
+  /** The height in points, from the top of the window, that the sheet leaves uncovered. */
+  topOffset?: number;
   children: ReactNode;
 }
 
@@ -58,6 +60,7 @@ function SheetPanel({
   headerAction,
   footer,
   height = 'fitted',
+  topOffset,
   onClose,
   children,
 }: Omit<BottomSheetProps, 'visible'>): ReactElement {
@@ -78,7 +81,7 @@ function SheetPanel({
   });
   const panelStyle = {
     flexGrow: height === 'full' ? 1 : 0,
-    marginTop: insets.top + TOP_MARGIN,
+    marginTop: topOffset ?? insets.top + TOP_MARGIN,
     paddingBottom: bottomInset,
     backgroundColor: colors.surface,
     boxShadow: shadows.footer,
