@@ -11,6 +11,7 @@ import {
   type RankedEquation,
 } from './rankEquations.ts';
 import type {NumberFormat, Operand, Table, TableRow} from './types.ts';
+import {findUnitColumns} from './unitCells.ts';
 
 const TOTAL_ROLE_SCORES: Partial<Record<ColumnRole, number>> = {total: 0.5, price: -0.1};
 const WRONG_ROLE_SCORE = -0.6;
@@ -133,5 +134,6 @@ export function analyzeTable(
     totalColumn,
     priceColumn,
     quantityColumn,
+    unitColumns: findUnitColumns(columns, itemRows),
   };
 }

@@ -1,22 +1,29 @@
 import {AMOUNT_SCALE, Decimal, QUANTITY_SCALE, UNIT_PRICE_SCALE} from '../../domain/decimal.ts';
 import {MAX_DESCRIPTION_LENGTH} from '../../domain/limits.ts';
 import type {LineKind} from '../../domain/lineKinds.ts';
+import {isCountUnit, type Unit} from '../../domain/units.ts';
 import {joinWords} from '../layout/buildRows.ts';
 import {locateWords} from '../layout/geometry.ts';
 import type {ExtractedLine} from '../types.ts';
 import {getFieldConfidence} from '../validation/confidence.ts';
-import {isChargeText} from '../vocabulary/rowLabels.ts';
+import {isChargeText, isFreeOfChargeText} from '../vocabulary/rowLabels.ts';
 import {findItemUnit} from './itemUnit.ts';
 import type {Item} from './types.ts';
+
+const MAX_CHARGE_WORD_COUNT = 4;
 
 function formatDecimal(value: number, minScale: number, maxScale: number): string {
   const decimal = new Decimal(value.toFixed(10)).toDecimalPlaces(maxScale);
   return decimal.toFixed(Math.max(minScale, decimal.decimalPlaces()));
 }
 
-function getLineKind(description: string, lineTotal: number): LineKind {
+function getLineKind({descriptionWords}: Item, lineTotal: number, unit: Unit): LineKind {
   if (lineTotal < 0) return 'credit';
-  return isChargeText(description) ? 'charge' : 'product';
+  // Later in a long description, the word qualifies a product: `Lager 24x33cl bottles plus deposit`.
+  const label = joinWords(
+    descriptionWords.length > MAX_CHARGE_WORD_COUNT ? descriptionWords.slice(0, 3) : descriptionWords,
+  );
+  return isCountUnit(unit) && isChargeText(label) && !isFreeOfChargeText(label) ? 'charge' : 'product';
 }
 
 /** `sign` is -1 on a credit note that prints its amounts without a minus sign. */
@@ -28,7 +35,7 @@ export function createLine(item: Item, sign: number, isSumConfirmed: boolean): E
   const fieldConfidence = getFieldConfidence(item, isCertain, isSumConfirmed);
   return {
     rawDescription,
-    kind: getLineKind(rawDescription, lineTotal),
+    kind: getLineKind(item, lineTotal, unit),
     quantity: formatDecimal(quantity, 0, QUANTITY_SCALE),
     unit,
     unitPrice: formatDecimal(unitPrice, AMOUNT_SCALE, UNIT_PRICE_SCALE),

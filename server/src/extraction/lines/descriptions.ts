@@ -104,11 +104,15 @@ function hasItemCode({row}: Fragment, {codeColumn}: DescriptionStyle): boolean {
 
 /** The fragments above the amounts that begin the description, top to bottom. */
 function selectLeadingFragments(
-  {own, above}: FragmentGroup,
+  {amountRow, own, above}: FragmentGroup,
   previous: FragmentGroup | undefined,
   style: DescriptionStyle,
 ): Fragment[] {
   const codeIndex = above.findIndex(fragment => hasItemCode(fragment, style) && isName(fragment));
+  const factorRowAbove = amountRow.rows.find(
+    row => row.top < own.row.top && amountRow.amounts.operands.price?.row === row,
+  );
+  if (factorRowAbove && hasName(own)) return above.filter(({row}) => row.top > factorRowAbove.top).reverse();
   if (codeIndex >= 0 && !hasItemCode(own, style)) return above.slice(0, codeIndex + 1).reverse();
   // When this item and the previous one both end with a row of amounts, the rows between them are this item's.
   const ownsRowsAbove =

@@ -88,7 +88,10 @@ function getOrderCost({quantity, price, total}: Equation): number {
 
 function getDivisorCost({divisor, price, quantity}: Equation): number {
   if (divisor === 1) return 0;
-  const nearbyText = `${price.column?.heading ?? ''} ${price.row.text}`;
+  const nearbyText = `${price.column?.heading ?? ''} ${price.row.words
+    .filter(word => !quantity.token.words.includes(word))
+    .map(word => word.text)
+    .join(' ')}`;
   const isPrinted = new RegExp(String.raw`(?<![\d.,])${divisor}(?![.,]?\d)`).test(
     nearbyText.replace(/(?<=1)[.,'](?=000)/, ''),
   );

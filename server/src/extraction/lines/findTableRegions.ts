@@ -19,7 +19,7 @@ export interface TableRegion {
   equationCount: number;
 }
 
-interface CandidateRow extends TableRow {
+interface CandidateRow extends Pick<TableRow, 'row' | 'operands'> {
   hasAmount: boolean;
   isSummary: boolean;
   equations: Equation[];
@@ -44,7 +44,7 @@ function readCandidateRow(row: Row, format: NumberFormat, hasHeading: boolean): 
       equation.total.value > 0 && equation.divisor === 1 && getEquationCost(equation) <= MAX_SEED_COST,
   );
   const hasAmount = amounts.some(amount => amount.cost <= 1) || equations.length > 0;
-  return {row, operands, isAfterEnd: false, hasAmount, isSummary: isSummaryRow(row), equations};
+  return {row, operands, hasAmount, isSummary: isSummaryRow(row), equations};
 }
 
 function areAligned(first: Equation, second: Equation): boolean {
@@ -121,7 +121,12 @@ function findRegion(rows: CandidateRow[], headingRows: Row[]): TableRegion[] {
   const endIndex = summaryIndex < 0 ? rows.length : summaryIndex;
   // Without a heading, up to two rows above the first amount can hold its description and quantity.
   const startIndex = headingRows.length > 0 ? 0 : Math.max(0, rows.indexOf(firstRow) - 2);
-  const tableRows = rows.map(({row, operands}, index) => ({row, operands, isAfterEnd: index >= endIndex}));
+  const tableRows = rows.map(({row, operands}, index) => ({
+    row,
+    operands,
+    isAfterEnd: index >= endIndex,
+    rereadUnits: [],
+  }));
   const itemCandidates = (seedBlocks.length > 0 ? seedBlocks : [startBlock]).flat();
   const itemRows = tableRows.filter(({row}) => itemCandidates.some(candidate => candidate.row === row));
   return [{headingRows, rows: tableRows.slice(startIndex), itemRows, equationCount: seedRows.length}];

@@ -1,46 +1,18 @@
 import {getDisplayUnit, type Unit} from '../../domain/units.ts';
 import {joinWords} from '../layout/buildRows.ts';
 import {findColumn} from '../layout/columns.ts';
-import {getHeight} from '../layout/geometry.ts';
-import {parseNumber} from '../layout/parseNumber.ts';
+
 import type {Word} from '../layout/types.ts';
 import {getPiece, getPricedContent, readPack, type PrintedPack} from './packSize.ts';
 import type {Equation, Item, Operand, Table} from './types.ts';
-import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume, parseUnit} from './units.ts';
+import {isUnitUnread, listCellUnits} from './unitCells.ts';
+import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume} from './units.ts';
 
 export interface ItemUnit {
   unit: Unit;
   /** False when the unit is inferred and could be wrong. */
   isCertain: boolean;
   pack: PrintedPack | null;
-}
-
-/** In text heights. */
-const MAX_SIZE_GAP = 1.5;
-
-/** The units in cells of their own, right to left. The unit of a pack size or of another quantity is not one. */
-function listCellUnits({table, tableRow: {row}, descriptionWords, amounts}: Item): Unit[] {
-  const belongsToOtherNumber = (word: Word, previousWord: Word | undefined): boolean =>
-    previousWord !== undefined &&
-    word.left - previousWord.right < MAX_SIZE_GAP * getHeight(word) &&
-    /^[\d.,/x]*\d$/i.test(previousWord.text) &&
-    previousWord.text.length < 7 &&
-    (findColumn(table.columns, previousWord)?.role === 'pack' ||
-      !parseNumber(previousWord.text)?.readings.some(({value}) => value === amounts.quantity));
-  return row.words
-    .flatMap((word, index) => {
-      const role = findColumn(table.columns, word)?.role;
-      if (descriptionWords.includes(word) || role === 'tax' || role === 'other') return [];
-      if (role === 'unit')
-        return /^[\d.,]+$/.test(row.words[index - 1]?.text ?? '') ||
-          !belongsToOtherNumber(word, row.words[index - 1])
-          ? (parseUnit(word.text) ?? [])
-          : [];
-      return word.text.length > 1 && !belongsToOtherNumber(word, row.words[index - 1])
-        ? (parseUnit(word.text) ?? [])
-        : [];
-    })
-    .reverse();
 }
 
 /** The unit of weight that the page mentions most. */
@@ -64,7 +36,11 @@ function readItemPack({table, tableRow: {row}, descriptionWords, amounts}: Item)
   const packText = joinWords(packWords)
     .replace(/^(?:\D+ )+/, '')
     .replace(/^(\d+) (?=\d)/, '$1x');
-  return readPack(packText) ?? readPack(joinWords(descriptionWords));
+  // OCR reads `5 l` as 51, and packs of 51 do not occur.
+  const repairedText = table.numberFormat.isOcr
+    ? packText.replace(/^((?:\d+[x×])?\d+(?:[.,]\d+)?)1$/, '$1l')
+    : packText;
+  return readPack(repairedText) ?? readPack(joinWords(descriptionWords));
 }
 
 const findOperandHeadingUnit = (operand: Operand | null | undefined): Unit | null =>
@@ -140,5 +116,9 @@ export function findItemUnit(item: Item): ItemUnit {
     return {unit: getWeightUnit(item.table), isCertain: operands.quantity?.scale === 3, pack: null};
   }
   if (pack && isPieceQuantity(item, pack)) return {unit: 'unit', isCertain: true, pack: getPiece(pack)};
-  return {unit: unit ?? (pack && pack.pieceCount > 1 ? 'case' : 'unit'), isCertain: true, pack};
+  return {
+    unit: unit ?? (pack && pack.pieceCount > 1 ? 'case' : 'unit'),
+    isCertain: unit !== null || !isUnitUnread(item),
+    pack,
+  };
 }

@@ -11,7 +11,7 @@ import type {AmountRow, Item, Operand, Table, TableRow} from './types.ts';
 /** The cost of an equation that takes a number from another row. */
 const NEIGHBOR_COST = 1;
 /** In text heights. */
-const MAX_NEIGHBOR_DISTANCE = 4;
+const MAX_NEIGHBOR_DISTANCE = 5;
 
 /** The readings of the row's cell in the total column. A bare integer counts only beside other numbers. */
 function selectTotals({operands}: TableRow, table: Table): Operand[] {
@@ -46,15 +46,16 @@ function findNeighborEquations(
 ): RankedEquation[] {
   const tableRow = table.rows[index];
   if (!tableRow) return [];
-  const [above, below, secondBelow] = [-1, 1, 2].map(offset => table.rows[index + offset]);
-  return [below, above, below && isFree(below) ? secondBelow : undefined]
-    .filter(neighbor => neighbor !== undefined)
-    .filter(
-      neighbor =>
-        Math.abs(getCenterY(neighbor.row) - getCenterY(tableRow.row)) <
-        MAX_NEIGHBOR_DISTANCE * tableRow.row.textHeight,
-    )
-    .filter(isFree)
+  const takeFreeRows = (rows: TableRow[]): TableRow[] => {
+    const endIndex = rows.findIndex(
+      row =>
+        !isFree(row) ||
+        Math.abs(getCenterY(row.row) - getCenterY(tableRow.row)) >
+          MAX_NEIGHBOR_DISTANCE * tableRow.row.textHeight,
+    );
+    return rows.slice(0, endIndex < 0 ? undefined : endIndex);
+  };
+  return [...takeFreeRows(table.rows.slice(index + 1)), ...takeFreeRows(table.rows.slice(0, index).reverse())]
     .flatMap(neighbor =>
       findRowEquations([neighbor, tableRow], selectTotals(tableRow, table)).map(ranked => ({
         ...ranked,

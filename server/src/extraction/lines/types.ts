@@ -1,3 +1,4 @@
+import type {Unit} from '../../domain/units.ts';
 import type {Column} from '../layout/columns.ts';
 import type {NumberToken} from '../layout/findNumbers.ts';
 import type {NumberReading} from '../layout/parseNumber.ts';
@@ -40,6 +41,8 @@ export interface TableRow {
   operands: Operand[];
   /** The row follows the label that seems to end the table, so only the invoice's sum can admit it. */
   isAfterEnd: boolean;
+  /** From a second recognition of the row's empty unit cells. */
+  rereadUnits: Unit[];
 }
 
 export interface Table {
@@ -51,6 +54,7 @@ export interface Table {
   totalColumn: Column;
   priceColumn: Column | null;
   quantityColumn: Column | null;
+  unitColumns: Column[];
 }
 
 /** How a line's numbers were obtained, from the strongest evidence to the weakest. */

@@ -68,6 +68,19 @@ function dropRepeatedPages(items: Item[]): Item[] {
   );
 }
 
+/** Drops an amount without a price that ends one page and starts the next, whatever its label. */
+function dropCarriedAmounts(items: Item[]): Item[] {
+  const isCarried = (first: Item | undefined, second: Item | undefined): boolean =>
+    first !== undefined &&
+    second !== undefined &&
+    first.table.page !== second.table.page &&
+    first.amounts.lineTotal === second.amounts.lineTotal &&
+    [first, second].every(item => item.amounts.check === 'totalOnly');
+  return items.filter(
+    (item, index) => !isCarried(items[index - 1], item) && !isCarried(item, items[index + 1]),
+  );
+}
+
 function isLikelyLine(item: Item): boolean {
   if (item.tableRow.isAfterEnd) return false;
   // A text layer loses no amounts, so there a blank total means that the item is not billed.
@@ -125,7 +138,7 @@ export function reconcileItems(
   const distinctItems = matchesAny(candidates.filter(isLikelyLine), [...subtotals, ...totals])
     ? candidates
     : dropRepeatedPages(candidates);
-  const items = dropGroupSubtotals(distinctItems);
+  const items = dropGroupSubtotals(dropCarriedAmounts(distinctItems));
   const likelyItems = items.filter(isLikelyLine);
   const alternatives = listAlternatives(items, likelyItems);
   const laterItems = listLaterItems(items, likelyItems);

@@ -8,6 +8,7 @@ import {countNameLetters} from '../lines/descriptionCells.ts';
 import {readOperands, restoreDecimalSeparators} from '../lines/operands.ts';
 import {isSummaryRow} from '../lines/summaryRows.ts';
 import type {Item, Operand, Table, TableRow} from '../lines/types.ts';
+import {isUnitUnread, listCellUnits, parseUnitCell} from '../lines/unitCells.ts';
 import type {PageRegion, TextBox} from '../pages/types.ts';
 import {isNoteText} from '../vocabulary/rowLabels.ts';
 
@@ -25,6 +26,7 @@ const MAX_REGION_COUNT = 120;
 /** In text heights. The narrow crop leaves out neighbouring rows; the wide one tolerates an inexact position. */
 const CROP_HEIGHTS = [0.8, 1.1];
 const CROP_MARGIN = 0.35;
+const MAX_CELL_WIDTH = 10;
 const MIN_READING_SCORE = 0.4;
 const REREAD_COST = 0.2;
 
@@ -85,9 +87,9 @@ function listRequests(table: Table, items: Item[], isSumConfirmed: boolean): Cel
     const item = items.find(candidate => candidate.tableRow === tableRow);
     return item ? !isSettled(item) : !isSumConfirmed && isUnreadRow(tableRow, table, items);
   });
-  return doubtfulRows.flatMap(tableRow =>
-    listNumberColumns(table)
-      .filter(column => column.right - column.left < 10 * tableRow.row.textHeight)
+  const createRequests = (tableRow: TableRow, columns: Column[]): CellRequest[] =>
+    columns
+      .filter(column => column.right - column.left < MAX_CELL_WIDTH * tableRow.row.textHeight)
       .flatMap(column =>
         CROP_HEIGHTS.map(height => ({
           table,
@@ -95,8 +97,13 @@ function listRequests(table: Table, items: Item[], isSumConfirmed: boolean): Cel
           column,
           region: createRegion(table, tableRow.row, column, height),
         })),
-      ),
-  );
+      );
+  return [
+    ...doubtfulRows.flatMap(tableRow => createRequests(tableRow, listNumberColumns(table))),
+    ...items
+      .filter(item => listCellUnits(item).length === 0 && isUnitUnread(item))
+      .flatMap(item => createRequests(item.tableRow, table.unitColumns)),
+  ];
 }
 
 function readCellOperands({table, tableRow, column}: CellRequest, boxes: TextBox[]): Operand[] {
@@ -132,10 +139,20 @@ export async function rereadCells(
   if (requests.length === 0) return null;
   const boxesByRequest = await readRegions(requests.map(request => request.region));
   const addReadings = (tableRow: TableRow): TableRow => {
-    const readings = requests.flatMap((request, index) =>
-      request.tableRow === tableRow ? readCellOperands(request, boxesByRequest[index] ?? []) : [],
+    const cells = requests.flatMap((request, index) =>
+      request.tableRow === tableRow ? {request, boxes: boxesByRequest[index] ?? []} : [],
     );
-    return {...tableRow, operands: mergeReadings([...tableRow.operands, ...readings])};
+    const isUnitCell = ({request}: (typeof cells)[number]): boolean =>
+      request.table.unitColumns.includes(request.column);
+    const readings = cells
+      .filter(cell => !isUnitCell(cell))
+      .flatMap(({request, boxes}) => readCellOperands(request, boxes));
+    const rereadUnits = cells
+      .filter(isUnitCell)
+      .flatMap(({boxes}) => boxes.flatMap(box => parseUnitCell(box.text) ?? []));
+    return readings.length + rereadUnits.length === 0
+      ? tableRow
+      : {...tableRow, operands: mergeReadings([...tableRow.operands, ...readings]), rereadUnits};
   };
   return tables.map(table => ({...table, rows: table.rows.map(addReadings)}));
 }

@@ -34,7 +34,7 @@ export const isNoteText = createTermMatcher(`
 export const isChargeText = createTermMatcher(`
   delivery, carriage, freight, shipping, postage, haulage, handling, surcharge, fee, fees, charge, charges, levy,
   deposit, deposits, crv, small order, minimum order, ^porte, portes, ^transport*, ^trasport*, gastos, envio, recargo,
-  fianza, punto verde, ^envase*, frais, ^port$, livraison, consigne*, cotis*, eco part*, ecotaxe, *pfand*, *fracht*,
+  fianza, punto verde, ^envase*, frais,  livraison, consigne*, cotis*, eco part*, ecotaxe, *pfand*, *fracht*,
   versand*, ^lieferung, anlieferung, lieferkosten, *pauschale, *zuschlag, *gebuhr*, leergut, maut, spese, spedizione,
   cauzion*, contributo, conai, vasilhame, caucao, ^entrega, ^taxa, statiegeld, emballage, *toeslag, *kosten`);
 

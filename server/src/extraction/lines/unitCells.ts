@@ -1,0 +1,93 @@
+import type {Unit} from '../../domain/units.ts';
+import {getFraction} from '../layout/collections.ts';
+import {findColumn, selectWordsInSpan, type Column} from '../layout/columns.ts';
+import {getHeight} from '../layout/geometry.ts';
+import {parseNumber} from '../layout/parseNumber.ts';
+import type {Word} from '../layout/types.ts';
+import type {Item, Table} from './types.ts';
+import {isMassOrVolume, parseUnit} from './units.ts';
+
+/** In text heights. */
+const MAX_SIZE_GAP = 1.5;
+const MISREAD_LITRE_PATTERN = /^[1Ii|!]$/;
+
+export const parseUnitCell = (text: string): Unit | null =>
+  MISREAD_LITRE_PATTERN.test(text) ? 'l' : parseUnit(text);
+
+/** The columns in which most cells are the name of a unit. */
+export function findUnitColumns(columns: Column[], rows: Table['rows']): Column[] {
+  return columns.filter(column => {
+    const cells = rows.map(({row}) => selectWordsInSpan(row, column)).filter(words => words.length > 0);
+    const isUnitCell = ([word, ...others]: Word[]): boolean =>
+      word !== undefined &&
+      others.length === 0 &&
+      (word.text.length > 1 || column.role === 'unit') &&
+      parseUnit(word.text) !== null;
+    return column.role !== 'tax' && column.role !== 'description' && getFraction(cells, isUnitCell) >= 0.5;
+  });
+}
+
+/** True for the unit of a pack size, or of a quantity other than the billed one. */
+function belongsToOtherNumber({table, amounts}: Item, word: Word, previousWord: Word | undefined): boolean {
+  if (!previousWord || word.left - previousWord.right > MAX_SIZE_GAP * getHeight(word)) return false;
+  const role = findColumn(table.columns, previousWord)?.role;
+  if (
+    !/^[\d.,/x×]*\d$/i.test(previousWord.text) ||
+    (role && role !== 'pack' && role !== 'quantity' && role !== 'weight')
+  )
+    return false;
+  if (role === 'pack') return true;
+  const isQuantity = parseNumber(previousWord.text)?.readings.some(({value}) => value === amounts.quantity);
+  return !isQuantity && !(role === 'quantity' && !amounts.operands.quantity);
+}
+
+/** The unit in a word that repeats the billed quantity: `3kg`, or `31` where OCR joined `3 l`. */
+function readJoinedUnit({table, amounts}: Item, word: Word): Unit | null {
+  const number = parseNumber(word.text);
+  if (number?.suffix && number.readings.some(({value}) => value === amounts.quantity))
+    return parseUnit(number.suffix);
+  const isJoinedLitre =
+    word.text.endsWith('1') && parseNumber(word.text.slice(0, -1))?.readings[0].value === amounts.quantity;
+  return table.numberFormat.isOcr && isJoinedLitre && number?.readings[0].value !== amounts.quantity
+    ? 'l'
+    : null;
+}
+
+/** The units that the item's row prints for its billed quantity, right to left. */
+export function listCellUnits(item: Item): Unit[] {
+  const {table, tableRow, descriptionWords, amounts} = item;
+  const {words} = tableRow.row;
+  return words
+    .flatMap((word, index) => {
+      const column = findColumn(table.columns, word);
+      const isInUnitColumn = column !== null && table.unitColumns.includes(column);
+      const isUsed = descriptionWords.includes(word) || amounts.operands.quantity?.token.words.includes(word);
+      if (isUsed || column?.role === 'tax' || column?.role === 'other') return [];
+      if (isInUnitColumn && MISREAD_LITRE_PATTERN.test(word.text)) return 'l';
+      if (/^\d/.test(word.text) && !parseUnit(word.text)) {
+        return isInUnitColumn || column === table.quantityColumn ? (readJoinedUnit(item, word) ?? []) : [];
+      }
+      const isCandidate = isInUnitColumn || column?.role === 'unit' || word.text.length > 1;
+      return isCandidate && !belongsToOtherNumber(item, word, words[index - 1])
+        ? (parseUnit(word.text) ?? [])
+        : [];
+    })
+    .reverse()
+    .concat(tableRow.rereadUnits);
+}
+
+/** True when OCR may have lost the unit: the table bills goods by weight or volume, and names a unit on most rows. */
+export function isUnitUnread({table}: Item): boolean {
+  const rows = table.rows.filter(
+    ({operands, isAfterEnd}) => !isAfterEnd && operands.some(({column}) => column === table.priceColumn),
+  );
+  return (
+    table.numberFormat.isOcr &&
+    table.unitColumns.some(column => {
+      const units = rows.flatMap(({row}) =>
+        selectWordsInSpan(row, column).flatMap(word => parseUnit(word.text) ?? []),
+      );
+      return units.length > 0.7 * rows.length && units.some(isMassOrVolume);
+    })
+  );
+}
