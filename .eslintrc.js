@@ -119,6 +119,7 @@ module.exports = {
       'no-restricted-syntax': ['error', ...HERMES_SYNTAX, browserCheckSyntax],
     }),
     {files: ['*.js'], env: {node: true}},
+    {files: ['src/services/generatedApi.ts'], rules: {'dot-notation': 'off'}},
     {files: ['jest.setup.js'], env: {jest: true}},
     // Playwright's fixture functions receive a callback named `use`, which is not React's.
     {files: ['e2e/**'], rules: {'react-hooks/rules-of-hooks': 'off'}},
