@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Chip} from '../../../components/Chip';
+import type {LineWarning} from '../../../domain';
+import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
+import type {DraftLine} from '../../../features/invoiceDrafts/invoiceDraft';
+import {acceptPack} from '../../../features/invoiceDrafts/lineEdits';
+import {formatPackInput} from '../../../features/invoiceDrafts/lineText';
+import {useFormatters} from '../../../hooks/useFormatters';
+
+interface AcceptPackChipProps {
+  line: DraftLine;
+  warnings: LineWarning[];
+  className?: string;
+  onEdit(edit: LineEdit): void;
+}
+
+/** Offers the printed pack size while the line needs one. */
+export function AcceptPackChip({
+  line,
+  warnings,
+  className = '',
+  onEdit,
+}: AcceptPackChipProps): ReactElement | null {
+  const formatters = useFormatters();
+  const pack = warnings.find(warning => warning.code === 'pack_size_required')?.proposedPack;
+  if (!pack) return null;
+  const packText = formatPackInput(pack, formatters);
+  return (
+    <View className={`flex-row ${className}`}>
+      <Chip
+        isSelected
+        icon="checkmark"
+        label={`Each ${line.unit} holds ${packText}`}
+        onPress={() => onEdit(current => acceptPack(current, pack, packText))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,167 @@
+import {useState, type ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {Chip, ChipRow} from '../../../components/Chip';
+import {DateField} from '../../../components/form/DateField';
+import {DecimalField} from '../../../components/form/DecimalField';
+import {FieldFrame} from '../../../components/form/FieldFrame';
+import {PickerField} from '../../../components/form/PickerField';
+import {SelectField} from '../../../components/form/SelectField';
+import {SwitchRow} from '../../../components/form/SwitchRow';
+import {TextField} from '../../../components/form/TextField';
+import {addDays, MAX_NAME_LENGTH} from '../../../domain';
+import {CURRENCY_OPTIONS} from '../../../features/auth/businessForm';
+import {SupplierPickerSheet} from '../../../features/catalog/SupplierPickerSheet';
+import type {HeaderErrors} from '../../../features/invoiceDrafts/draftErrors';
+import {
+  getSupplierName,
+  type DraftHeader,
+  type HeaderField,
+} from '../../../features/invoiceDrafts/invoiceDraft';
+import {LOW_CONFIDENCE_MESSAGE} from '../reviewMessages';
+
+/** A narrower field wraps to the next row. It grows with the text size. */
+const MIN_FIELD_WIDTH = 150;
+const MIN_AMOUNT_WIDTH = 110;
+
+export interface HeaderFieldsProps {
+  header: DraftHeader;
+  errors: HeaderErrors;
+  today: string;
+  /** The sum of lines and tax, which an empty total becomes. */
+  totalPlaceholder: string;
+  onChange(changes: Partial<DraftHeader>): void;
+  onFieldFocus(field: HeaderField): void;
+}
+
+export function HeaderFields({
+  header,
+  errors,
+  today,
+  totalPlaceholder,
+  onChange,
+  onFieldFocus,
+}: HeaderFieldsProps): ReactElement {
+  const [isSupplierPickerOpen, setIsSupplierPickerOpen] = useState(false);
+  const {fontScale} = useWindowDimensions();
+  const cellStyle = {flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale};
+  const amountCellStyle = {...cellStyle, flexBasis: MIN_AMOUNT_WIDTH * fontScale};
+  const {currency, printedCurrency} = header;
+  const supplierName = getSupplierName(header);
+  const setCurrency = (code: string): void => onChange({currency: code, printedCurrency: null});
+
+  function getWarning(field: HeaderField, value: string | null | undefined): string | undefined {
+    if (!header.lowConfidenceFields.includes(field)) return undefined;
+    return value ? LOW_CONFIDENCE_MESSAGE : 'Not found on the page.';
+  }
+
+  return (
+    <>
+      {printedCurrency !== null && (
+        <FieldFrame
+          label="Currency"
+          error={errors.currency}
+          warning={`The page shows ${printedCurrency}, not ${currency}. Nothing is converted.`}>
+          <ChipRow isWrapping>
+            <Chip isSelected label={`Use ${printedCurrency}`} onPress={() => setCurrency(printedCurrency)} />
+            <Chip label={`Keep ${currency}`} onPress={() => setCurrency(currency)} />
+          </ChipRow>
+        </FieldFrame>
+      )}
+      <PickerField
+        label="Supplier"
+        placeholder="Choose a supplier"
+        valueLabel={supplierName}
+        badge={header.newSupplier && <Badge tone="primary" label="New" />}
+        error={errors.supplier}
+        warning={getWarning('supplier', supplierName)}
+        onPress={() => {
+          onFieldFocus('supplier');
+          setIsSupplierPickerOpen(true);
+        }}
+      />
+      <View className="flex-row flex-wrap gap-2.5">
+        <View style={cellStyle} onTouchStart={() => onFieldFocus('date')}>
+          <DateField
+            label="Date"
+            placeholder="Choose"
+            value={header.date}
+            maximumDate={today}
+            error={errors.date}
+            warning={getWarning('date', header.date)}
+            onChange={date => onChange({date})}
+          />
+          {header.date === null && (
+            <ChipRow isWrapping>
+              <Chip label="Today" onPress={() => onChange({date: today})} />
+              <Chip label="Yesterday" onPress={() => onChange({date: addDays(today, -1)})} />
+            </ChipRow>
+          )}
+        </View>
+        <View style={cellStyle}>
+          <TextField
+            label="Invoice number"
+            kind="reference"
+            placeholder="Optional"
+            value={header.number}
+            maxLength={MAX_NAME_LENGTH}
+            warning={getWarning('number', header.number)}
+            returnKeyType="done"
+            onFocus={() => onFieldFocus('number')}
+            onChangeText={number => onChange({number})}
+          />
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2.5">
+        <View style={amountCellStyle}>
+          <DecimalField
+            isMoney
+            isSigned
+            label="Tax"
+            placeholder="None"
+            value={header.tax}
+            error={errors.tax}
+            onFocus={() => onFieldFocus('total')}
+            onChangeText={tax => onChange({tax})}
+          />
+        </View>
+        <View style={amountCellStyle}>
+          <DecimalField
+            isMoney
+            isSigned
+            label="Total"
+            placeholder={totalPlaceholder}
+            value={header.total}
+            error={errors.total}
+            warning={getWarning('total', header.total)}
+            onFocus={() => onFieldFocus('total')}
+            onChangeText={total => onChange({total})}
+          />
+        </View>
+      </View>
+      {printedCurrency === null && (
+        <SelectField
+          label="Currency"
+          options={CURRENCY_OPTIONS}
+          searchPlaceholder="Search currencies"
+          value={currency}
+          onChange={setCurrency}
+        />
+      )}
+      <View className="-mt-2">
+        <SwitchRow
+          label="Prices include tax"
+          value={header.pricesIncludeTax}
+          onChange={pricesIncludeTax => onChange({pricesIncludeTax})}
+        />
+      </View>
+      <SupplierPickerSheet
+        visible={isSupplierPickerOpen}
+        value={header.supplier?.id}
+        onSelect={supplier => onChange({supplier, newSupplier: null})}
+        onCreate={name => onChange({supplier: null, newSupplier: {name, taxId: header.newSupplier?.taxId}})}
+        onClose={() => setIsSupplierPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,169 @@
+import {useRef, useState, type ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {DecimalField} from '../../../components/form/DecimalField';
+import {SelectField} from '../../../components/form/SelectField';
+import {TextField} from '../../../components/form/TextField';
+import type {FieldHandle} from '../../../components/form/useFieldFocus';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {isCountUnit, LINE_KINDS, MAX_DESCRIPTION_LENGTH, type AmountField} from '../../../domain';
+import {UNIT_OPTIONS} from '../../../features/catalog/unitOptions';
+import {setLineAmount} from '../../../features/invoiceDrafts/draftAmounts';
+import {getDraftLineWarnings} from '../../../features/invoiceDrafts/draftChecks';
+import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
+import type {LineErrors} from '../../../features/invoiceDrafts/draftErrors';
+import type {DraftLine} from '../../../features/invoiceDrafts/invoiceDraft';
+import {
+  setDescription,
+  setDiscount,
+  setKind,
+  setPackText,
+  setUnit,
+} from '../../../features/invoiceDrafts/lineEdits';
+import {formatPackInput, LINE_KIND_LABELS} from '../../../features/invoiceDrafts/lineText';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {describeLineWarning} from '../reviewMessages';
+import {AcceptPackChip} from './AcceptPackChip';
+import {LineProductField} from './LineProductField';
+import {NetPriceNote} from './NetPriceNote';
+
+const KIND_OPTIONS = LINE_KINDS.map(kind => ({value: kind, label: LINE_KIND_LABELS[kind]}));
+/** A narrower field wraps to the next row. It grows with the text size. */
+const MIN_FIELD_WIDTH = 88;
+
+interface LineFieldsProps {
+  line: DraftLine;
+  errors: LineErrors;
+  priceIncreasePct: string | null;
+  onEdit(edit: LineEdit): void;
+}
+
+export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsProps): ReactElement {
+  const formatters = useFormatters();
+  const cellStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+  };
+  const [hasExtraFields, setHasExtraFields] = useState(line.kind !== 'product' || line.discountPct !== '');
+  const quantityRef = useRef<FieldHandle>(null);
+  const unitPriceRef = useRef<FieldHandle>(null);
+  const warnings = getDraftLineWarnings(line);
+
+  function getWarning(field: string): string | undefined {
+    const warning = warnings.find(other => other.field === field);
+    return warning && describeLineWarning(warning, line, formatters).reason;
+  }
+
+  function getAmountProps(field: AmountField) {
+    return {
+      value: line[field],
+      error: errors[field],
+      warning: getWarning(field),
+      onChangeText: (value: string) => onEdit(current => setLineAmount(current, field, value)),
+    };
+  }
+
+  return (
+    <>
+      <TextField
+        label="On the invoice"
+        placeholder="What was delivered"
+        value={line.rawDescription}
+        warning={getWarning('rawDescription')}
+        maxLength={MAX_DESCRIPTION_LENGTH}
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => quantityRef.current?.focus()}
+        onChangeText={text => onEdit(current => setDescription(current, text))}
+      />
+      {line.kind !== 'charge' && <LineProductField line={line} onEdit={onEdit} />}
+      <View className="flex-row flex-wrap gap-2.5">
+        <View style={cellStyle}>
+          <DecimalField
+            ref={quantityRef}
+            label="Quantity"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => unitPriceRef.current?.focus()}
+            {...getAmountProps('quantity')}
+          />
+        </View>
+        <View style={cellStyle}>
+          <SelectField
+            label="Unit"
+            options={UNIT_OPTIONS}
+            value={line.unit}
+            warning={getWarning('unit')}
+            onChange={unit => onEdit(current => setUnit(current, unit))}
+          />
+        </View>
+        {line.kind === 'product' && isCountUnit(line.unit) && (
+          <View style={cellStyle}>
+            <TextField
+              label="Each holds"
+              placeholder="Optional"
+              value={line.packText ?? (line.pack ? formatPackInput(line.pack, formatters) : '')}
+              error={errors.pack}
+              warning={getWarning('packQuantity')}
+              autoCapitalize="none"
+              autoCorrect={false}
+              onChangeText={text => onEdit(current => setPackText(current, text))}
+            />
+          </View>
+        )}
+      </View>
+      <AcceptPackChip line={line} warnings={warnings} className="-my-1" onEdit={onEdit} />
+      <View className="flex-row flex-wrap gap-2.5">
+        <View style={cellStyle}>
+          <DecimalField
+            ref={unitPriceRef}
+            isMoney
+            label="Unit price"
+            returnKeyType="done"
+            {...getAmountProps('unitPrice')}
+          />
+        </View>
+        <View style={cellStyle}>
+          <DecimalField
+            isMoney
+            label="Line total"
+            returnKeyType="done"
+            hint={line.kind === 'credit' ? 'Taken off the invoice.' : undefined}
+            {...getAmountProps('lineTotal')}
+          />
+        </View>
+      </View>
+      <View className="-my-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+        <NetPriceNote line={line} priceIncreasePct={priceIncreasePct} />
+        {!hasExtraFields && (
+          <Button
+            variant="text"
+            size="small"
+            label="Discount, fee or return"
+            onPress={() => setHasExtraFields(true)}
+          />
+        )}
+      </View>
+      {hasExtraFields && (
+        <>
+          <SegmentedControl
+            label="Type of line"
+            options={KIND_OPTIONS}
+            value={line.kind}
+            onChange={kind => onEdit(current => setKind(current, kind))}
+          />
+          <DecimalField
+            label="Discount"
+            suffix="%"
+            placeholder="0"
+            value={line.discountPct}
+            error={errors.discountPct}
+            onChangeText={value => onEdit(current => setDiscount(current, value))}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Chip} from '../../../components/Chip';
+
+interface LineFilterBarProps {
+  lineCount: number;
+  flaggedLineCount: number;
+  isFlaggedOnly: boolean;
+  onFlaggedOnlyChange(isFlaggedOnly: boolean): void;
+  onAddLine(): void;
+}
+
+export function LineFilterBar({
+  lineCount,
+  flaggedLineCount,
+  isFlaggedOnly,
+  onFlaggedOnlyChange,
+  onAddLine,
+}: LineFilterBarProps): ReactElement {
+  return (
+    <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
+      <Chip
+        label={`All ${lineCount}`}
+        isSelected={!isFlaggedOnly}
+        onPress={() => onFlaggedOnlyChange(false)}
+      />
+      {(flaggedLineCount > 0 || isFlaggedOnly) && (
+        <Chip
+          label={`To check ${flaggedLineCount}`}
+          isSelected={isFlaggedOnly}
+          onPress={() => onFlaggedOnlyChange(true)}
+        />
+      )}
+      <Button
+        variant="text"
+        size="small"
+        icon="add"
+        label="Add line"
+        className="ml-auto"
+        onPress={onAddLine}
+      />
+    </View>
+  );
+}

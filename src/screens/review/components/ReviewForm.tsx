@@ -1,0 +1,205 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {HeaderAction} from '../../../components/AppHeader';
+import {DataList} from '../../../components/DataList';
+import {EmptyState} from '../../../components/EmptyState';
+import {Screen} from '../../../components/Screen';
+import {useBusiness} from '../../../features/auth/useBusiness';
+import {checkDraftTotal} from '../../../features/invoiceDrafts/draftAmounts';
+import {getPriceIncreasePct, isLineFlagged} from '../../../features/invoiceDrafts/draftChecks';
+import {editHeader} from '../../../features/invoiceDrafts/draftEdits';
+import {
+  getSupplierName,
+  type DraftLine,
+  type HeaderField,
+  type InvoiceDraft,
+} from '../../../features/invoiceDrafts/invoiceDraft';
+import {useDraftPreview} from '../../../features/invoiceDrafts/useDraftPreview';
+import {getPageSources} from '../../../features/invoicePages/pageSources';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
+import {ScreenHeader} from '../../../navigation/ScreenHeader';
+import {getPageFocus} from '../getPageFocus';
+import {useLineEditor} from '../useLineEditor';
+import type {LoadedReview} from '../useReview';
+import {useReviewSubmission} from '../useReviewSubmission';
+import {useReviewValidation} from '../useReviewValidation';
+import {DifferenceBanner} from './DifferenceBanner';
+import {HeaderCard} from './HeaderCard';
+import {LineCard} from './LineCard';
+import {LineEditorSheet} from './LineEditorSheet';
+import {LineFilterBar} from './LineFilterBar';
+import {PageStrip} from './PageStrip';
+import {DuplicateBanner, ExtractionBanner, SubmissionBanner} from './ReviewBanners';
+import {ConflictSheet, ReviewMenu} from './ReviewSheets';
+import {TotalsFooter} from './TotalsFooter';
+
+const TITLES: Partial<Record<InvoiceDraft['baseStatus'], string>> = {
+  new: 'New invoice',
+  confirmed: 'Edit invoice',
+};
+
+function isHeaderUncertain({header, baseStatus}: InvoiceDraft): boolean {
+  if (baseStatus === 'confirmed') return false;
+  const isIncomplete = [getSupplierName(header), header.number, header.date, header.total].some(
+    value => !value,
+  );
+  return isIncomplete || header.lowConfidenceFields.length > 0 || header.printedCurrency !== null;
+}
+
+function getLineKey(line: DraftLine): string {
+  return line.id;
+}
+
+export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
+  const {draft, invoice, upload, isEdited, editDraft} = review;
+  const {id: invoiceId, header, lines, baseStatus} = draft;
+  const navigation = useNavigation();
+  const {alertThresholdPct} = useBusiness();
+  const {formatAmount} = useFormatters();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const submission = useReviewSubmission(review);
+  const {listRef, today, headerErrors, problem, validate} = useReviewValidation(draft, submission.error);
+  useDraftPreview(draft, editDraft, isEdited && !submission.isSubmitting);
+
+  const [isHeaderExpanded, setIsHeaderExpanded] = useState(
+    isHeaderUncertain(draft) || 'date' in headerErrors,
+  );
+  const [isFlaggedOnly, setIsFlaggedOnly] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [focusedField, setFocusedField] = useState<HeaderField>();
+  const [pageBottom, setPageBottom] = useState<number>();
+  const lineEditor = useLineEditor(review, isFlaggedOnly);
+
+  const sources = useMemo(
+    () => (invoice ? getPageSources(invoice, upload?.args.pages) : []),
+    [invoice, upload],
+  );
+  const openPage = useCallback(
+    (pageNumber: number) => navigation.navigate('PageViewer', {invoiceId, pageNumber}),
+    [navigation, invoiceId],
+  );
+  const selectedField = isHeaderExpanded ? focusedField : undefined;
+  const selectedLine = lineEditor.isOpen || !selectedField ? lineEditor.line : undefined;
+  const pageFocus = getPageFocus(draft, invoice?.fieldLocations ?? {}, {
+    field: selectedField,
+    line: selectedLine,
+  });
+  const totalCheck = checkDraftTotal(draft);
+  const flaggedLines = lines.filter(isLineFlagged);
+  const getIncreasePct = (line: DraftLine): string | null =>
+    getPriceIncreasePct(line, lines, alertThresholdPct);
+
+  function confirmInvoice(): void {
+    const blockingProblem = validate();
+    if (blockingProblem === undefined) submission.submit('confirm');
+    else if (blockingProblem.area === 'header') setIsHeaderExpanded(true);
+    else setIsFlaggedOnly(false);
+  }
+
+  const confirmAction = {
+    label: baseStatus === 'confirmed' ? 'Save' : 'Confirm',
+    isLoading: submission.isSubmitting,
+    onPress: confirmInvoice,
+  };
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenHeader title={TITLES[baseStatus] ?? 'Review invoice'}>
+            <HeaderAction
+              icon="ellipsis-vertical"
+              label="More actions"
+              disabled={submission.isSubmitting}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </ScreenHeader>
+          {invoice && (
+            <PageStrip
+              sources={sources}
+              pages={invoice.pages}
+              {...pageFocus}
+              onOpen={openPage}
+              onBottomChange={setPageBottom}
+            />
+          )}
+        </>
+      }
+      footer={
+        !isKeyboardVisible && (
+          <TotalsFooter draft={draft} totalCheck={totalCheck} problem={problem} action={confirmAction} />
+        )
+      }>
+      <DataList
+        ref={listRef}
+        data={isFlaggedOnly ? flaggedLines : lines}
+        keyExtractor={getLineKey}
+        renderItem={({item}) => (
+          <LineCard
+            line={item}
+            priceIncreasePct={getIncreasePct(item)}
+            onOpen={lineEditor.openLine}
+            onEdit={lineEditor.editLineById}
+          />
+        )}
+        header={
+          <>
+            <SubmissionBanner review={review} submission={submission} />
+            <ExtractionBanner review={review} />
+            <DuplicateBanner duplicate={draft.duplicate} />
+            <HeaderCard
+              header={header}
+              errors={headerErrors}
+              today={today}
+              totalPlaceholder={formatAmount(totalCheck.expectedTotal)}
+              isExpanded={isHeaderExpanded}
+              onExpandedChange={setIsHeaderExpanded}
+              onChange={changes => editDraft(current => editHeader(current, changes))}
+              onFieldFocus={setFocusedField}
+            />
+            <DifferenceBanner review={review} totalCheck={totalCheck} />
+            {lines.length > 0 && (
+              <LineFilterBar
+                lineCount={lines.length}
+                flaggedLineCount={flaggedLines.length}
+                isFlaggedOnly={isFlaggedOnly}
+                onFlaggedOnlyChange={setIsFlaggedOnly}
+                onAddLine={lineEditor.addLine}
+              />
+            )}
+          </>
+        }
+        emptyState={
+          lines.length > 0 ? (
+            <EmptyState
+              isCompact
+              illustration="synced"
+              title="Nothing left to check"
+              secondaryAction={{label: 'Show all lines', onPress: () => setIsFlaggedOnly(false)}}
+            />
+          ) : (
+            <EmptyState
+              isCompact
+              illustration="products"
+              title="What was delivered?"
+              message="Add each line with its quantity and price."
+              secondaryAction={{label: 'Add line', icon: 'add', onPress: lineEditor.addLine}}
+            />
+          )
+        }
+      />
+      <LineEditorSheet
+        editor={lineEditor}
+        priceIncreasePct={lineEditor.line ? getIncreasePct(lineEditor.line) : null}
+        pageBottom={pageBottom}
+      />
+      <ReviewMenu
+        review={review}
+        submission={submission}
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+      <ConflictSheet review={review} submission={submission} />
+    </Screen>
+  );
+}

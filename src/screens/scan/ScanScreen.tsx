@@ -1,0 +1,145 @@
+import {useEffect, useEffectEvent, useRef, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import type {CameraHandle} from '../../device/Device';
+import {useDevice} from '../../device/DeviceContext';
+import {MAX_PAGE_COUNT} from '../../domain';
+import type {LocalPageSource} from '../../features/invoicePages/pageSources';
+import {useIsAppActive} from '../../hooks/useIsAppActive';
+import type {ScreenProps} from '../../navigation/routes';
+import {useLeaveGuard} from '../../navigation/useLeaveGuard';
+import {useQueuedWrite} from '../../sync/useWrite';
+import {formatCount} from '../../utils/formatCount';
+import {CameraNotice} from './components/CameraNotice';
+import {CaptureBar} from './components/CaptureBar';
+import {PageThumbnails} from './components/PageThumbnails';
+import {Viewfinder} from './components/Viewfinder';
+import {describeCameraAccess} from './describeCameraAccess';
+import {useCameraAccess} from './useCameraAccess';
+import {useScanPages} from './useScanPages';
+
+const CAMERA_HINTS = ['Fit the whole page inside the frame', 'Add the next page, or tap Done'];
+
+export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactElement {
+  const {camera, links} = useDevice();
+  const insets = useSafeAreaInsets();
+  const write = useQueuedWrite(route.params?.writeId);
+  const scan = useScanPages(write?.operation === 'uploadInvoice' ? write : undefined);
+  const {pages, problem, task} = scan;
+  const startsWithFiles = route.params?.source === 'files';
+  const [isCameraRequested, setIsCameraRequested] = useState(!startsWithFiles);
+  const {access, reportFailure, retry} = useCameraAccess(isCameraRequested);
+  const isAppActive = useIsAppActive();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const cameraRef = useRef<CameraHandle>(null);
+
+  const newPageCount = pages.filter(page => page.origin === 'temporary').length;
+  const allowLeaving = useLeaveGuard(newPageCount > 0, {
+    title: `Discard ${formatCount(newPageCount, 'page')}?`,
+    message: 'This scan hasn’t been saved yet.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep scanning',
+    isDestructive: true,
+  });
+
+  async function finishScan(sources: LocalPageSource[]): Promise<void> {
+    const invoiceId = await scan.queueUpload(sources);
+    if (invoiceId === undefined) return;
+    allowLeaving();
+    navigation.replace('ReviewInvoice', {invoiceId});
+  }
+
+  const scanPickedFiles = useEffectEvent(async () => {
+    const pickedPages = await scan.pickFiles();
+    if (pickedPages?.length === 0) navigation.goBack();
+    else if (pickedPages) await finishScan(pickedPages);
+  });
+  useEffect(() => {
+    if (startsWithFiles) scanPickedFiles();
+  }, [startsWithFiles]);
+
+  const notice = describeCameraAccess(isCameraRequested ? access : 'notRequested', {
+    pickFiles: scan.pickFiles,
+    openSettings: links.openAppSettings,
+    startCamera() {
+      setIsCameraRequested(true);
+      retry();
+    },
+  });
+  const hasCamera = access === 'granted';
+  const title =
+    pages.length < MAX_PAGE_COUNT
+      ? `Page ${pages.length + 1} of up to ${MAX_PAGE_COUNT}`
+      : `${MAX_PAGE_COUNT} of ${MAX_PAGE_COUNT} pages`;
+
+  return (
+    <View className="flex-1 bg-camera">
+      <View className="flex-1 overflow-hidden">
+        {hasCamera && (
+          <camera.View
+            ref={cameraRef}
+            isActive={isAppActive}
+            isTorchOn={isTorchOn}
+            style={StyleSheet.absoluteFill}
+            onError={reportFailure}
+          />
+        )}
+        <View className={hasCamera ? 'bg-scrim' : ''} style={{paddingTop: insets.top}}>
+          <View className="h-14 flex-row items-center px-1.5">
+            <IconButton icon="close" label="Close" tone="on-fill" size={26} onPress={navigation.goBack} />
+            <Text
+              role="heading"
+              variant="title"
+              tone="on-fill"
+              numberOfLines={1}
+              className="flex-1 text-center">
+              {title}
+            </Text>
+            <View className="w-11">
+              {hasCamera && (
+                <IconButton
+                  icon={isTorchOn ? 'flash' : 'flash-outline'}
+                  label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+                  tone={isTorchOn ? 'warning-line' : 'on-fill'}
+                  onPress={() => setIsTorchOn(!isTorchOn)}
+                />
+              )}
+            </View>
+          </View>
+        </View>
+        {notice ? <CameraNotice {...notice} /> : <Viewfinder />}
+      </View>
+      <View className="gap-3 px-5 pt-2" style={{paddingBottom: insets.bottom + 16}}>
+        {problem && <Banner tone="danger" {...problem} />}
+        {(!notice || pages.length > 0) && (
+          <PageThumbnails
+            pages={pages}
+            hint={notice ? undefined : CAMERA_HINTS[pages.length]}
+            onRemove={scan.removePage}
+          />
+        )}
+        {notice ? (
+          pages.length > 0 && (
+            <Button
+              label={`Done (${pages.length})`}
+              isLoading={task === 'saving'}
+              onPress={() => finishScan(pages)}
+            />
+          )
+        ) : (
+          <CaptureBar
+            task={task}
+            pageCount={pages.length}
+            onCapture={() => scan.takePhoto(cameraRef)}
+            onPickFiles={scan.pickFiles}
+            onDone={() => finishScan(pages)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
