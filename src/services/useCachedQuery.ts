@@ -61,15 +61,15 @@ export function useCachedQuery<Data>(
     if (isActive && !isRecent) dispatch(fetchQuery(query));
   }, [store, dispatch, query, cacheKey, isActive, maxAgeMs]);
 
+  // A request can start and end between two renders, so the next two effects also depend on `entry`.
   useEffect(() => {
     if (isActive && isStale && !isFetching) dispatch(fetchQuery(query));
-  }, [dispatch, query, isActive, isStale, isFetching]);
+  }, [dispatch, query, isActive, isStale, isFetching, entry]);
 
   useEffect(() => {
     if (!isActive || isFetching || pollingIntervalMs === 0) return;
     const timer = setTimeout(() => dispatch(fetchQuery(query)), pollingIntervalMs);
     return () => clearTimeout(timer);
-    // A request can start and end between two renders; `entry` then restarts the timer.
   }, [dispatch, query, isActive, isFetching, pollingIntervalMs, entry]);
 
   const refresh = useCallback(async () => {

@@ -7,15 +7,18 @@ export const MAX_VALUE_BYTES = 1_000_000;
 
 const envelopeSchema = z.object({version: z.number(), value: z.unknown()});
 
-export function countUtf8Bytes(text: string): number {
-  return encodeURIComponent(text).replace(/%../g, '_').length;
+/** An upper bound: a UTF-16 code unit outside ASCII takes at most 3 bytes in UTF-8. */
+export function estimateUtf8Bytes(text: string): number {
+  return text.length + 2 * (text.match(/[\u0080-\uffff]/g)?.length ?? 0);
 }
 
-interface RecordStorageOptions<Value> {
+export interface RecordStorageOptions<Value> {
   storage: KeyValueStorage;
   keyPrefix: string;
   version: number;
   schema: z.ZodType<Value>;
+  /** True for records that can be fetched again. Other invalid records stay in storage, for recovery. */
+  isDisposable?: boolean;
 }
 
 /** Stores each record under its own key, so that size limits and corruption affect one record only. */
@@ -24,7 +27,7 @@ export class RecordStorage<Value> {
 
   constructor(private readonly options: RecordStorageOptions<Value>) {}
 
-  /** Skips records that are invalid or of another version, and leaves them in storage. */
+  /** Skips records that are invalid or of another version. */
   async loadRecords(): Promise<Record<string, Value>> {
     const {storage, keyPrefix} = this.options;
     const keys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
@@ -36,6 +39,7 @@ export class RecordStorage<Value> {
           if (text !== null) records[key.slice(keyPrefix.length)] = this.parseRecord(text);
         } catch (error) {
           logError(`Stored value "${key}" is invalid`, error);
+          if (this.options.isDisposable) await storage.removeItem(key);
         }
       }),
     );
@@ -46,7 +50,7 @@ export class RecordStorage<Value> {
     const {storage, keyPrefix, version} = this.options;
     return this.runInOrder(() => {
       const text = JSON.stringify({version, value});
-      const byteCount = countUtf8Bytes(text);
+      const byteCount = estimateUtf8Bytes(text);
       if (byteCount > MAX_VALUE_BYTES) {
         throw new Error(`byteCount ${byteCount} of "${id}" exceeds MAX_VALUE_BYTES ${MAX_VALUE_BYTES}`);
       }

@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {api} from '../services/api';
 import type {ApiError} from '../services/apiError';
 import type {SliceCodec} from './createPersistConfig';
-import {countUtf8Bytes, MAX_VALUE_BYTES} from './RecordStorage';
+import {estimateUtf8Bytes, MAX_VALUE_BYTES} from './RecordStorage';
 
 /** Increase when a reply changes in a way that screens cannot read from an older entry. */
 export const API_CACHE_VERSION = 1;
@@ -46,7 +46,7 @@ function toStoredEntry(entry: StoredEntry): {storedEntry: StoredEntry; byteCount
     data = {pages: (data as {pages: unknown[]}).pages.slice(0, 1), pageParams: [null]};
   }
   const storedEntry = {endpointName, originalArgs, fulfilledTimeStamp, data};
-  const byteCount = countUtf8Bytes(JSON.stringify(storedEntry));
+  const byteCount = estimateUtf8Bytes(JSON.stringify(storedEntry));
   if (byteCount <= MAX_ENTRY_BYTES || !Array.isArray(data)) return {storedEntry, byteCount};
   const itemCount = Math.floor((data.length * MAX_ENTRY_BYTES) / byteCount);
   return toStoredEntry({...storedEntry, data: data.slice(0, itemCount)});
@@ -104,7 +104,7 @@ export function createApiCacheCodec(): SliceCodec<ApiState, StoredEntry> {
   };
 }
 
-/** Removes the cached data of every business that is not listed. */
+/** Removes the cached data and the drafts of every business that is not listed. */
 export const businessesRetained = createAction<string[]>('apiCache/businessesRetained');
 
 function omitEntries(state: ApiState, keys: string[]): ApiState {

@@ -7,7 +7,6 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {persistReducer} from 'redux-persist';
-import type {z} from 'zod';
 import type {KeyValueStorage} from '../device/Device';
 import {authSlice, authStateSchema} from '../features/auth/authSlice';
 import {draftsCodec, draftsSlice, storedDraftSchema} from '../features/drafts/draftsSlice';
@@ -16,38 +15,30 @@ import {api} from '../services/api';
 import type {ThunkExtra} from '../services/baseApi';
 import {syncSlice} from '../sync/syncSlice';
 import {API_CACHE_VERSION, apiCacheReducer, createApiCacheCodec, storedEntrySchema} from './apiCache';
-import {createPersistConfig, createSingleRecordCodec, type SliceCodec} from './createPersistConfig';
-import {RecordStorage} from './RecordStorage';
+import {createPersistConfig, createSingleRecordCodec} from './createPersistConfig';
 import {getUserKeyPrefix, PREFERENCES_KEY_PREFIX} from './storageKeys';
 
 function createRootReducer(storage: KeyValueStorage, userId: string) {
-  function createConfig<State, Value>(
-    keyPrefix: string,
-    version: number,
-    schema: z.ZodType<Value>,
-    codec: SliceCodec<State, Value>,
-  ) {
-    return createPersistConfig(keyPrefix, new RecordStorage({storage, keyPrefix, version, schema}), codec);
-  }
-
-  const preferencesConfig = createConfig(
-    PREFERENCES_KEY_PREFIX,
-    1,
-    preferencesSchema,
+  const preferencesConfig = createPersistConfig(
+    {storage, keyPrefix: PREFERENCES_KEY_PREFIX, version: 1, schema: preferencesSchema},
     createSingleRecordCodec(),
   );
-  const authConfig = createConfig(
-    getUserKeyPrefix(userId, 'auth'),
-    1,
-    authStateSchema,
+  const authConfig = createPersistConfig(
+    {storage, keyPrefix: getUserKeyPrefix(userId, 'auth'), version: 1, schema: authStateSchema},
     createSingleRecordCodec(),
   );
-  const draftsConfig = createConfig(getUserKeyPrefix(userId, 'drafts'), 1, storedDraftSchema, draftsCodec);
-  const cacheKeyPrefix = getUserKeyPrefix(userId, 'cache');
-  const cacheConfig = createConfig(
-    cacheKeyPrefix,
-    API_CACHE_VERSION,
-    storedEntrySchema,
+  const draftsConfig = createPersistConfig(
+    {storage, keyPrefix: getUserKeyPrefix(userId, 'drafts'), version: 1, schema: storedDraftSchema},
+    draftsCodec,
+  );
+  const cacheConfig = createPersistConfig(
+    {
+      storage,
+      keyPrefix: getUserKeyPrefix(userId, 'cache'),
+      version: API_CACHE_VERSION,
+      schema: storedEntrySchema,
+      isDisposable: true,
+    },
     createApiCacheCodec(),
   );
 

@@ -1,6 +1,6 @@
 import type {PersistConfig, PersistedState} from 'redux-persist';
 import {logError} from '../utils/logError';
-import type {RecordStorage} from './RecordStorage';
+import {RecordStorage, type RecordStorageOptions} from './RecordStorage';
 
 export interface SliceCodec<State, Value> {
   /** A value that is identical (===) to the one last saved is not written again. */
@@ -10,16 +10,17 @@ export interface SliceCodec<State, Value> {
 
 /** A redux-persist config whose storage engine keeps the slice as versioned, validated records. */
 export function createPersistConfig<State, Value>(
-  key: string,
-  recordStorage: RecordStorage<Value>,
+  options: RecordStorageOptions<Value>,
   codec: SliceCodec<State, Value>,
 ): PersistConfig<State> {
+  const key = options.keyPrefix;
+  const recordStorage = new RecordStorage(options);
   const savedRecords = new Map<string, Value>();
 
   async function getStoredState(): Promise<PersistedState> {
     const records = await recordStorage.loadRecords();
     Object.entries(records).forEach(([id, value]) => savedRecords.set(id, value));
-    return {...codec.fromRecords(records), _persist: {version: -1, rehydrated: false}};
+    return {...codec.fromRecords(records), _persist: {version: options.version, rehydrated: false}};
   }
 
   async function saveRecord(id: string, value: Value): Promise<void> {
@@ -48,6 +49,7 @@ export function createPersistConfig<State, Value>(
 
   return {
     key,
+    version: options.version,
     getStoredState,
     serialize: false,
     // 0 disables the rehydration timeout, after which the slice would start empty.

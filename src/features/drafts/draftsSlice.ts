@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
+import {businessesRetained} from '../../store/apiCache';
 import type {SliceCodec} from '../../store/createPersistConfig';
 
 export const storedDraftSchema = z.object({
@@ -34,6 +35,12 @@ export const draftsSlice = createSlice({
       delete state.records[formatDraftKey(action.payload)];
     },
   },
+  extraReducers: builder =>
+    builder.addCase(businessesRetained, (state, {payload: businessIds}) => {
+      for (const [key, draft] of Object.entries(state.records)) {
+        if (!businessIds.includes(draft.businessId)) delete state.records[key];
+      }
+    }),
 });
 
 export const {draftSaved, draftDeleted} = draftsSlice.actions;

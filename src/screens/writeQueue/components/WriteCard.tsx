@@ -70,7 +70,7 @@ export function WriteCard({write, businessName, isSending, isBlocked}: WriteCard
           </Text>
           {isBlocked && (
             <Text variant="detail" weight="600" tone="warning">
-              On hold until you fix a change above
+              On hold for a change above
             </Text>
           )}
         </View>
