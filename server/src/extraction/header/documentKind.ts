@@ -8,7 +8,7 @@ import {findLabelledCells, findTextCells} from './cells/findLabels.ts';
 import {hasAny} from './cells/concepts.ts';
 import type {TextCell} from './cells/types.ts';
 import {getHeight} from '../layout/geometry.ts';
-import {CONFIDENCE, getRelativeY} from './fields.ts';
+import {CONFIDENCE, getRelativeY, sumEvidence} from './fields.ts';
 
 const MAX_TITLE_Y = 0.5;
 const MAX_TITLE_WORD_COUNT = 5;
@@ -114,13 +114,15 @@ export function isInvoice(
   const hasTableHeadings = hasLabel('quantity') && hasLabel('amount', 'total') && hasLabel('price');
   const hasTotal = header.fieldConfidence.total > CONFIDENCE.guessed;
   if (!hasTotal && table.lineCount === 0 && !hasTableHeadings) return false;
-  const evidence = [
-    {isPresent: hasLabel(...PURCHASE_CONCEPTS), score: 1.5},
-    {isPresent: hasTotal, score: hasVerifiedTotal ? 3 : 2},
-    {isPresent: table.verifiedLineCount > 0, score: table.verifiedLineCount >= 2 ? 2 : 1},
-    {isPresent: header.number !== null, score: 1},
-    {isPresent: header.date !== null, score: 0.5},
-    {isPresent: hasTableHeadings, score: 2},
-  ];
-  return evidence.reduce((sum, {isPresent, score}) => sum + (isPresent ? score : 0), 0) >= MIN_EVIDENCE_SCORE;
+  const score = sumEvidence([
+    [hasLabel(...PURCHASE_CONCEPTS), 1.5],
+    [hasTotal, 2],
+    [hasVerifiedTotal, 1],
+    [table.verifiedLineCount > 0, 1],
+    [table.verifiedLineCount > 1, 1],
+    [hasTableHeadings, 2],
+    [header.number !== null, 1],
+    [header.date !== null, 0.5],
+  ]);
+  return score >= MIN_EVIDENCE_SCORE;
 }

@@ -1,5 +1,5 @@
 import {getMedian, locateWords} from '../layout/geometry.ts';
-import type {PageLayout, Word} from '../layout/types.ts';
+import type {Extent, PageLayout, Word} from '../layout/types.ts';
 import type {FieldLocation} from '../types.ts';
 
 export interface FieldReading {
@@ -42,11 +42,21 @@ export function selectBest<Candidate extends {score: number}>(
   return {...best, margin: best.score - (others.find(other => !isSameValue(best, other))?.score ?? 0)};
 }
 
+/** Adds up the weights of the evidence that is present. */
+export function sumEvidence(evidence: [isPresent: boolean, weight: number][]): number {
+  return evidence.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0);
+}
+
 /** 0 at the first row of page and 1 at its last, so that the margins of a photo do not count. */
 export function getRelativeY(page: PageLayout, y: number): number {
   const top = page.rows[0]?.top ?? 0;
   const bottom = Math.max(page.rows.at(-1)?.bottom ?? 0, top + page.height / 2);
   return (y - top) / (bottom - top);
+}
+
+/** A small preference, from 0 to -0.9, for the top of the first page. */
+export function scoreReadingOrder(page: PageLayout, {top}: Extent): number {
+  return -0.6 * getRelativeY(page, top) - (page.pageIndex > 0 ? 0.3 : 0);
 }
 
 /** The height of the page's ordinary text. */

@@ -8,9 +8,10 @@ import {
   CONFIDENCE,
   createReading,
   getBodyTextHeight,
-  getRelativeY,
   isReadReliably,
+  scoreReadingOrder,
   selectBest,
+  sumEvidence,
   type FieldReading,
 } from './fields.ts';
 
@@ -25,6 +26,8 @@ const TITLE_SIZE_RATIO = 1.25;
 const MAX_LENGTH = 32;
 /** In text heights. */
 const MAX_SERIES_GAP = 1.5;
+const MAX_DATE_GAP = 8;
+const INVOICE_SERIES_PATTERN = /^(INV|FAC|FA|RE|RG|FT|CN)[-/ ]?\d/;
 const SERIES_PATTERN = /^[A-Z]{1,4}[-/]?$/;
 
 /** How strongly label announces this document's number; negative when it announces another number. */
@@ -91,10 +94,17 @@ function cleanNumber(text: string, labels: Meaning[]): string {
   return lacksNumberSign ? number.replace(/^[Nn][o°]?(?=\d)/, '') : number;
 }
 
+/** Penalises times, page counts, amounts, very short values and parts of an address. */
 function scoreShape(value: string): number {
   if (value.length > MAX_LENGTH || /@|^\d\d?:\d\d|^\d\d?\/\d\d?$|^\d+[.,]\d{1,2}$/.test(value)) return -5;
   if (value.length <= 2 || /,|\p{L}{9}/u.test(value)) return -1.5;
   return /\p{Ll}{4}/u.test(value) ? -0.5 : 0;
+}
+
+/** The best label counts; a label that announces another number takes a little away. */
+function scoreLabels(labels: Meaning[]): number {
+  const scores = labels.map(scoreLabel);
+  return scores.length > 0 ? Math.max(...scores) + Math.min(0, ...scores) / 4 : 0;
 }
 
 function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
@@ -102,30 +112,27 @@ function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
   const labels = getLabels(labelled);
   const words = [...findSeries(labelled), ...cell.words, ...findContinuation(labelled)];
   const value = cleanNumber(joinWords(words), labels);
-  const labelScores = labels.map(scoreLabel);
+  const labelScore = scoreLabels(labels);
   const repeats = codes.filter(
     other => other !== labelled && other.cell.text === cell.text && value.length > 3,
   );
-  const isDated = cellsAfter
+  const isAccountElsewhere = repeats
+    .flatMap(getLabels)
+    .some(label => hasAny(label, 'customer', 'account', 'delivery'));
+  const isFollowedByDate = cellsAfter
     .slice(0, 2)
-    .some(other => other.kind === 'date' && other.left - cell.right < 8 * getHeight(cell));
-  const prefixScore = /^(INV|FAC|FA|RE|RG|FT|CN)[-/ ]?\d/.test(value) ? 2.5 : 0;
-  const labelScore = labels.length > 0 ? Math.max(...labelScores) + Math.min(0, ...labelScores) / 4 : 0;
-  // A value that is elsewhere called an account or an order is not the document's own number.
-  const isContradicted = repeats.some(other =>
-    getLabels(other).some(label => hasAny(label, 'customer', 'account', 'delivery')),
-  );
-  const isTitle = labelScore > 2 && getHeight(cell) > TITLE_SIZE_RATIO * getBodyTextHeight(page);
-  const repeatScore = isContradicted ? -1 : Math.min(1, repeats.length) * 0.3;
-  const evidence =
-    repeatScore +
-    (isDated ? 0.5 : 0) +
-    (isTitle ? 1 : 0) +
-    prefixScore / 5 -
-    (cell.kind === 'code' ? 0 : 1.5);
-  const positionPenalty = 0.6 * getRelativeY(page, cell.top) + (page.pageIndex > 0 ? 0.3 : 0);
-  const score =
-    (labelScore === 0 ? prefixScore : labelScore) + scoreShape(value) + evidence - positionPenalty;
+    .some(other => other.kind === 'date' && other.left - cell.right < MAX_DATE_GAP * getHeight(cell));
+  const hasInvoiceSeries = INVOICE_SERIES_PATTERN.test(value);
+  const evidence = sumEvidence([
+    [hasInvoiceSeries, 0.5],
+    [hasInvoiceSeries && labelScore === 0, 2.5],
+    [labelScore > 2 && getHeight(cell) > TITLE_SIZE_RATIO * getBodyTextHeight(page), 1],
+    [isFollowedByDate, 0.5],
+    [repeats.length > 0, 0.3],
+    [isAccountElsewhere, -1.3],
+    [cell.kind !== 'code', -1.5],
+  ]);
+  const score = labelScore + scoreShape(value) + evidence + scoreReadingOrder(page, cell);
   return {value, words, page, row: cell.row, score, isRepeated: repeats.length > 0};
 }
 

@@ -7,8 +7,8 @@ import type {LabelledCell} from '../cells/types.ts';
 import {
   CONFIDENCE,
   createReading,
-  getRelativeY,
   isReadReliably,
+  scoreReadingOrder,
   selectBest,
   type FieldReading,
 } from '../fields.ts';
@@ -66,9 +66,7 @@ function scoreCell(labelled: LabelledCell): number {
   const score =
     (hasOwnLabel ? labelScore : (scoreOwner(labelled) ?? labelScore)) ??
     (isDateline ? DATELINE_SCORE : UNLABELLED_SCORE);
-  return (
-    score - 0.6 * getRelativeY(labelled.page, labelled.cell.top) - (labelled.page.pageIndex > 0 ? 0.3 : 0)
-  );
+  return score + scoreReadingOrder(labelled.page, labelled.cell);
 }
 
 /** The date of issue is usually printed with the document's number. */

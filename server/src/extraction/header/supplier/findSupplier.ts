@@ -9,9 +9,10 @@ import {
   selectBest,
   type FieldReading,
 } from '../fields.ts';
-import {FOOTER_START_Y, listDomainKeys, listNameCandidates, type NameCandidate} from './candidates.ts';
-import {areRelatedKeys, getNameKey, listDistinctiveWords} from './names.ts';
+import {listDomainKeys, listNameCandidates, type NameCandidate} from './candidates.ts';
+import {areRelatedKeys, getNameKey, listDistinctiveWords} from './nameKeys.ts';
 import {findLabelledParties} from './partyLabels.ts';
+import {FOOTER_START_Y} from './scoreName.ts';
 import {splitSegments, type Segment} from './segments.ts';
 import {areEqualTaxIds, findSupplierTaxId} from './taxIds.ts';
 
@@ -24,6 +25,7 @@ type KnownSupplier = NonNullable<ExtractionHints['knownSuppliers']>[number] & {k
 
 const KNOWN_NAME_SCORE = 4;
 const LETTERS_PER_MISREADING = 12;
+const MAX_DOUBTFUL_CONFIDENCE = 0.65;
 const MIN_SCORE = 1.2;
 const MIN_CLEAR_SCORE = 3.5;
 const MIN_CLEAR_MARGIN = 1.5;
@@ -97,9 +99,11 @@ function createNameReading(
   const isClear =
     best.score + Math.min(1, best.margin / 3) >= MIN_CLEAR_SCORE && best.margin >= MIN_CLEAR_MARGIN;
   const isReliable = isKnown || isReadReliably(segment.words);
+  // Graded, so that two doubtful readings of one document can be compared.
+  const doubtfulConfidence = Math.min(MAX_DOUBTFUL_CONFIDENCE, CONFIDENCE.guessed + best.score / 25);
   return createReading(
     name,
-    isClear && isReliable ? CONFIDENCE.clear : CONFIDENCE.uncertain,
+    isClear && isReliable ? CONFIDENCE.clear : doubtfulConfidence,
     segment.page,
     segment.words,
   );

@@ -27,42 +27,12 @@ export interface PrintedName {
 const MAX_WORD_COUNT = 8;
 const MAX_PLAIN_WORD_COUNT = 6;
 const MIN_IMPRINT_NAME_LENGTH = 10;
-const MIN_KEY_LENGTH = 3;
-const MIN_PARTIAL_KEY_LENGTH = 5;
+const MIN_NAME_LENGTH = 3;
 /** Ends the name in an imprint. A dash or a comma does so only when an address with a number follows. */
 const PART_SEPARATOR = /\s*[·•●▪|]\s*|\s[-–—]\s(?=.*[\d@])|,\s*(?=\d)|\s?#\s?(?=\d+$)|\s?\((?=[\d\s-]{4})/u;
 
-/** The letters and digits of a name without its legal form, for comparison. */
-export function getNameKey(name: string): string {
-  return normalizeText(name)
-    .replace(LEGAL_FORM_SUFFIX, '')
-    .replace(LEGAL_FORM_PREFIX, '')
-    .replace(/^the /, '')
-    .replace(/[^a-z0-9]/g, '');
-}
-
 export function isLegalForm(text: string): boolean {
   return normalizeText(`name ${text}`).replace(LEGAL_FORM_SUFFIX, '') === 'name ';
-}
-
-/** The keys of the words of name that can identify a business, unlike "and" or "wholesale". */
-export function listDistinctiveWords(name: string): string[] {
-  const keys = normalizeText(name).replace(LEGAL_FORM_SUFFIX, '').split(/[\s-]/).map(getNameKey);
-  return keys.filter(key => key.length >= MIN_PARTIAL_KEY_LENGTH && !SUPPLIER_TRADE.test(key));
-}
-
-/** True when the keys are equal, or one is the start or the end of the other. */
-export function areRelatedKeys(first: string, second: string): boolean {
-  const [shorter, longer] = first.length <= second.length ? [first, second] : [second, first];
-  if (shorter.length < MIN_PARTIAL_KEY_LENGTH) return shorter === longer;
-  return longer.startsWith(shorter) || longer.endsWith(shorter);
-}
-
-/** A short businessName such as "Olive" does not match the supplier "Olive Grove Imports". */
-export function isBusinessName(name: string, businessName = ''): boolean {
-  const [key, businessKey] = [getNameKey(name), getNameKey(businessName)];
-  const lengthRatio = Math.min(key.length, businessKey.length) / Math.max(key.length, businessKey.length);
-  return areRelatedKeys(key, businessKey) && lengthRatio >= 0.5;
 }
 
 /** Removes "Bill to:" or "Name:" from the start of text. A bilingual form prints two such labels. */
@@ -88,6 +58,7 @@ function removeTitle(name: string): string {
   return titleIndex < 0 ? name : words.slice(0, titleIndex).join(' ');
 }
 
+/** The offset after the first legal form and any that directly follow it, as in "Co. Ltd". */
 function findLegalFormEnd(text: string): number | null {
   const matches = [...normalizeText(text).matchAll(LEGAL_FORM_SUFFIX)];
   const lastMatch = matches.reduce<RegExpExecArray | undefined>(
@@ -129,7 +100,7 @@ function isAddressOrContact(name: string): boolean {
   const normalizedName = normalizeText(name);
   const hasNumber = /\d.*\d.*\d|^\d+[a-z]?,? |[ ,]\d+[a-z]?$|\d[.,]\d/.test(normalizedName);
   const isStreet = STREET.test(normalizedName) && /\d/.test(name);
-  const isCountry = normalizedName.replace(COUNTRY, '').length < MIN_KEY_LENGTH;
+  const isCountry = normalizedName.replace(COUNTRY, '').length < MIN_NAME_LENGTH;
   return (
     hasNumber ||
     POSTCODE.test(normalizedName) ||
@@ -153,7 +124,7 @@ export function parseName(printedText: string): PrintedName | null {
     .replace(/,(?=\S)/g, ', ');
   const hasLegalForm = hasSuffix || LEGAL_FORM_PREFIX.test(normalizeText(name));
   const isRejected =
-    name.replace(/\P{L}/gu, '').length < MIN_KEY_LENGTH ||
+    name.replace(/\P{L}/gu, '').length < MIN_NAME_LENGTH ||
     isLegalForm(name) ||
     (!hasSuffix && isAddressOrContact(name)) ||
     (BANK_NAME.test(normalizeText(name)) && !SUPPLIER_TRADE.test(normalizeText(name))) ||

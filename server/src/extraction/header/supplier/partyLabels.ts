@@ -9,7 +9,7 @@ import {
 } from '../../vocabulary/parties.ts';
 import {hasAny, readMeaning} from '../cells/concepts.ts';
 
-import {isBusinessName} from './names.ts';
+import {isBusinessName} from './nameKeys.ts';
 import {listSegmentsBelow, takeParagraph, type Segment} from './segments.ts';
 
 type Party = 'supplier' | 'customer';

@@ -1,5 +1,5 @@
 import type {LabelledCell} from '../cells/types.ts';
-import {isReadReliably, selectBest, CONFIDENCE} from '../fields.ts';
+import {isReadReliably, selectBest, sumEvidence, CONFIDENCE} from '../fields.ts';
 import type {Amount, AmountRole} from './amountRoles.ts';
 import {areEqualCents, createBreakdownFinder, type Breakdown} from './breakdown.ts';
 
@@ -21,6 +21,7 @@ const MIN_SCORE = 2.4;
 const MIN_CLEAR_STRENGTH = 4;
 const MIN_CLEAR_MARGIN = 1;
 const MAX_GROSS_RATIO = 1.3;
+const MIN_SHARE_OF_LINE_SUM = 0.6;
 
 /** The score of an amount whose label does not call it the total. */
 const OTHER_ROLE_SCORES: Partial<Record<AmountRole, number>> = {subtotal: 0.5, payment: 1, other: 0};
@@ -81,17 +82,19 @@ export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandid
     const isRepeated = amounts.some(
       other => other !== amount && other.cents === amount.cents && scoreLabel(other) >= 1,
     );
-    const sumScore = addsToBase(breakdown) ? (amount.cents === largestSumCents ? 3.2 : 2) : breakdown ? 2 : 0;
-    const score =
-      scoreLabel(amount) +
-      sumScore +
-      (addsToBase(breakdown) && breakdown.baseCents === lineSumCents ? 1 : 0) +
-      (isRepeated ? 0.5 : 0) +
-      (0.4 * index) / entries.length -
-      (isBaseOfTotal ? 3 : 0) -
-      (!addsToBase(breakdown) && amounts.some(other => isLargerTotal(other, amount, amounts)) ? 2.2 : 0) -
-      (!breakdown && isAccountBalance(amount, amounts) ? 3 : 0) -
-      (amount.cents < 0.6 * lineSumCents ? 2 : 0);
+    const isSum = addsToBase(breakdown);
+    const evidence = sumEvidence([
+      [breakdown !== null, 2],
+      [isSum && amount.cents === largestSumCents, 1.2],
+      [isSum && breakdown.baseCents === lineSumCents, 1],
+      [isRepeated, 0.5],
+      [isBaseOfTotal, -3],
+      [!isSum && amounts.some(other => isLargerTotal(other, amount, amounts)), -2.2],
+      [!breakdown && isAccountBalance(amount, amounts), -3],
+      [amount.cents < MIN_SHARE_OF_LINE_SUM * lineSumCents, -2],
+    ]);
+    // Between equals, the later amount wins.
+    const score = scoreLabel(amount) + evidence + (0.4 * index) / entries.length;
     return {amount, breakdown, score};
   });
 }
