@@ -1,4 +1,4 @@
-import {createContext, useContext, useMemo} from 'react';
+import {createContext, useCallback, useContext, useMemo} from 'react';
 import {useDevice} from '../device/DeviceContext';
 import {getFormatters, type Formatters} from '../utils/formatters';
 
@@ -15,4 +15,10 @@ export function useFormatters(currency?: string): Formatters {
     const {languageTag, currencyCode} = device.getLocaleSettings();
     return getFormatters(languageTag, currency ?? businessCurrency ?? currencyCode ?? DEFAULT_CURRENCY);
   }, [device, currency, businessCurrency]);
+}
+
+/** For a component that shows amounts in several currencies. */
+export function useCurrencyFormatters(): (currency: string) => Formatters {
+  const device = useDevice();
+  return useCallback(currency => getFormatters(device.getLocaleSettings().languageTag, currency), [device]);
 }

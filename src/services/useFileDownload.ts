@@ -11,16 +11,18 @@ export type DownloadFile = <Name extends QueryOperation>(
   operation: Name,
   args: ScopedArgs<Name>,
   fileName: string,
+  /** Defaults to the active business. */
+  businessId?: string,
 ) => Promise<ApiResult<string>>;
 
 /** Downloads a GET operation's body, such as a page image or a CSV export. `data` is the local URI. */
 export function useFileDownload(): DownloadFile {
   const {session, userId} = useRuntime();
   const {fileStore} = useDevice();
-  const businessId = useBusiness().id;
+  const activeBusinessId = useBusiness().id;
 
   return useCallback(
-    async (operation, args, fileName) => {
+    async (operation, args, fileName, businessId = activeBusinessId) => {
       const {url, params} = buildRequest(operation, args);
       try {
         const accessToken = await session.getAccessToken(userId);
@@ -37,6 +39,6 @@ export function useFileDownload(): DownloadFile {
         return {error: createClientError('download_failed')};
       }
     },
-    [session, userId, fileStore, businessId],
+    [session, userId, fileStore, activeBusinessId],
   );
 }

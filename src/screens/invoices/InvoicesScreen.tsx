@@ -1,11 +1,93 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {HeaderAction} from '../../components/AppHeader';
+import {Banner} from '../../components/Banner';
+import {DataList} from '../../components/DataList';
+import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
+import {GroupHeader} from '../../components/SectionHeader';
+import {ScanButton} from '../../features/invoices/ScanButton';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
+import {getErrorProps} from '../../services/errorMessages';
+import {InvoiceFilterBar} from './components/InvoiceFilterBar';
+import {MonthHeader} from './components/MonthHeader';
+import {SwipeableInvoiceRow} from './components/SwipeableInvoiceRow';
+import type {InvoiceListEntry} from './groupInvoices';
+import {useInvoiceList} from './useInvoiceList';
+import {useInvoiceSelection} from './useInvoiceSelection';
+
+function renderEntry({item}: {item: InvoiceListEntry}): ReactElement {
+  if (item.type === 'invoice') return <SwipeableInvoiceRow invoice={item.invoice} />;
+  if (item.type === 'monthHeader') return <MonthHeader month={item.month} totals={item.totals} />;
+  return <GroupHeader title="Needs attention" />;
+}
 
 export function InvoicesScreen(): ReactElement {
+  const navigation = useNavigation();
+  const {selection, filters, isFiltered, updateSelection, clearSelection} = useInvoiceSelection();
+  const {list, entries, isCacheFallback} = useInvoiceList(filters);
+  const isEmpty = !isFiltered && entries.length === 0 && list.firstPage !== undefined;
+  const openManualEntry = (): void => navigation.navigate('ReviewInvoice');
+
+  const listRef = useRef<FlashListRef<InvoiceListEntry>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filters]);
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      illustration="noResults"
+      title="No invoices match"
+      message="Try another word, or loosen the filters."
+      secondaryAction={{label: 'Show all invoices', onPress: clearSelection}}
+    />
+  ) : (
+    <EmptyState
+      illustration="invoices"
+      title="No invoices yet"
+      message="Every invoice you scan is kept here, ready to search."
+      action={{label: 'Scan an invoice', icon: 'camera', onPress: () => navigation.navigate('Scan')}}
+      secondaryAction={{label: 'Enter one by hand', icon: 'create-outline', onPress: openManualEntry}}
+    />
+  );
+
   return (
-    <Screen header={<ScreenHeader title="Invoices" />} hasTabBar>
-      {null}
+    <Screen
+      hasTabBar
+      header={
+        <ScreenHeader title="Invoices">
+          <HeaderAction icon="add" label="Enter an invoice by hand" onPress={openManualEntry} />
+        </ScreenHeader>
+      }
+      floatingAction={!isEmpty && selection.search === '' && <ScanButton />}>
+      <DataList
+        ref={listRef}
+        data={entries}
+        keyExtractor={entry => entry.key}
+        getItemType={entry => entry.type}
+        renderItem={renderEntry}
+        header={
+          !isEmpty && (
+            <>
+              <InvoiceFilterBar selection={selection} onChange={updateSelection} />
+              {isCacheFallback && (
+                <Banner
+                  tone="neutral"
+                  message="Only invoices saved on this phone"
+                  detail="Older invoices and searching by product need a connection."
+                />
+              )}
+            </>
+          )
+        }
+        emptyState={emptyState}
+        isLoading={list.isLoading}
+        {...getErrorProps(list.error)}
+        onRefresh={list.refresh}
+        onLoadMore={list.loadMore}
+        isLoadingMore={list.isLoadingMore}
+      />
     </Screen>
   );
 }

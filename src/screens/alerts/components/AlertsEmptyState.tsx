@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {EmptyState} from '../../../components/EmptyState';
+import {Decimal} from '../../../domain';
+import {useBusiness} from '../../../features/auth/useBusiness';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {COST_PERIOD_DAY_COUNT, type AlertView} from '../useAlertList';
+
+const FILTERED_TEXTS = {
+  unread: {title: 'You’re all caught up', message: 'You have seen every price rise.'},
+  cost: {
+    title: 'No recent rises',
+    message: `No price has gone up in the last ${COST_PERIOD_DAY_COUNT} days.`,
+  },
+};
+
+interface AlertsEmptyStateProps {
+  view: AlertView;
+  onShowAll(): void;
+}
+
+export function AlertsEmptyState({view, onShowAll}: AlertsEmptyStateProps): ReactElement {
+  const navigation = useNavigation();
+  const {alertThresholdPct} = useBusiness();
+  const {formatNumber} = useFormatters();
+  if (view !== 'all') {
+    return (
+      <EmptyState
+        illustration="alerts"
+        {...FILTERED_TEXTS[view]}
+        secondaryAction={{label: 'Show all alerts', onPress: onShowAll}}
+      />
+    );
+  }
+  const threshold = new Decimal(alertThresholdPct).isZero()
+    ? ''
+    : ` by more than ${formatNumber(alertThresholdPct)}%`;
+  return (
+    <EmptyState
+      illustration="alerts"
+      title="No price rises yet"
+      message={`When a supplier puts a price up${threshold}, you’ll see it here, with what it costs you a month.`}
+      action={{label: 'Scan an invoice', icon: 'camera', onPress: () => navigation.navigate('Scan')}}
+    />
+  );
+}
