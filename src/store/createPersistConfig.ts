@@ -65,5 +65,6 @@ export function createPersistConfig<State, Value>(
 
 /** For a slice that is small enough to be one record. */
 export function createSingleRecordCodec<State>(): SliceCodec<State, State> {
-  return {toRecords: state => ({state}), fromRecords: records => records.state ?? {}};
+  // redux-persist mutates and passes the same object each time, so the record must be a copy.
+  return {toRecords: state => ({state: {...state}}), fromRecords: records => records.state ?? {}};
 }
