@@ -16,7 +16,7 @@ const MAX_LINK_OFFSET = 0.4;
 const LINK_DEVIATION = 0.1;
 /** The detector returns many slightly sloping boxes as level, so a box's own slope counts less than a link's. */
 const BOX_DEVIATION = 0.12;
-const MIN_BOX_LENGTH = 3;
+const MIN_BOX_LENGTH = 2;
 
 /** Links each box to its nearest right neighbour on the same printed row. */
 function linkNeighbors(baselines: Baseline[], field: SlopeField, maxLength: number): RowSegment[] {

@@ -2,6 +2,9 @@ import type {TextBox} from '../pages/types.ts';
 import {getDistance, getMedian, interpolatePoint} from './geometry.ts';
 import type {Rectifier, Word} from './types.ts';
 
+/** A description that fills its field can touch the barcode in the next column. */
+const WORD_PATTERN = /\S*\p{L}(?=\d{12,}(?:\s|$))(?<=\p{L}{2})(?<!(?:^|\s)\p{L}{2})|\S+/gu;
+
 /** Splits `box` at its spaces, and positions each word by its characters. */
 export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
   const {text, characterPositions: positions, characterScores} = box;
@@ -9,7 +12,7 @@ export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
   const pitches = positions.slice(1).map((position, index) => position - (positions[index] ?? 0));
   const halfPitch = (pitches.length > 0 ? getMedian(pitches) : 1) / 2;
   const height = getDistance(topLeft, bottomLeft);
-  return [...text.matchAll(/\S+/g)].map(match => {
+  return [...text.matchAll(WORD_PATTERN)].map(match => {
     const endIndex = match.index + match[0].length;
     const start = Math.max(0, (positions[match.index] ?? 0) - halfPitch);
     const end = Math.min(1, (positions[endIndex - 1] ?? 1) + halfPitch);

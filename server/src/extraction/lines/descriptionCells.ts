@@ -1,7 +1,7 @@
 import {findMaximum, getFraction, sumBy} from '../layout/collections.ts';
 import {findColumn, selectWordsInSpan, type Column, type Span} from '../layout/columns.ts';
 import {getHorizontalOverlap, getWidth} from '../layout/geometry.ts';
-import type {Row, Word} from '../layout/types.ts';
+import type {Phrase, Row, Word} from '../layout/types.ts';
 import {parseUnit} from './units.ts';
 import type {Table} from './types.ts';
 
@@ -15,7 +15,7 @@ export interface DescriptionZone {
   hasLeadingCode: boolean;
 }
 
-const isCode = (text: string): boolean =>
+export const isCode = (text: string): boolean =>
   /^[A-Z#]{0,4}[-./]?\d[\d./-]{2,}[A-Z]?$/i.test(text) && !/^\d+([./]\d+)?[GLK]$/i.test(text);
 const isBarcode = (text: string): boolean => /^\d{8,}$/.test(text);
 
@@ -80,32 +80,33 @@ export function findDescriptionZone(table: Table, itemRows: Row[]): DescriptionZ
   return {...zone, hasLeadingCode: getFraction(firstWords, word => isCode(word.text)) > 0.6};
 }
 
+/** The words of `phrase` from its first to its last word that is in the zone or is part of a name beside it. */
+function selectPhraseWords({words}: Phrase, zone: DescriptionZone): Word[] {
+  const zoneWidth = zone.span.right - zone.span.left;
+  const isInZone = (word: Word): boolean =>
+    getHorizontalOverlap(word, zone.span) > Math.min(getWidth(word), zoneWidth) / 2;
+  if (!words.some(isInZone)) return [];
+  const isIncluded = (word: Word): boolean => {
+    const column = findColumn(zone.otherColumns, word);
+    const isName = /^\P{N}+$/u.test(word.text) && countNameLetters([word]) > 0 && !parseUnit(word.text);
+    return isInZone(word) || !column || (isName && (column.role === null || word.left > zone.span.left));
+  };
+  return words.slice(words.findIndex(isIncluded), words.findLastIndex(isIncluded) + 1);
+}
+
 /** The row's words in the description zone, with the rest of their phrases, less codes and `usedSpans`. */
 export function readDescriptionCell(row: Row, zone: DescriptionZone, usedSpans: Span[]): Word[] {
   const isUsed = (word: Word): boolean =>
     usedSpans.some(span => getHorizontalOverlap(span, word) > 0.3 * getWidth(word));
-  const zoneWords = row.words.filter(
-    word =>
-      getHorizontalOverlap(word, zone.span) > Math.min(getWidth(word), zone.span.right - zone.span.left) / 2,
-  );
-  const phrases = row.phrases.filter(phrase => phrase.words.some(word => zoneWords.includes(word)));
-  const words = phrases
-    .flatMap(phrase => phrase.words)
-    .filter(
-      word =>
-        zoneWords.includes(word) ||
-        !findColumn(zone.otherColumns, word) ||
-        (word.left > zone.span.left && countNameLetters([word]) > 3),
-    )
-    .filter(word => !isUsed(word) && !isBarcode(word.text));
   const isRowNumber = (word: Word): boolean =>
     !zone.isMeasured && /^\d+\.?$/.test(word.text) && row.phrases.some(phrase => phrase.text === word.text);
-  const startIndex = words.findIndex(
-    word =>
-      /[\p{L}\p{N}]/u.test(word.text) &&
-      !/^[x×]$/i.test(word.text) &&
-      !isRowNumber(word) &&
-      !(zone.hasLeadingCode && isCode(word.text)),
-  );
+  const isPrefix = (word: Word): boolean =>
+    /^[^\p{L}\p{N}]+$|^[x×]$/iu.test(word.text) ||
+    isRowNumber(word) ||
+    (zone.hasLeadingCode && isCode(word.text));
+  const words = row.phrases
+    .flatMap(phrase => selectPhraseWords(phrase, zone))
+    .filter(word => !isUsed(word) && !isBarcode(word.text));
+  const startIndex = words.findIndex(word => !isPrefix(word));
   return startIndex < 0 ? [] : words.slice(startIndex);
 }

@@ -1,5 +1,6 @@
 import {joinWords} from '../layout/buildRows.ts';
-import {getCenterY, getMedian} from '../layout/geometry.ts';
+import {getCenterY, getHorizontalOverlap, getMedian} from '../layout/geometry.ts';
+import {classifyHeading} from '../layout/headings.ts';
 import type {Row, Word} from '../layout/types.ts';
 import {isNoteText, isReferenceText} from '../vocabulary/rowLabels.ts';
 import {countNameLetters, readDescriptionCell, type DescriptionZone} from './descriptionCells.ts';
@@ -75,7 +76,7 @@ function readNumberRowFragment({amounts, tableRow}: AmountRow, row: Row, zone: D
   return createFragment(row, countNameLetters(words) < minNameLength ? [] : nameWords);
 }
 
-/** True for a row that no description crosses: a summary, or an item with nothing shipped. */
+/** True for a row that no description crosses: a summary, the rest of the heading, or an item with nothing shipped. */
 function isBoundaryRow({row, operands}: TableRow, table: Table, zone: DescriptionZone): boolean {
   const amountColumns = zone.otherColumns.filter(
     column => column === table.priceColumn || column === table.totalColumn,
@@ -86,7 +87,17 @@ function isBoundaryRow({row, operands}: TableRow, table: Table, zone: Descriptio
       operand.value > 0 &&
       amountColumns.some(column => column === operand.column),
   );
-  return hasAmount || isSummaryRow(row);
+  const hasLabelCell = row.phrases.some(
+    phrase =>
+      phrase.left > zone.span.right &&
+      amountColumns
+        .concat(table.quantityColumn ?? [])
+        .some(column => getHorizontalOverlap(column, phrase) > 0) &&
+      classifyHeading(phrase.text) !== null &&
+      !/\d/.test(phrase.text) &&
+      !parseUnit(phrase.text),
+  );
+  return hasAmount || hasLabelCell || isSummaryRow(row);
 }
 
 export function collectFragmentGroups(

@@ -1,8 +1,8 @@
 import {joinWords} from '../layout/buildRows.ts';
-import {getFraction} from '../layout/collections.ts';
+
 import {selectWordsInSpan, type Column} from '../layout/columns.ts';
 import {getCenterY, getHeight, getMedian, getWidth, mergeExtents} from '../layout/geometry.ts';
-import {findDescriptionZone, type DescriptionZone} from './descriptionCells.ts';
+import {findDescriptionZone, isCode, type DescriptionZone} from './descriptionCells.ts';
 import {
   collectFragmentGroups,
   getPitch,
@@ -98,7 +98,7 @@ function isTight(first: Fragment, second: Fragment, style: DescriptionStyle): bo
 function hasItemCode({row}: Fragment, {codeColumn}: DescriptionStyle): boolean {
   return (
     codeColumn !== undefined &&
-    getFraction(selectWordsInSpan(row, codeColumn), word => /\d/.test(word.text)) > 0.5
+    selectWordsInSpan(row, codeColumn).some(word => isCode(word.text) || /^\d+$/.test(word.text))
   );
 }
 

@@ -58,12 +58,16 @@ function findMultipliedUnit(item: Item, {price, multiplier}: Equation, pack: Pri
   if (pack && pack.pieceCount !== multiplier?.value && getPricedContent(pack) === multiplier?.value) {
     return {unit: getDisplayUnit(pack.unit), isCertain: true, pack: null};
   }
+  const isDivided =
+    pack?.unit === 'unit'
+      ? Number(pack.quantity) === multiplier?.value
+      : (multiplier?.value ?? 1) % (pack?.pieceCount ?? 1) === 0;
   if (!Number.isInteger(item.amounts.quantity))
     return {unit: getWeightUnit(item.table), isCertain: false, pack: null};
   return {
     unit: 'unit',
     isCertain: true,
-    pack: pack && pack.pieceCount === multiplier?.value ? getPiece(pack) : pack,
+    pack: pack && isDivided ? getPiece(pack) : pack,
   };
 }
 
@@ -88,11 +92,17 @@ function findPrintedUnit(item: Item): Unit | null {
 }
 
 /** True when the row prints a count of packs beside the count of their pieces, as in `2 cases, 12 bottles`. */
-function isPieceQuantity({tableRow, amounts}: Item, pack: PrintedPack): boolean {
+function isPieceQuantity({tableRow, amounts, descriptionWords}: Item, pack: PrintedPack): boolean {
+  const pieceCount = pack.unit === 'unit' ? Number(pack.quantity) : pack.pieceCount;
   return (
-    pack.pieceCount > 1 &&
+    pieceCount > 1 &&
     tableRow.operands.some(
-      ({value, column}) => column?.role === 'quantity' && value * pack.pieceCount === amounts.quantity,
+      ({value, column, token}) =>
+        value * pieceCount === amounts.quantity &&
+        [null, 'quantity', 'pack', 'unit'].includes(column?.role ?? null) &&
+        !token.words.some(
+          word => descriptionWords.includes(word) || (word === tableRow.row.words[0] && !column?.role),
+        ),
     )
   );
 }
@@ -115,7 +125,8 @@ export function findItemUnit(item: Item): ItemUnit {
   if (!unit && !Number.isInteger(quantity)) {
     return {unit: getWeightUnit(item.table), isCertain: operands.quantity?.scale === 3, pack: null};
   }
-  if (pack && isPieceQuantity(item, pack)) return {unit: 'unit', isCertain: true, pack: getPiece(pack)};
+  if (pack && unit !== 'case' && isPieceQuantity(item, pack))
+    return {unit: 'unit', isCertain: true, pack: getPiece(pack)};
   return {
     unit: unit ?? (pack && pack.pieceCount > 1 ? 'case' : 'unit'),
     isCertain: unit !== null || !isUnitUnread(item),

@@ -29,16 +29,18 @@ function normalizePackNotation(text: string): string {
 /** The content of one pack as `text` states it: `6x2.5kg`, `4/10 LB`, `24x33cl`, `15 dz`, `(500)`. */
 export function readPack(text: string): PrintedPack | null {
   const notation = normalizePackNotation(text);
-  // Beside a piece count, a measure describes one piece: `12oz cup (500)`.
-  const pack = parsePackSize(notation) ?? parsePackSize(/ \d+ ct\b/.exec(notation)?.[0] ?? '');
+  // Beside a multipack or a count, another measure describes one piece: `35g 4x1kg`, `12oz cup (500)`.
+  const pack =
+    parsePackSize(notation) ?? parsePackSize(/\d+ ?x ?[\d.,]+ ?[a-z]+| \d+ ct\b/.exec(notation)?.[0] ?? '');
   if (!pack) return null;
   const [, leadingCount, trailingCount] =
     /(?<![\d.,])(\d+) ?x ?\d[\d.,x ]*[a-z]|\d ?[a-z]{1,3} ?x ?(\d+)/.exec(notation) ?? [];
   return {...pack, pieceCount: pack.unit === 'unit' ? 1 : Number(leadingCount ?? trailingCount ?? 1)};
 }
 
-/** One piece of a divided pack: 75 cl of `6x75cl`. */
-export function getPiece(pack: PrintedPack): PrintedPack {
+/** One piece of a divided pack: 75 cl of `6x75cl`. Null when the pack states only a count. */
+export function getPiece(pack: PrintedPack): PrintedPack | null {
+  if (pack.unit === 'unit') return null;
   return {
     quantity: new Decimal(pack.quantity).dividedBy(pack.pieceCount).toFixed(),
     unit: pack.unit,

@@ -1,0 +1,49 @@
+import {expect, it} from 'vitest';
+import {readLines} from '../../../test/support/textPages.ts';
+import {readPack} from './packSize.ts';
+
+it.each([
+  ['6x2.5kg', '15', 'kg'],
+  ['4/10 LB', '40', 'lb'],
+  ['2/10#AVG', '20', 'lb'],
+  ['24×33cl', '7920', 'ml'],
+  ['500g x 12', '6000', 'g'],
+  ['4/1 GAL', '4', 'gal'],
+  ['1/15 DZ', '180', 'unit'],
+  ['Eggs 5 dozen', '60', 'unit'],
+  ['10/100CT', '1000', 'unit'],
+  ['12oz hot cup (500)', '500', 'unit'],
+  ['Food box 300 per case', '300', 'unit'],
+  ['Croquettes 35g 4x1kg', '4', 'kg'],
+  ['Coconut milk 4OOML', '400', 'ml'],
+])('reads %s as %s %s', (text, quantity, unit) => {
+  expect(readPack(text)).toMatchObject({quantity, unit});
+});
+
+it.each(['Prawns 16/20', 'Rioja (2019)', 'Fries 10 mm', 'Sack 20x34x47'])('finds no pack in %s', text => {
+  expect(readPack(text)).toBeNull();
+});
+
+it('joins separate pack and size columns', async () => {
+  const [line] = await readLines(`
+    Qty   Description   Pack   Size    Price   Amount
+      2   Passata         12   680G    14.00    28.00`);
+
+  expect(line).toMatchObject({unit: 'case', packQuantity: '8160', packUnit: 'g'});
+});
+
+it('gives the size of one piece when the quantity counts pieces', async () => {
+  const [line] = await readLines(`
+    Description    Cases   Qty   Price   Amount
+    Cava 6x75cl        2    12    9.00   108.00`);
+
+  expect(line).toMatchObject({quantity: '12', unit: 'unit', packQuantity: '750', packUnit: 'ml'});
+});
+
+it('gives no pack size to goods that are billed by weight', async () => {
+  const [line] = await readLines(`
+    Description      Qty   Price   Amount
+    Coffee 6x1kg    6 kg   20.00   120.00`);
+
+  expect(line).toMatchObject({unit: 'kg', packQuantity: null});
+});
