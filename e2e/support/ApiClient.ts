@@ -35,7 +35,8 @@ export class ApiClient {
 
   /** Enters an invoice manually and confirms it. Resolves with {invoice, pricePoints, alerts}. */
   async createConfirmedInvoice(invoice: object) {
-    const {id} = await this.post('/invoices', invoice);
+    const {lines} = await this.post('/invoices/preview', invoice);
+    const {id} = await this.post('/invoices', {...invoice, lines});
     return this.post(`/invoices/${id}/confirm`);
   }
 

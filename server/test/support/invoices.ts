@@ -1,5 +1,6 @@
 import {Decimal} from '../../src/domain/decimal.ts';
 import {getBody} from './clients.ts';
+import {pool} from './testContext.ts';
 
 export function createSupplier(business, fields = {}) {
   return getBody(business.post('/suppliers', {name: 'Greenfield Produce', ...fields}));
@@ -18,12 +19,17 @@ export function buildLine(fields = {}) {
   return {lineTotal: discountFactor.times(line.quantity).times(line.unitPrice).toFixed(2), ...line};
 }
 
-/** A manual invoice in status review, by default from Greenfield Produce with one buildLine(). */
-export function createDraft(business, fields = {}) {
+/** An invoice in status review whose lines count as extracted; by default one buildLine() from Greenfield Produce. */
+export async function createDraft(business, fields = {}) {
   const supplier = 'supplierId' in fields ? {} : {newSupplier: {name: 'Greenfield Produce'}};
-  return getBody(
+  const invoice = await getBody(
     business.post('/invoices', {...supplier, date: '2025-03-01', lines: [buildLine()], ...fields}),
   );
+  await pool.query('UPDATE invoice_lines SET page_number = 1 WHERE business_id = $1 AND invoice_id = $2', [
+    business.id,
+    invoice.id,
+  ]);
+  return getInvoice(business, invoice);
 }
 
 /** Resolves with {invoice, pricePoints, alerts}. */

@@ -50,10 +50,7 @@ export async function saveConfirmedInvoice(
   const errors = getConfirmationErrors(changed, getLocalDate(new Date(), business.timeZone));
   if (errors.length > 0) throw createValidationError(errors);
 
-  // A line that arrives with this request has shown no proposal, so it creates no product unless it names one.
-  const storedLineIds = new Set(stored.lines.map(line => line.id));
-  const resolved = await resolveReferences(client, changed);
-  const matched = await matchInvoice(client, resolved, line => storedLineIds.has(line.id));
+  const matched = await matchInvoice(client, await resolveReferences(client, changed));
   const invoice = await createProposedRecords(client, matched);
   await saveInvoice(client, markConfirmed(invoice, business));
   if (invoice.supplierId)

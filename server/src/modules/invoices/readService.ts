@@ -63,9 +63,8 @@ async function getPreviousPrices(
 async function buildPreview(
   db: Database,
   business: Business,
-  stored: StoredInvoice,
+  invoice: MatchedInvoice,
 ): Promise<InvoicePreview> {
-  const invoice = await matchInvoice(db, stored);
   const previousPrices = await getPreviousPrices(db, business, invoice);
   const newNames = invoice.lines.flatMap(line => line.newProduct?.name ?? []);
   const similarProducts = await selectSimilarProducts(db, business.id, newNames);
@@ -94,7 +93,7 @@ export async function loadInvoice(db: Database, business: Business, id: string):
   const printedCurrency = isConfirmed || extractedCurrency === currency ? null : extractedCurrency;
   return {
     ...stored,
-    ...(await buildPreview(db, business, stored)),
+    ...(await buildPreview(db, business, await matchInvoice(db, stored))),
     currency,
     printedCurrency,
     fieldConfidence: {
@@ -122,5 +121,6 @@ export async function previewInvoice(
 ): Promise<InvoicePreview> {
   const key = {businessId: business.id, invoiceId: draft.id ?? randomUUID()};
   const stored = (await selectStoredInvoice(pool, key)) ?? createEmptyInvoice(key);
-  return buildPreview(pool, business, await resolveReferences(pool, applyChanges(stored, draft)));
+  const changed = await resolveReferences(pool, applyChanges(stored, draft));
+  return buildPreview(pool, business, await matchInvoice(pool, changed, {isPreview: true}));
 }

@@ -121,13 +121,11 @@ describe('products', () => {
     expect(result).toMatchObject({invoice: {lines: [{productId: null, newProduct: null}]}, pricePoints: []});
   });
 
-  it('are not created for a line that first arrives with the confirmation and names none', async () => {
+  it('are not created for a typed line that names none', async () => {
     const business = await createBusiness();
-    const {id, version} = await createDraft(business);
+    const invoice = await updateInvoice(business, await createDraft(business), {lines: [buildLine()]});
 
-    const {pricePoints} = await getBody(
-      business.post(`/invoices/${id}/confirm`, {version, lines: [buildLine()]}),
-    );
+    const {pricePoints} = await getBody(business.post(`/invoices/${invoice.id}/confirm`));
 
     expect(pricePoints).toEqual([]);
   });

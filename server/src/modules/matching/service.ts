@@ -13,6 +13,10 @@ import {findSupplier} from './supplierMatching.ts';
 
 type NamedProduct = LineProduct & {normalizedName: string};
 
+interface MatchOptions {
+  isPreview?: boolean;
+}
+
 async function matchSupplier(db: Database, invoice: StoredInvoice): Promise<MatchedInvoice['supplier']> {
   const {businessId, supplierId, newSupplier} = invoice;
   if (supplierId) return selectSupplierById(db, businessId, supplierId);
@@ -33,9 +37,10 @@ function findReusableProduct(
   );
 }
 
-function addProposals(lines: MatchedLine[], canPropose: (line: MatchedLine) => boolean): MatchedLine[] {
+/** A typed line that is saved without a product is untracked, so outside a preview only extracted lines propose. */
+function addProposals(lines: MatchedLine[], {isPreview}: MatchOptions): MatchedLine[] {
   const needsProposal = (line: MatchedLine): boolean =>
-    line.isProductPending && !line.product && canPropose(line);
+    line.isProductPending && !line.product && (isPreview || line.pageNumber !== null);
   const proposals = lines.some(needsProposal) ? proposeNewProducts(lines) : [];
   return lines.map((line, index) => {
     const newProduct = needsProposal(line) ? (proposals[index] ?? null) : line.newProduct;
@@ -70,7 +75,7 @@ function getNewProductPack(line: MatchedLine, lines: MatchedLine[]): PackSize | 
 export async function matchInvoice(
   db: Database,
   invoice: StoredInvoice,
-  canPropose: (line: MatchedLine) => boolean = () => true,
+  options: MatchOptions = {},
 ): Promise<MatchedInvoice> {
   const {businessId} = invoice;
   const supplier = await matchSupplier(db, invoice);
@@ -90,7 +95,7 @@ export async function matchInvoice(
         line.isProductPending ? getAlias(line)?.product : products.get(line.productId ?? ''),
       ),
     );
-  const proposedLines = addProposals(aliasedLines, canPropose);
+  const proposedLines = addProposals(aliasedLines, options);
   const newNames = proposedLines.flatMap(line => line.newProduct?.name ?? []);
   const namedProducts = await selectProductsByName(db, businessId, newNames);
   const lines = proposedLines
