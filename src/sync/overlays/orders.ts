@@ -1,6 +1,5 @@
 import {estimateOrder, getPriceInUnit} from '../../domain';
 import type {OrderLine, OrderLineInput, OrderSummary, PurchaseOrder} from '../../services/generatedApi';
-import type {Write} from '../writeTypes';
 import {findName, getQueuedTimestamp, type Overlay, type OverlayContext} from './overlay';
 
 function toLine(input: OrderLineInput, order: PurchaseOrder, {products}: OverlayContext): OrderLine {
