@@ -9,6 +9,8 @@ export interface ExtractionRequest {
 export interface ProcessExtractor extends Extractor {
   /** Resolves when the models are loaded. */
   waitUntilReady(): Promise<void>;
+  /** The child's id, or undefined while none is running. */
+  getProcessId(): number | undefined;
 }
 
 const CHILD_ENVIRONMENT = {
@@ -32,6 +34,7 @@ export function createExtractor(reportError: (error: unknown) => void = console.
 
   return {
     waitUntilReady: client.waitUntilReady,
+    getProcessId: client.getProcessId,
     async extractInvoice(files, hints, signal) {
       try {
         return await client.sendRequest({files, hints}, {signal});

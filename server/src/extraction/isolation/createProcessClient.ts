@@ -13,6 +13,8 @@ export interface RequestOptions {
 export interface ProcessClient<Request, Response> {
   /** Starts the child if none is running, and resolves when it accepts requests. */
   waitUntilReady(): Promise<void>;
+  /** Undefined while no child is running. */
+  getProcessId(): number | undefined;
   /** Requests run one at a time. After a crash or a kill, the next request starts a new child. */
   sendRequest(request: Request, options?: RequestOptions): Promise<Response>;
   close(): Promise<void>;
@@ -105,6 +107,7 @@ export function createProcessClient<Request extends Serializable, Response>(
     async waitUntilReady() {
       await enqueueTask(getReadyChild);
     },
+    getProcessId: () => (isRunning(child) ? child.pid : undefined),
     sendRequest: (request, options = {}) =>
       rejectOnAbort(
         enqueueTask(() => runRequest(request, options)),

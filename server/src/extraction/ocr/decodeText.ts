@@ -10,6 +10,8 @@ export interface RecognizedCharacter {
 export interface DecodedCharacter extends RecognizedCharacter {
   /** The highest probability of a space between the previous character and this one. */
   spaceProbability: number;
+  /** The probability of each homoglyph at this character's step. */
+  homoglyphScores: Record<string, number>;
 }
 
 /** A character with the step of the recogniser's output at which it appears. */
@@ -23,13 +25,7 @@ type GetProbability = (character: string, step: number) => number;
 
 /** A faint decimal separator between two digits rarely beats the blank, and losing it multiplies an amount by 100. */
 const MIN_SEPARATOR_PROBABILITY = 0.1;
-const MIN_HOMOGLYPH_PROBABILITY = 0.02;
-/** Each pattern matches a character whose neighbours show that it is its homoglyph. */
-const HOMOGLYPH_RULES = [
-  {pattern: /(?<=\d[.,]?O*)O(?![A-FH-JNP-Z])|(?<![A-Za-z])O(?=[.,]?\d)/g, replacement: '0'},
-  {pattern: /(?<=[A-Z]{2})0(?![\d.,])|(?<![\d.,]O*)0(?=[A-Z]{2})/g, replacement: 'O'},
-  {pattern: /(?<=[a-z]{2})0(?![\d.,])/g, replacement: 'o'},
-];
+const HOMOGLYPHS = ['0', 'O', 'o', 'I', 'l'];
 
 function findBestEmission(characters: string[], steps: number[], getProbability: GetProbability): Emission {
   let best = {character: BLANK, step: 0, score: 0};
@@ -76,21 +72,6 @@ function restoreSeparators(emissions: Emission[], getProbability: GetProbability
   });
 }
 
-function resolveHomoglyphs(emissions: Emission[], getProbability: GetProbability): void {
-  for (const {pattern, replacement} of HOMOGLYPH_RULES) {
-    for (const match of emissions
-      .map(({character}) => character)
-      .join('')
-      .matchAll(pattern)) {
-      const emission = emissions[match.index];
-      const probability = emission ? getProbability(replacement, emission.step) : 0;
-      if (!emission || probability < MIN_HOMOGLYPH_PROBABILITY) continue;
-      emission.character = replacement;
-      emission.score = Math.min(1, emission.score + probability);
-    }
-  }
-}
-
 /** Greedy CTC decoding, without spaces. `probabilities` holds classCount values for each step along the crop. */
 export function decodeText(
   probabilities: Float32Array,
@@ -107,11 +88,13 @@ export function decodeText(
     decodeGreedily([...classIndices.keys()], stepCount, getProbability),
     getProbability,
   );
-  resolveHomoglyphs(emissions, getProbability);
   return emissions.map(({character, step, score}, index) => ({
     character,
     position: (step + 0.5) / stepCount,
     score,
+    homoglyphScores: Object.fromEntries(
+      HOMOGLYPHS.map(homoglyph => [homoglyph, getProbability(homoglyph, step)]),
+    ),
     spaceProbability: findBestEmission(
       [SPACE],
       listSteps(emissions[index - 1]?.step ?? step, step),

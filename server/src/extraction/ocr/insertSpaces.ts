@@ -1,6 +1,6 @@
 import {CHANNEL_COUNT, type RasterImage} from '../pages/rasterImage.ts';
 import {SPACE} from './alphabet.ts';
-import type {DecodedCharacter, RecognizedCharacter} from './decodeText.ts';
+import type {DecodedCharacter} from './decodeText.ts';
 import {getMean, getQuantile} from './statistics.ts';
 
 // The recogniser is trained mostly on Chinese and drops many spaces, even the gap between two table columns. The
@@ -65,7 +65,7 @@ function selectRules(before: string, after: string): SpaceRule[] {
     : WIDE_CHARACTER_RULES;
 }
 
-export function insertSpaces(characters: DecodedCharacter[], crop: RasterImage): RecognizedCharacter[] {
+export function insertSpaces(characters: DecodedCharacter[], crop: RasterImage): DecodedCharacter[] {
   const blankRuns = findBlankRuns(crop);
   const boundaries = characters.slice(1).map(({position, spaceProbability}, index) => {
     const previousPosition = characters[index]?.position ?? 0;
@@ -88,18 +88,19 @@ export function insertSpaces(characters: DecodedCharacter[], crop: RasterImage):
   );
   const text = characters.map(({character}) => character).join('');
 
-  return characters.flatMap(({spaceProbability, ...recognized}, index) => {
+  return characters.flatMap((decoded, index) => {
     const boundary = boundaries[index - 1];
-    if (!boundary) return recognized;
+    if (!boundary) return decoded;
     const rules = selectRules(text.slice(Math.max(0, index - 2), index), text.slice(index, index + 2));
     const isSpace =
       boundary.isCertainSpace ||
       rules.some(
         rule =>
-          boundary.gap - medianGap >= rule.minGap * meanAdvance && spaceProbability >= rule.minProbability,
+          boundary.gap - medianGap >= rule.minGap * meanAdvance &&
+          decoded.spaceProbability >= rule.minProbability,
       );
     return isSpace
-      ? [{character: SPACE, position: recognized.position - boundary.advance / 2, score: 1}, recognized]
-      : recognized;
+      ? [{...decoded, character: SPACE, position: decoded.position - boundary.advance / 2, score: 1}, decoded]
+      : decoded;
   });
 }

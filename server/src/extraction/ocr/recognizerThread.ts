@@ -4,6 +4,7 @@ import type {Alphabet} from './alphabet.ts';
 import {decodeText} from './decodeText.ts';
 import {insertSpaces} from './insertSpaces.ts';
 import {loadModel} from './loadModel.ts';
+import {resolveHomoglyphs} from './resolveHomoglyphs.ts';
 
 export interface RecognizerThreadData {
   model: Uint8Array;
@@ -26,6 +27,6 @@ const {model, alphabet}: RecognizerThreadData = workerData;
 const runRecognizer = await loadModel(model, 1);
 parentPort?.on('message', async (crop: RasterImage) => {
   const probabilities = await runRecognizer(createInput(crop), crop.width, crop.height);
-  parentPort?.postMessage(insertSpaces(decodeText(probabilities, alphabet), crop));
+  parentPort?.postMessage(resolveHomoglyphs(insertSpaces(decodeText(probabilities, alphabet), crop)));
 });
 parentPort?.postMessage('ready');

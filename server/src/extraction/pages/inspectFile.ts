@@ -10,7 +10,7 @@ export type FileInspection =
   | {status: 'ok'; mimeType: SupportedMimeType; pageCount: number}
   | {status: 'rejected'; reason: FileRejectionReason};
 
-const PDF_TIMEOUT_MS = 5000;
+const PDF_TIMEOUT_MS = 10_000;
 
 // PDF.js parses synchronously and without a memory limit, so it runs in a child process, started on first use.
 const pdfInspector = createProcessClient<Uint8Array, FileInspection>(

@@ -1,6 +1,8 @@
 import {createRequire} from 'node:module';
 import path from 'node:path';
 import {getDocument, VerbosityLevel, type PDFDocumentProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+// PDF.js would otherwise load its parser during the first document, and within that document's timeout.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {MAX_IMAGE_PIXELS} from '../../domain/limits.ts';
 import {DocumentError} from '../DocumentError.ts';
 
