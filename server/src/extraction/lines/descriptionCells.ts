@@ -2,6 +2,7 @@ import {findMaximum, getFraction, sumBy} from '../layout/collections.ts';
 import {findColumn, selectWordsInSpan, type Column, type Span} from '../layout/columns.ts';
 import {getHorizontalOverlap, getWidth} from '../layout/geometry.ts';
 import type {Phrase, Row, Word} from '../layout/types.ts';
+import {isPricingWord} from '../vocabulary/rowLabels.ts';
 import {parseUnit} from './units.ts';
 import type {Table} from './types.ts';
 
@@ -22,7 +23,10 @@ const isBarcode = (text: string): boolean => /^\d{8,}$/.test(text);
 /** The count of letters in words that could belong to a product's name. */
 export function countNameLetters(words: readonly Word[]): number {
   const nameWords = words.filter(
-    word => /\p{L}{3}/u.test(word.text) && !(word.text.length <= 3 && parseUnit(word.text)),
+    word =>
+      /\p{L}{3}/u.test(word.text) &&
+      !(word.text.length <= 3 && parseUnit(word.text)) &&
+      !isPricingWord(word.text),
   );
   return sumBy(nameWords, word => word.text.replace(/\P{L}/gu, '').length);
 }
@@ -50,10 +54,9 @@ function findDescriptionColumns(table: Table, rows: Row[]): Column[] {
   const isNameColumn = (column: Column): boolean =>
     column.role === 'description' &&
     Math.abs(table.columns.indexOf(column) - table.columns.indexOf(mainColumn)) === 1 &&
-    getFraction(rows, row =>
-      selectWordsInSpan(row, column)
-        .slice(0, 1)
-        .some(word => /^\P{N}{3,}$/u.test(word.text)),
+    getFraction(
+      rows.flatMap(row => selectWordsInSpan(row, column).slice(0, 1)),
+      word => /^\P{N}{3,}$/u.test(word.text),
     ) > 0.6;
   return textColumns.filter(column => column === mainColumn || isNameColumn(column));
 }

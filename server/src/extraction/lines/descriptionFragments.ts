@@ -32,14 +32,24 @@ const MIN_FACTOR_ROW_NAME_LENGTH = 6;
 /** A short label with a colon, a date, a long number, or a rule. */
 const NOTE_PATTERN = /^\W*\p{L}[\p{L} .]{0,15}:|\d{1,2}[./-]\d{1,2}[./-]\d{2}|\d{8}|^[^\p{L}\p{N}]+$/u;
 
+/** `2 cases`, `Units 1`. */
+const isCountText = (words: Word[]): boolean =>
+  words.some(word => /^\d+$/.test(word.text)) &&
+  words.every(word => /^\d+$/.test(word.text) || parseUnit(word.text));
+
 export const hasName = ({words}: Fragment): boolean =>
-  countNameLetters(words) > 0 && !isReferenceText(joinWords(words));
+  countNameLetters(words) > 0 && !isReferenceText(joinWords(words)) && !isCountText(words);
 export const getPitch = (first: Fragment, second: Fragment): number =>
   Math.abs(first.centerY - second.centerY);
 
 export function isNote({words}: Fragment): boolean {
   const text = joinWords(words);
-  return isNoteText(text) || isReferenceText(text) || NOTE_PATTERN.test(text);
+  return (
+    isNoteText(text) ||
+    (isCountText(words) && /^\D/.test(text)) ||
+    isReferenceText(text) ||
+    NOTE_PATTERN.test(text)
+  );
 }
 
 function createFragment(row: Row, words: Word[]): Fragment {

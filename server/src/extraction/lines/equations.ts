@@ -108,6 +108,9 @@ export function listVariantOperands({multiplier, adjustment}: Variant): Operand[
   return [...(multiplier?.operand ? [multiplier.operand] : []), ...(adjustment?.operands ?? [])];
 }
 
+/** With a price of 0 or a bare 1, almost any formula holds. */
+const isTrivial = ({value, scale}: Operand): boolean => value === 0 || (value === 1 && scale === 0);
+
 function solveFactors(factors: Factors, variants: Variant[]): Equation[] {
   const equations: Equation[] = [];
   for (const variant of variants) {
@@ -138,7 +141,7 @@ export function findEquations(operands: Operand[], totals: Operand[], packMultip
         factors
           .filter(price => areDistinct(price, quantity))
           .flatMap(price =>
-            solveFactors({quantity, price, total}, price.value > 0 ? variants : [PLAIN_VARIANT]),
+            solveFactors({quantity, price, total}, isTrivial(price) ? [PLAIN_VARIANT] : variants),
           ),
       );
   });

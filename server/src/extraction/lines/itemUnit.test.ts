@@ -77,3 +77,12 @@ it('adds loose pieces to full cases', async () => {
 
   expect(lines).toEqual(['Cola | 2 case x 12.00 = 24.00', 'Gin | 1.5 case x 90.00 = 135.00']);
 });
+
+it('bills a weighed pack by its weight when the row also prints the price of the pack', async () => {
+  const lines = await readLineSummaries(`
+    Artikel        Einh.   Preis   Inhalt   Kollipreis   Menge   Gesamt
+    Milch          KT      0,990       12        11,88       2    23,76
+    Rinderhüfte    KG     14,990    2,346        35,17       1    35,17`);
+
+  expect(lines).toEqual(['Milch | 2 case x 11.88 = 23.76', 'Rinderhüfte | 2.346 kg x 14.99 = 35.17']);
+});

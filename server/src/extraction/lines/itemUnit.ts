@@ -4,7 +4,7 @@ import {findColumn} from '../layout/columns.ts';
 
 import type {Word} from '../layout/types.ts';
 import {getPiece, getPricedContent, readPack, type PrintedPack} from './packSize.ts';
-import type {Equation, Item, Operand, Table} from './types.ts';
+import type {Equation, Item, Operand} from './types.ts';
 import {isUnitUnread, listCellUnits} from './unitCells.ts';
 import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume} from './units.ts';
 
@@ -15,11 +15,14 @@ export interface ItemUnit {
   pack: PrintedPack | null;
 }
 
-/** The unit of weight that the page mentions most. */
-function getWeightUnit({page}: Table): Unit {
-  const text = page.rows.map(row => row.text).join(' ');
-  const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
-  return countMatches(/(?<![a-z])lbs?\b|\d#/gi) > countMatches(/(?<![a-z])kgs?\b/gi) ? 'lb' : 'kg';
+/** For a weight without a unit: the one that the page mentions most. */
+function inferWeightUnit({table, amounts}: Item): ItemUnit {
+  const text = table.page.rows.map(row => row.text).join(' ');
+  const [poundCount = 0, kilogramCount = 0] = [/(?<![a-z])lbs?\b|\d#/gi, /(?<![a-z])kgs?\b/gi].map(
+    pattern => text.match(pattern)?.length ?? 0,
+  );
+  const isCertain = poundCount !== kilogramCount || amounts.operands.quantity?.scale === 3;
+  return {unit: poundCount > kilogramCount ? 'lb' : 'kg', isCertain, pack: null};
 }
 
 function readItemPack({table, tableRow: {row}, descriptionWords, amounts}: Item): PrintedPack | null {
@@ -62,8 +65,7 @@ function findMultipliedUnit(item: Item, {price, multiplier}: Equation, pack: Pri
     pack?.unit === 'unit'
       ? Number(pack.quantity) === multiplier?.value
       : (multiplier?.value ?? 1) % (pack?.pieceCount ?? 1) === 0;
-  if (!Number.isInteger(item.amounts.quantity))
-    return {unit: getWeightUnit(item.table), isCertain: false, pack: null};
+  if (!Number.isInteger(item.amounts.quantity)) return inferWeightUnit(item);
   return {
     unit: 'unit',
     isCertain: true,
@@ -86,7 +88,7 @@ function findPrintedUnit(item: Item): Unit | null {
   // Beside a catch weight, the row also prints the unit in which the goods were ordered.
   const isCatchWeight =
     quantityColumn?.role === 'weight' && (isFractional || quantityColumn !== table.quantityColumn);
-  if (isCatchWeight) return units.find(isMassOrVolume) ?? getWeightUnit(table);
+  if (isCatchWeight) return units.find(isMassOrVolume) ?? inferWeightUnit(item).unit;
   if (!isFractional) return units[0] ?? null;
   return units.find(isMassOrVolume) ?? (Number.isInteger(amounts.quantity * 4) ? (units[0] ?? null) : null);
 }
@@ -108,23 +110,21 @@ function isPieceQuantity({tableRow, amounts, descriptionWords}: Item, pack: Prin
 }
 
 export function findItemUnit(item: Item): ItemUnit {
-  const {quantity, equation, operands} = item.amounts;
+  const {quantity, equation, packCount} = item.amounts;
   const pack = readItemPack(item);
-  if (equation?.multiplier) {
-    const multiplied = findMultipliedUnit(item, equation, pack);
-    if (quantity !== equation.quantity.value) return multiplied;
-    const content = equation.multiplier.value * Number(multiplied.pack?.quantity ?? 1);
+  if (packCount !== null) {
+    const piece = pack && pack.pieceCount > 1 ? getPiece(pack) : pack?.unit === 'unit' ? null : pack;
+    const content = (packCount * Number(piece?.quantity ?? 1)).toFixed(4);
     return {
-      ...multiplied,
       unit: 'case',
-      pack: {quantity: content.toFixed(4), unit: multiplied.pack?.unit ?? multiplied.unit, pieceCount: 1},
+      isCertain: true,
+      pack: {quantity: content, unit: piece?.unit ?? 'unit', pieceCount: packCount},
     };
   }
+  if (equation?.multiplier) return findMultipliedUnit(item, equation, pack);
   const unit = findPrintedUnit(item);
   if (unit && isMassOrVolume(unit)) return {unit, isCertain: true, pack: null};
-  if (!unit && !Number.isInteger(quantity)) {
-    return {unit: getWeightUnit(item.table), isCertain: operands.quantity?.scale === 3, pack: null};
-  }
+  if (!unit && !Number.isInteger(quantity)) return inferWeightUnit(item);
   if (pack && unit !== 'case' && isPieceQuantity(item, pack))
     return {unit: 'unit', isCertain: true, pack: getPiece(pack)};
   return {

@@ -1,5 +1,6 @@
 import {findMinimum} from '../layout/collections.ts';
 import {getHorizontalOverlap} from '../layout/geometry.ts';
+import {classifyHeading} from '../layout/headings.ts';
 import {isFreeOfChargeText} from '../vocabulary/rowLabels.ts';
 import {findCellOperand} from './analyzeTable.ts';
 import {areDistinct, computeTotal, listVariants} from './equations.ts';
@@ -32,6 +33,7 @@ function createAmounts(
     lineTotal: isNegative ? -values.total : values.total,
     operands: {quantity, price, total},
     equation: null,
+    packCount: null,
     alternative: null,
   };
 }
@@ -50,7 +52,7 @@ function getDiscountPct(
 }
 
 /** Restates any formula as quantity × unitPrice × (1 − discountPct / 100). */
-export function convertEquation({equation, cost}: RankedEquation): LineAmounts {
+export function convertEquation({equation, cost, packCount}: RankedEquation): LineAmounts {
   const {quantity, price, total, multiplier, divisor, adjustment} = equation;
   const discountPct = getDiscountPct(quantity.value, price.value, equation);
   const printed = {quantity: quantity.value * (multiplier?.value ?? 1), unitPrice: price.value / divisor};
@@ -62,7 +64,11 @@ export function convertEquation({equation, cost}: RankedEquation): LineAmounts {
     : {quantity: quantity.value, unitPrice: total.value / quantity.value};
   const values = {...factors, total: total.value, discountPct: isRestatable ? discountPct : 0};
   const check = cost <= MAX_USUAL_COST ? 'equation' : 'unusualEquation';
-  return {...createAmounts(check, values, {quantity, price, total}), equation};
+  return {
+    ...createAmounts(check, values, {quantity, price, total}),
+    equation,
+    packCount: packCount ?? (isRestatable ? null : (multiplier?.value ?? null)),
+  };
 }
 
 function listDiscountVariants({operands}: TableRow): ReturnType<typeof listVariants> {
@@ -169,6 +175,15 @@ function reconcileQuantity(derived: LineAmounts, quantity: Operand | undefined):
   return {...derived, check: 'unusualEquation', equation};
 }
 
+/** The count in `Qty 2` or `Cases 1 Units 0` on the row under a receipt's item. */
+function findLabelledCount(tableRow: TableRow, table: Table): Operand | undefined {
+  const nextRow = table.rows[table.rows.indexOf(tableRow) + 1];
+  const label = nextRow?.row.words[0]?.text ?? '';
+  if (!nextRow || classifyHeading(label) !== 'quantity' || nextRow.operands.some(isAmountOperand))
+    return undefined;
+  return nextRow.operands.find(({value}) => value > 0 && value <= MAX_DERIVED_QUANTITY);
+}
+
 function findFactorCells(
   tableRow: TableRow,
   table: Table,
@@ -189,7 +204,7 @@ function findFactorCells(
     ({token}) => token.words[0] === tableRow.row.words[0] && LEADING_COUNT_PATTERN.test(tableRow.row.text),
   );
   return {
-    quantity: leadingCount ?? (isInName ? undefined : quantityCell),
+    quantity: leadingCount ?? (isInName ? undefined : quantityCell) ?? findLabelledCount(tableRow, table),
     price: isPrice ? priceCell : undefined,
   };
 }

@@ -1,16 +1,18 @@
 import {findMinimum} from '../layout/collections.ts';
 import type {Row} from '../layout/types.ts';
 import {getEquationCost} from './equationCost.ts';
-import {findEquations} from './equations.ts';
+import {areDistinct, findEquations} from './equations.ts';
+import {isAmountOperand} from './operands.ts';
 import {listPackMultipliers} from './packSize.ts';
 import type {Equation, Operand, TableRow} from './types.ts';
-import {findHeadingUnit} from './units.ts';
+import {findHeadingUnit, parseUnit} from './units.ts';
 
 export interface RankedEquation {
   equation: Equation;
   cost: number;
   /** The row beside the total's that supplies a factor. */
   neighbor?: Row;
+  packCount?: number;
 }
 
 /** The cost reduction when every other row uses the same columns. */
@@ -69,6 +71,29 @@ function getColumnKeys({quantity, price, total, adjustment, multiplier, divisor}
   ];
 }
 
+/**
+ * A cash-and-carry row prints price × content = pack price, and pack price × count = total. A weighed pack is billed by
+ * its weight; for a counted pack, the content is kept as `packCount`.
+ */
+function expandPackPrice(ranked: RankedEquation, candidates: RankedEquation[]): RankedEquation {
+  const {quantity, price, total} = ranked.equation;
+  const expansions = candidates.filter(
+    ({equation}) =>
+      equation.quantity === quantity &&
+      equation.total === total &&
+      equation.multiplier?.operand &&
+      isAmountOperand(equation.price) &&
+      [equation.price, equation.multiplier.operand].every(operand => areDistinct(operand, price)) &&
+      Math.abs(equation.multiplier.value * equation.price.value - price.value) <
+        0.0101 * Math.max(1, equation.multiplier.value / 2),
+  );
+  const expansion = findMinimum(expansions, ({cost}) => cost)?.equation;
+  if (!expansion?.multiplier || ranked.equation.multiplier) return ranked;
+  const isWeighed = price.row.words.some(word => ['kg', 'lb'].includes(parseUnit(word.text) ?? ''));
+  if (Number.isInteger(expansion.multiplier.value)) return {...ranked, packCount: expansion.multiplier.value};
+  return isWeighed ? {...ranked, equation: expansion} : ranked;
+}
+
 /** Returns a function that picks a row's equation, preferring the columns and formulas that also fit other rows. */
 export function createEquationSelector(
   equationsByRow: RankedEquation[][],
@@ -93,6 +118,6 @@ export function createEquationSelector(
       cost: ranked.cost - SUPPORT_WEIGHT * getSupport(ranked.equation),
     }));
     const best = findMinimum(supported, candidate => candidate.cost);
-    return best && best.cost <= MAX_EQUATION_COST ? best : undefined;
+    return best && best.cost <= MAX_EQUATION_COST ? expandPackPrice(best, candidates) : undefined;
   };
 }

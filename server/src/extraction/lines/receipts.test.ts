@@ -186,3 +186,16 @@ it('goes on after an intermediate subtotal', async () => {
     'BUTTER | 1 unit x 2.70 = 2.70',
   ]);
 });
+
+it('takes a labelled count from the row under the total', async () => {
+  const lines = await readLineSummaries(`
+    CHICKEN WINGS
+      76069501234         $178.40
+      CASES 2 UNITS 0
+    SOY OIL
+      76069505555          $31.50
+      UNITS 1
+    SUBTOTAL              $209.90`);
+
+  expect(lines).toEqual(['CHICKEN WINGS | 2 unit x 89.20 = 178.40', 'SOY OIL | 1 unit x 31.50 = 31.50']);
+});

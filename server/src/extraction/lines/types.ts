@@ -78,6 +78,8 @@ export interface LineAmounts {
   /** Null for a value that is not printed or was not read. */
   operands: {quantity: Operand | null; price: Operand | null; total: Operand | null};
   equation: Equation | null;
+  /** The pieces in one of `quantity`, when the row's arithmetic shows it. */
+  packCount: number | null;
   /** A second interpretation, which applies if the invoice's sum confirms it. */
   alternative: LineAmounts | null;
 }

@@ -42,3 +42,7 @@ export const isChargeText = createTermMatcher(`
 export const isFreeOfChargeText = createTermMatcher(`
   ^free$, ^foc$, free of charge, no charge, ^n c$, gratis, gratuit*, offert*, omaggio, sconto merce, sin cargo,
   ^s c$, regalo, kostenlos, ^o b$, ohne berechnung, ^oferta$`);
+
+/** A word of `2 each for 1.49` or `1.99 EUR/kg`. */
+export const isPricingWord = createTermMatcher(`
+  ^for$, ^per$, ^each$, ^eur$, ^euro$, ^gbp$, ^usd$, ^chf$, ^eur kg$, ^chf kg$, ^eur stk$, ^net kg$`);
