@@ -298,6 +298,7 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           limit: queryArg.limit,
           unread: queryArg.unread,
+          createdAfter: queryArg.createdAfter,
           sort: queryArg.sort,
         },
       }),
@@ -771,6 +772,8 @@ export type ListAlertsApiArg = {
   limit?: number;
   /** true lists only unread alerts. */
   unread?: 'true' | 'false';
+  /** Lists only alerts with a later createdAt. */
+  createdAfter?: string;
   /** date (the default) is newest first. cost is by monthlyCost, over the alerts of the last 90 days. */
   sort?: 'date' | 'cost';
   businessId: string;

@@ -93,6 +93,14 @@ describe('listing alerts', () => {
     expect(await listProductNames()).toEqual(['Cream', 'Milk', 'Eggs']);
   });
 
+  it.each(['date', 'cost'])('lists only alerts created after createdAfter, with sort=%s', async sort => {
+    const {createAlert, listProductNames} = await createAlertFixture();
+    const {createdAt} = await createAlert('Butter');
+    await createAlert('Lemons', {daysAgo: 10});
+
+    expect(await listProductNames({sort, createdAfter: createdAt})).toEqual(['Lemons']);
+  });
+
   it('orders by monthly cost, with other currencies last', async () => {
     const {createAlert, listProductNames} = await createAlertFixture();
     await createAlert('Milk', {quantity: '9'});

@@ -16,6 +16,7 @@ import type {PriceAlert, UnreadSummary} from './schemas.ts';
 
 interface PageOptions<SortKey> {
   isUnreadOnly: boolean;
+  createdAfter?: string;
   limit: number;
   after: SortKey | null;
 }
@@ -117,16 +118,17 @@ export function selectLatestAlert(
 export function selectAlertsByDate(
   db: Database,
   business: Business,
-  {isUnreadOnly, limit, after}: PageOptions<DateSortKey>,
+  {isUnreadOnly, createdAfter, limit, after}: PageOptions<DateSortKey>,
 ): Promise<PriceAlert[]> {
   return queryRows(
     db,
     buildAlertQuery(
       `${BUSINESS_ALERTS} AND (NOT $3 OR NOT read) AND ($4::date IS NULL OR (date, id) < ($4, $5))
+         AND ($7::timestamptz IS NULL OR created_at > $7)
        ORDER BY date DESC, id DESC LIMIT $6`,
       'a.date DESC, a.id DESC',
     ),
-    [...getBusinessValues(business), isUnreadOnly, after?.[0], after?.[1], limit + 1],
+    [...getBusinessValues(business), isUnreadOnly, after?.[0], after?.[1], limit + 1, createdAfter],
   );
 }
 
@@ -134,14 +136,15 @@ export function selectAlertsByDate(
 export function selectAlertsByCost(
   db: Database,
   business: Business,
-  {isUnreadOnly, limit, after}: PageOptions<CostSortKey>,
+  {isUnreadOnly, createdAfter, limit, after}: PageOptions<CostSortKey>,
 ): Promise<PriceAlert[]> {
   return queryRows(
     db,
     buildAlertQuery(
       `WITH recent AS MATERIALIZED (
          SELECT a.*, ${MONTHLY_COST} AS cost
-         FROM (${BUSINESS_ALERTS} AND date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT read)) a)
+         FROM (${BUSINESS_ALERTS} AND date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT read)
+           AND ($9::timestamptz IS NULL OR created_at > $9)) a)
        SELECT * FROM recent
        WHERE $4::text IS NULL OR (currency = $8, currency, cost, id) < ($4 = $8, $4, $5, $6)
        ORDER BY currency = $8 DESC, currency DESC, cost DESC, id DESC LIMIT $7`,
@@ -155,6 +158,7 @@ export function selectAlertsByCost(
       after?.[2],
       limit + 1,
       business.currency,
+      createdAfter,
     ],
   );
 }

@@ -73,8 +73,14 @@ export const priceAlertPageSchema = z
 export type PriceAlertPage = z.infer<typeof priceAlertPageSchema>;
 export type UnreadSummary = Pick<PriceAlertPage, 'unreadAlertCount' | 'latestUnreadCreatedAt'>;
 
+export const instantSchema = z.iso
+  .datetime()
+  .max(MAX_INSTANT_LENGTH)
+  .refine(instant => instant >= '1900', 'expected an instant from 1900');
+
 export const alertListQuerySchema = pageQuerySchema.extend({
   unread: booleanQuerySchema.optional().describe('true lists only unread alerts.'),
+  createdAfter: instantSchema.optional().describe('Lists only alerts with a later createdAt.'),
   sort: z
     .enum(['date', 'cost'])
     .optional()
@@ -85,11 +91,6 @@ export const alertListQuerySchema = pageQuerySchema.extend({
 export type AlertListQuery = z.infer<typeof alertListQuerySchema>;
 
 export const alertUpdateSchema = z.object({read: z.boolean()}).meta({id: 'PriceAlertUpdate'});
-
-export const instantSchema = z.iso
-  .datetime()
-  .max(MAX_INSTANT_LENGTH)
-  .refine(instant => instant >= '1900', 'expected an instant from 1900');
 
 export const markAllReadSchema = z
   .object({createdUntil: instantSchema.describe('Alerts created after this instant stay unread.')})

@@ -23,14 +23,14 @@ async function getAlertPage(
   {pool, business}: BusinessScope,
   query: AlertListQuery,
 ): Promise<Page<PriceAlert>> {
-  const {sort, cursor, limit, unread: isUnreadOnly = false} = query;
+  const {sort, cursor, limit, createdAfter, unread: isUnreadOnly = false} = query;
   if (sort === 'cost') {
     const after = decodeCursor(cursor, costSortKeySchema);
-    const rows = await selectAlertsByCost(pool, business, {isUnreadOnly, limit, after});
+    const rows = await selectAlertsByCost(pool, business, {isUnreadOnly, createdAfter, limit, after});
     return createPage(rows, limit, alert => [alert.currency, alert.monthlyCost, alert.id]);
   }
   const after = decodeCursor(cursor, dateSortKeySchema);
-  const rows = await selectAlertsByDate(pool, business, {isUnreadOnly, limit, after});
+  const rows = await selectAlertsByDate(pool, business, {isUnreadOnly, createdAfter, limit, after});
   return createPage(rows, limit, alert => [alert.date, alert.id]);
 }
 
