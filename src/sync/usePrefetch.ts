@@ -1,7 +1,7 @@
-import {format, parseISO, startOfMonth, subMonths} from 'date-fns';
 import {useEffect, useRef} from 'react';
 import {getLocalDate} from '../domain';
 import {useBusiness} from '../features/auth/useBusiness';
+import {DEFAULT_REPORT_PERIOD, getDateRange} from '../features/periods/period';
 import {
   describeListQuery,
   describeOperationQuery,
@@ -12,17 +12,18 @@ import {useAppSelector, useAppStore} from '../store/hooks';
 
 /** After the first run, a burst of writes causes one prefetch, and the visible screen fetches first. */
 const REPEAT_DELAY_MS = 3000;
-const DEFAULT_REPORT_MONTH_COUNT = 6;
 
 /** What is available offline before the user has opened it. Each must have the arguments that its screen uses. */
 function listPrefetchQueries(businessId: string, today: string): CachedQuery[] {
-  const from = format(startOfMonth(subMonths(parseISO(today), DEFAULT_REPORT_MONTH_COUNT - 1)), 'yyyy-MM-dd');
   return [
     describeOperationQuery('getHome', businessId, {}),
     describeListQuery('pagedList', 'listInvoices', businessId, {}),
     describeListQuery('pagedList', 'listAlerts', businessId, {}),
     describeListQuery('pagedList', 'listOrders', businessId, {}),
-    describeOperationQuery('getReport', businessId, {group: 'month', from}),
+    describeOperationQuery('getReport', businessId, {
+      group: 'month',
+      ...getDateRange(DEFAULT_REPORT_PERIOD, today),
+    }),
     describeListQuery('fullList', 'listSuppliers', businessId, {}),
     describeListQuery('fullList', 'listCategories', businessId, {}),
     describeListQuery('fullList', 'listProducts', businessId, {}),

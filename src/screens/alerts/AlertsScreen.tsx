@@ -4,13 +4,14 @@ import {Chip, ChipRow} from '../../components/Chip';
 import {DataList} from '../../components/DataList';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {QUANTITY_WINDOW_DAYS} from '../../domain';
 import {useOpenAlert} from '../../features/alerts/useOpenAlert';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
 import {getErrorProps} from '../../services/errorMessages';
 import {AlertCard} from './components/AlertCard';
 import {AlertsEmptyState} from './components/AlertsEmptyState';
 import {AlertsSkeleton} from './components/AlertsSkeleton';
-import {COST_PERIOD_DAY_COUNT, useAlertList, type AlertView} from './useAlertList';
+import {useAlertList, type AlertView} from './useAlertList';
 
 export function AlertsScreen(): ReactElement {
   const [view, setView] = useState<AlertView>('all');
@@ -30,7 +31,7 @@ export function AlertsScreen(): ReactElement {
       </ChipRow>
       {view === 'cost' && alerts.length > 0 && (
         <Text variant="detail" tone="muted">
-          The last {COST_PERIOD_DAY_COUNT} days, by what each rise costs you a month.
+          The last {QUANTITY_WINDOW_DAYS} days, by what each rise costs you a month.
         </Text>
       )}
     </>

@@ -1,6 +1,6 @@
 import {useCallback, useMemo} from 'react';
 import {useToast} from '../../components/overlay/ToastContext';
-import {addDays, Decimal} from '../../domain';
+import {addDays, Decimal, QUANTITY_WINDOW_DAYS} from '../../domain';
 import {useBusiness} from '../../features/auth/useBusiness';
 import {useToday} from '../../hooks/useToday';
 import {getErrorMessage} from '../../services/errorMessages';
@@ -10,7 +10,6 @@ import {alertOverlay, overlayUnreadCount} from '../../sync/overlays/alerts';
 import {overlayRecords} from '../../sync/overlays/overlay';
 import {useWrite} from '../../sync/useWrite';
 
-export const COST_PERIOD_DAY_COUNT = 90;
 const VIEW_FILTERS = {all: {}, unread: {unread: 'true'}, cost: {sort: 'cost'}} as const;
 
 export type AlertView = keyof typeof VIEW_FILTERS;
@@ -38,7 +37,7 @@ export function useAlertList(view: AlertView): AlertList {
   const {currency} = useBusiness();
   const submitWrite = useWrite();
   const showToast = useToast();
-  const costStartDate = addDays(useToday(), -COST_PERIOD_DAY_COUNT);
+  const costStartDate = addDays(useToday(), -QUANTITY_WINDOW_DAYS);
   const matchesFilters = useCallback(
     (alert: PriceAlert) => view !== 'cost' || (alert.monthlyCost !== null && alert.date > costStartDate),
     [view, costStartDate],

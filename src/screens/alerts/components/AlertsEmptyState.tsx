@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {EmptyState} from '../../../components/EmptyState';
-import {Decimal} from '../../../domain';
+import {Decimal, QUANTITY_WINDOW_DAYS} from '../../../domain';
 import {useBusiness} from '../../../features/auth/useBusiness';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {COST_PERIOD_DAY_COUNT, type AlertView} from '../useAlertList';
+import type {AlertView} from '../useAlertList';
 
 const FILTERED_TEXTS = {
   unread: {title: 'You’re all caught up', message: 'You have seen every price rise.'},
   cost: {
     title: 'No recent rises',
-    message: `No price has gone up in the last ${COST_PERIOD_DAY_COUNT} days.`,
+    message: `No price has gone up in the last ${QUANTITY_WINDOW_DAYS} days.`,
   },
 };
 

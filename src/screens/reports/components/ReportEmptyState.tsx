@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {EmptyState} from '../../../components/EmptyState';
+import type {ReportSelection} from '../useReportSelection';
+
+const NO_FILTERS = {
+  period: 'allTime',
+  supplierId: undefined,
+  currency: undefined,
+  drillDown: undefined,
+} as const;
+
+interface ReportEmptyStateProps {
+  selection: ReportSelection;
+  onChange(changes: Partial<ReportSelection>): void;
+}
+
+export function ReportEmptyState({selection, onChange}: ReportEmptyStateProps): ReactElement {
+  const navigation = useNavigation();
+  const isFiltered =
+    selection.period !== 'allTime' ||
+    Boolean(selection.supplierId ?? selection.currency ?? selection.drillDown);
+  return (
+    <EmptyState
+      illustration="reports"
+      title="No confirmed invoices in this period"
+      message="Each invoice you confirm shows where your money goes."
+      action={{label: 'Scan an invoice', icon: 'camera', onPress: () => navigation.navigate('Scan')}}
+      secondaryAction={
+        isFiltered ? {label: 'Show all spend', onPress: () => onChange(NO_FILTERS)} : undefined
+      }
+    />
+  );
+}
