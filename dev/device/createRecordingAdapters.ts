@@ -14,6 +14,7 @@ export interface RecordingAdapters extends Pick<
 /** The stub adapters that only read and write StubState. The browser preview and Jest share them. */
 export function createRecordingAdapters({getState, setState}: StubStateStore): RecordingAdapters {
   const pressListeners = new Set<(data: NotificationData) => void>();
+  let undeliveredPress: NotificationData | null = null;
 
   function createPermissionMethods(key: 'cameraPermission' | 'notificationPermission'): PermissionMethods {
     return {
@@ -57,6 +58,8 @@ export function createRecordingAdapters({getState, setState}: StubStateStore): R
       cancelAllNotifications: async () => setState({notifications: []}),
       subscribeToPresses(listener) {
         pressListeners.add(listener);
+        if (undeliveredPress) listener(undeliveredPress);
+        undeliveredPress = null;
         return () => pressListeners.delete(listener);
       },
     },
@@ -64,6 +67,7 @@ export function createRecordingAdapters({getState, setState}: StubStateStore): R
       const notification = getState().notifications.find(({id}) => id === notificationId);
       if (!notification) throw new Error(`No notification with id ${notificationId} is displayed`);
       setState({notifications: getNotificationsExcept(notificationId)});
+      if (pressListeners.size === 0) undeliveredPress = notification.data;
       pressListeners.forEach(listener => listener(notification.data));
     },
   };

@@ -7,6 +7,7 @@ import type {Runtime} from './startRuntime';
 export async function clearCachedData(device: Device, userId: string): Promise<void> {
   await Promise.all([
     deleteKeysWithPrefix(device.storage, getUserKeyPrefix(userId, 'cache')),
+    deleteKeysWithPrefix(device.storage, getUserKeyPrefix(userId, 'notifications')),
     device.fileStore.clearDownloads(),
     device.notifications.cancelAllNotifications(),
   ]);

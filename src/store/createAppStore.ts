@@ -10,6 +10,7 @@ import {persistReducer} from 'redux-persist';
 import type {KeyValueStorage} from '../device/Device';
 import {authSlice, authStateSchema} from '../features/auth/authSlice';
 import {draftsCodec, draftsSlice, storedDraftSchema} from '../features/drafts/draftsSlice';
+import {notificationsSlice, notificationsStateSchema} from '../features/notifications/notificationsSlice';
 import {preferencesSchema, preferencesSlice} from '../features/preferences/preferencesSlice';
 import {api} from '../services/api';
 import type {ThunkExtra} from '../services/baseApi';
@@ -31,6 +32,16 @@ function createRootReducer(storage: KeyValueStorage, userId: string) {
     {storage, keyPrefix: getUserKeyPrefix(userId, 'drafts'), version: 1, schema: storedDraftSchema},
     draftsCodec,
   );
+  const notificationsConfig = createPersistConfig(
+    {
+      storage,
+      keyPrefix: getUserKeyPrefix(userId, 'notifications'),
+      version: 1,
+      schema: notificationsStateSchema,
+      isDisposable: true,
+    },
+    createSingleRecordCodec(),
+  );
   const cacheConfig = createPersistConfig(
     {
       storage,
@@ -46,6 +57,7 @@ function createRootReducer(storage: KeyValueStorage, userId: string) {
     preferences: persistReducer(preferencesConfig, preferencesSlice.reducer),
     auth: persistReducer(authConfig, authSlice.reducer),
     drafts: persistReducer(draftsConfig, draftsSlice.reducer),
+    notifications: persistReducer(notificationsConfig, notificationsSlice.reducer),
     api: persistReducer({...cacheConfig, whitelist: ['queries']}, apiCacheReducer),
     // The write queue persists itself, because a write must be in storage before it is sent.
     sync: syncSlice.reducer,
