@@ -1,5 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import type {StubDevice} from '../dev/device/createStubDevice';
+import {createStubDevice, type StubDevice} from '../dev/device/createStubDevice';
 import {createAccount, createBusiness, createFixture} from '../jest/fixtures';
 import {renderApp} from '../jest/renderApp';
 import {seedWrites} from '../jest/seedWrites';
@@ -151,4 +151,18 @@ describe('businesses', () => {
       screen.getByLabelText('Harbour Café, switch business', {includeHiddenElements: true}),
     ).toBeOnTheScreen();
   });
+});
+
+it('offers Retry when the stored queue cannot be read at launch', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const device = createStubDevice();
+  const getAllKeys = jest
+    .spyOn(device.storage, 'getAllKeys')
+    .mockRejectedValue(new Error('storage is locked'));
+  const {user} = await renderApp({device});
+  getAllKeys.mockRestore();
+
+  await user.press(screen.getByRole('button', {name: 'Retry'}));
+
+  expect(await screen.findByRole('tab', {name: 'Home'})).toBeOnTheScreen();
 });

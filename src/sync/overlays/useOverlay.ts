@@ -43,6 +43,8 @@ function useOverlaidRecord<Value extends {id: string}>(
     () => overlayRecord(createOverlay(context), id, cached, writes),
     [createOverlay, context, id, cached, writes],
   );
+  // The reply to an earlier write must not bring back a record that has since been deleted.
+  if (query.error?.code === 'not_found') return query;
   return {...query, data, isLoading: query.isLoading && data === undefined};
 }
 
