@@ -1,6 +1,7 @@
+import {joinWords} from '../layout/buildRows.ts';
 import {getCenterX, getHeight} from '../layout/geometry.ts';
 import type {Row, Word} from '../layout/types.ts';
-import {areAdjacent, joinWords, splitRuns} from './cells/buildCells.ts';
+import {areAdjacent, splitRuns} from './cells/buildCells.ts';
 import {hasAny, readMeaning, type Meaning} from './cells/concepts.ts';
 import {getLabels} from './cells/findLabels.ts';
 import type {LabelledCell} from './cells/types.ts';
@@ -43,7 +44,7 @@ function scoreLabel(label: Meaning): number {
   if (hasAny(label, 'order')) return numberScore - 0.4 - unknownPenalty;
   if (isInvoice) return (hasAny(label, 'creditNote') ? 5 : 4.2) + numberScore - unknownPenalty;
   if (hasAny(label, 'receipt', 'document')) return 3 + numberScore - unknownPenalty;
-  if (hasAny(label, 'deliveryNote')) return 2.4 + numberScore / 2 - unknownPenalty;
+  if (hasAny(label, 'deliveryNote')) return 2.2 + numberScore / 2 - unknownPenalty;
   if (hasAny(label, 'number')) return 3.6 - 3 * unknownPenalty;
   return hasAny(label, 'reference') ? 2.2 - 2 * unknownPenalty : 0;
 }

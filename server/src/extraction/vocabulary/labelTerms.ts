@@ -87,7 +87,7 @@ export const LABEL_TERMS = {
     precedent, alter, ruckstand, precedente, vorig, vorige`,
   carried: `carried, brought, forward, fwd, b/f, c/f, continued, page total, suma y sigue, suma anterior, report, a reporter,
     ubertrag, riporto, a riportare, a transportar, transportado, over te brengen`,
-  payment: `paid, payment, payments, cash, tendered, tender, card, visa, mastercard, debit, received, prepaid,
+  payment: `paid, payment, payments, cash, tendered, tender, card, visa, mastercard, debit, amount received, prepaid,
     pagado, pago, efectivo, tarjeta, entregado, paye, paiement, reglement, especes, carte, cb, acompte, bezahlt,
     gegeben, bar, zahlung, anzahlung, karte, pagato, pagamento, contanti, acconto, numerario, dinheiro, multibanco, cartao,
     betaald, betaling, contant, pin`,
@@ -104,7 +104,7 @@ export const LABEL_TERMS = {
 
   /** Headings and field names that are never a business's name. */
   heading: `address, office, head office, dept, department, information, info, notes, remarks, comments, summary,
-    currency, time, contact, salesperson, driver, unit, size, pack, code, status, method, datos, direccion, domicilio,
+    currency, time, contact, salesperson, received by, driver, unit, size, pack, code, status, method, datos, direccion, domicilio,
     observaciones, moneda, hora, codigo, forma, adresse, siege social, heure, mode, conditions, anschrift, wahrung,
     uhrzeit, empfangsschein, zahlteil, indirizzo, sede, sede legale, valuta, ora, codice, dados, morada, moeda, adres`,
 

@@ -1,3 +1,4 @@
+import {joinWords} from '../../layout/buildRows.ts';
 import {findNumbers, getAmount, type NumberToken} from '../../layout/findNumbers.ts';
 import {getHeight, getWidth, mergeExtents} from '../../layout/geometry.ts';
 import type {PageLayout, Row, Word} from '../../layout/types.ts';
@@ -7,6 +8,8 @@ import type {Cell, CellPage} from './types.ts';
 
 /** In text heights. */
 const MAX_WORD_GAP = 0.8;
+/** In characters. */
+const MAX_SPACE_WIDTH = 1.5;
 
 const MAX_JOINED_WORD_COUNT = 12;
 const SEPARATOR_PATTERN = /^[|·•●▪*=_~.…–—-]+$/;
@@ -20,10 +23,11 @@ const LABEL_PREFIX_PATTERNS = [
   /^[A-Z]{7,}?(?=[A-Z]{1,3}[-/]\d)/,
 ];
 
-export const joinWords = (words: readonly Word[]): string => words.map(word => word.text).join(' ');
-
-export function areAdjacent(first: Word, second: Word): boolean {
-  return second.left - first.right < MAX_WORD_GAP * Math.min(getHeight(first), getHeight(second));
+/** True when at most a space separates the words. In monospaced or letter-spaced text a space is one character wide. */
+export function areAdjacent(first: Word, second: Word, maxGap = MAX_WORD_GAP): boolean {
+  const textHeight = Math.min(getHeight(first), getHeight(second));
+  const characterWidth = (getWidth(first) + getWidth(second)) / (first.text.length + second.text.length);
+  return second.left - first.right < Math.max(maxGap * textHeight, MAX_SPACE_WIDTH * characterWidth);
 }
 
 /** Splits words wherever isBoundary holds for two neighbours. */

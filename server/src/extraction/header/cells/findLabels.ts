@@ -14,6 +14,7 @@ const MAX_COLUMN_OFFSET = 4;
 /** A text with more unknown words is a sentence. */
 const MAX_UNKNOWN_COUNT = 4;
 const MAX_STACK_SIZE_RATIO = 1.4;
+const SMALL_PRINT_RATIO = 0.55;
 const MAX_COLUMN_DEPTH = 5;
 const MAX_SEARCHED_ROW_COUNT = 10;
 
@@ -116,7 +117,9 @@ function findUpperLabel(
   for (let index = rowIndex - 1; index >= Math.max(0, rowIndex - MAX_SEARCHED_ROW_COUNT); index--) {
     const cells = page.cellRows[index] ?? [];
     const upperCell = findCellInColumn(cell, cells);
-    if (!upperCell) continue;
+    const isSmallPrint =
+      upperCell && !isLabel(upperCell) && getHeight(upperCell) < SMALL_PRINT_RATIO * getHeight(cell);
+    if (!upperCell || isSmallPrint) continue;
     if (top - upperCell.bottom > MAX_LABEL_GAP * getHeight(cell)) break;
     if (isLabel(upperCell)) {
       if (hasInlineValue(upperCell, cells) || (cell.kind === 'amount' && isLineTableHeading(cells))) break;

@@ -1,8 +1,9 @@
+import {joinWords} from '../../layout/buildRows.ts';
 import {getCenterX, getHeight, getHorizontalOverlap, getMedian, mergeExtents} from '../../layout/geometry.ts';
 import {normalizeText} from '../../layout/normalizeText.ts';
 import type {Extent, PageLayout, Row, Word} from '../../layout/types.ts';
 import {NAME_LABEL} from '../../vocabulary/parties.ts';
-import {areAdjacent, joinWords, splitRuns} from '../cells/buildCells.ts';
+import {areAdjacent, splitRuns} from '../cells/buildCells.ts';
 import {isLegalForm, parseName, type PrintedName} from './names.ts';
 
 /** One row of a block of text: a name, an address line or a label. */
@@ -19,16 +20,23 @@ export interface Segment extends Extent {
 
 /** In text heights. */
 const MAX_BLOCK_GAP = 1.9;
+const MAX_NAME_GAP = 1.3;
 const MAX_PARAGRAPH_GAP = 1;
 const MAX_IMPRINT_GAP = 2.5;
 const MAX_ALIGNMENT_OFFSET = 2;
 const MAX_LEGAL_FORM_GAP = 4;
 
 const MAX_PITCH_RATIO = 1.6;
+const MAX_NEIGHBOUR_COUNT = 40;
 
 /** A gap does not separate a name from its legal form, nor "Name:" from the name. */
 function areJoined(first: Word, second: Word): boolean {
-  if (areAdjacent(first, second) || NAME_LABEL.test(normalizeText(first.text))) return true;
+  const hasSameHeight = Math.abs(getHeight(first) / getHeight(second) - 1) < 0.05;
+  if (
+    areAdjacent(first, second, hasSameHeight ? MAX_NAME_GAP : undefined) ||
+    NAME_LABEL.test(normalizeText(first.text))
+  )
+    return true;
   return second.left - first.right < MAX_LEGAL_FORM_GAP * getHeight(first) && isLegalForm(second.text);
 }
 
@@ -66,11 +74,19 @@ function isDirectlyBelow(upper: Segment, lower: Segment, maxGap = MAX_BLOCK_GAP)
   return offsets.some(offset => Math.abs(offset) < MAX_ALIGNMENT_OFFSET * textHeight);
 }
 
+/** The segments of the same page that closely follow (direction 1) or precede (-1) `segment`, in reading order. */
+function listNeighbours(segment: Segment, segments: Segment[], direction: 1 | -1): Segment[] {
+  const index = segments.indexOf(segment);
+  const start = direction > 0 ? index + 1 : Math.max(0, index - MAX_NEIGHBOUR_COUNT);
+  const end = direction > 0 ? start + MAX_NEIGHBOUR_COUNT : index;
+  return segments.slice(start, end).filter(other => other.page === segment.page);
+}
+
 /** The segments that continue the block of `segment` downwards, nearest first. */
 export function listSegmentsBelow(segment: Segment, segments: Segment[], maxCount: number): Segment[] {
   const next =
     maxCount > 0
-      ? segments.find(other => other.page === segment.page && isDirectlyBelow(segment, other))
+      ? listNeighbours(segment, segments, 1).find(other => isDirectlyBelow(segment, other))
       : undefined;
   return next ? [next, ...listSegmentsBelow(next, segments, maxCount - 1)] : [];
 }
@@ -93,7 +109,7 @@ export function listSegmentsBeside(segment: Segment, segments: Segment[]): Segme
 }
 
 export function findSegmentAbove(segment: Segment, segments: Segment[]): Segment | undefined {
-  return segments.findLast(
-    other => other.page === segment.page && isDirectlyBelow(other, segment, MAX_PARAGRAPH_GAP),
+  return listNeighbours(segment, segments, -1).findLast(other =>
+    isDirectlyBelow(other, segment, MAX_PARAGRAPH_GAP),
   );
 }

@@ -61,9 +61,9 @@ export function createBreakdownFinder(
   const taxAmounts = listDistinctAmounts(amounts, ['tax'], MAX_TAX_AMOUNT_COUNT);
   const taxSums = listSubsets(taxAmounts).map(sumCents);
   const adjustmentSets = listAdjustmentSets(amounts);
-  const unlabelledCents = amounts
-    .filter(({strength, role}) => strength < 3 || role === 'total')
-    .map(({cents}) => cents);
+  const unlabelledCents = new Set(
+    amounts.filter(({strength, role}) => strength < 3 || role === 'total').map(({cents}) => cents),
+  );
 
   const printedTotals = listDistinctAmounts(amounts, ['total'], MAX_TAX_AMOUNT_COUNT).filter(
     ({strength}) => strength >= 3,
@@ -74,14 +74,15 @@ export function createBreakdownFinder(
     const earlierTotals = printedTotals
       .filter(other => other.cents !== total.cents && amounts.indexOf(other) < amounts.indexOf(total))
       .map(({cents}) => cents);
+    const allBases = [...bases, sumCents(subtotals), ...earlierTotals].filter(cents => cents > 0);
     for (const adjustments of adjustmentSets) {
-      for (const baseCents of [...bases, sumCents(subtotals), ...earlierTotals].filter(cents => cents > 0)) {
+      for (const baseCents of allBases) {
         const remainder = total.cents - baseCents - sumCents(adjustments);
         const isOwnBase = total.role === 'subtotal' && remainder === 0 && baseCents !== lineSumCents;
         if (remainder < 0 || remainder > MAX_TAX_RATE * total.cents || isOwnBase) continue;
         // Without adjustments, coincidences are rare enough to accept a tax whose label was not read.
         const isUnlabelledTax =
-          adjustments.length === 0 && bases.includes(baseCents) && unlabelledCents.includes(remainder);
+          adjustments.length === 0 && bases.includes(baseCents) && unlabelledCents.has(remainder);
         const taxCents =
           isUnlabelledTax || taxSums.includes(remainder)
             ? remainder

@@ -1,7 +1,7 @@
 import type {LabelledCell} from '../cells/types.ts';
 import {isReadReliably, selectBest, sumEvidence, CONFIDENCE} from '../fields.ts';
 import type {Amount, AmountRole} from './amountRoles.ts';
-import {areEqualCents, createBreakdownFinder, type Breakdown} from './breakdown.ts';
+import {areEqualCents, createBreakdownFinder, listDistinctAmounts, type Breakdown} from './breakdown.ts';
 
 export interface TotalCandidate {
   amount: Amount;
@@ -35,31 +35,29 @@ function scoreLabel({role, strength}: Amount): number {
 const addsToBase = (breakdown: Breakdown | null): breakdown is Breakdown =>
   breakdown !== null && (breakdown.taxCents > 0 || breakdown.adjustments.length > 0);
 
-/** True when amount is another total plus an earlier balance, or less a payment. */
-function isAccountBalance(amount: Amount, amounts: Amount[]): boolean {
-  const totals = amounts.filter(
-    other => other.role === 'total' && other.strength >= 3 && other.cents !== amount.cents,
-  );
-  const differences = amounts.filter(
-    other => other.role === 'balance' || (other.role === 'payment' && amount.role === 'payable'),
-  );
-  return totals.some(total =>
-    differences.some(({cents, role}) => {
-      const difference = amount.cents - total.cents;
-      return (
-        cents > 0 &&
-        (difference === -cents ||
-          (role === 'balance' && difference === cents && amount.strength <= total.strength + 0.5))
-      );
-    }),
+/** The labelled totals that are another total plus an earlier balance, or less a payment. */
+function findAccountBalances(amounts: Amount[]): Set<Amount> {
+  const totals = amounts.filter(({role, strength}) => role === 'total' && strength >= 3);
+  const balances = new Set(listDistinctAmounts(amounts, ['balance']).map(({cents}) => cents));
+  const payments = new Set(listDistinctAmounts(amounts, ['payment']).map(({cents}) => cents));
+  const isBalanceOf = (amount: Amount, total: Amount): boolean => {
+    const difference = amount.cents - total.cents;
+    if (difference < 0)
+      return amount.role === 'payable' && (payments.has(-difference) || balances.has(-difference));
+    return balances.has(difference);
+  };
+  return new Set(
+    amounts.filter(amount => scoreLabel(amount) >= 2 && totals.some(total => isBalanceOf(amount, total))),
   );
 }
 
-/** True when other is also called the total, and exceeds amount by no more than a tax could. */
-function isLargerTotal(other: Amount, amount: Amount, amounts: Amount[]): boolean {
-  const isSlightlyLarger = other.cents > amount.cents && other.cents < MAX_GROSS_RATIO * amount.cents;
-  return isSlightlyLarger && scoreLabel(other) >= MIN_CLEAR_STRENGTH && !isAccountBalance(other, amounts);
+function listClearTotals(amounts: Amount[], accountBalances: Set<Amount>): Amount[] {
+  return amounts.filter(amount => scoreLabel(amount) >= MIN_CLEAR_STRENGTH && !accountBalances.has(amount));
 }
+
+/** True when other exceeds amount by no more than a tax could. */
+const isSlightlyLarger = (other: Amount, amount: Amount): boolean =>
+  other.cents > amount.cents && other.cents < MAX_GROSS_RATIO * amount.cents;
 
 /** Ranks each amount as the invoice's total, by its label and by the sums that it takes part in. */
 export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandidate[] {
@@ -73,15 +71,17 @@ export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandid
   );
   const largestSumCents = Math.max(0, ...[...sums, ...labelledTotals].map(({amount}) => amount.cents));
 
+  const accountBalances = findAccountBalances(amounts);
+  const clearTotals = listClearTotals(amounts, accountBalances);
+  const totalsAndPayments = amounts.filter(amount => scoreLabel(amount) >= 1);
+
   return entries.map(({amount, breakdown}, index) => {
     const isBaseOfTotal = sums.some(
       sum =>
         sum.breakdown?.baseCents === amount.cents &&
         (sum.breakdown.taxCents > 0 || scoreLabel(sum.amount) >= MIN_CLEAR_STRENGTH),
     );
-    const isRepeated = amounts.some(
-      other => other !== amount && other.cents === amount.cents && scoreLabel(other) >= 1,
-    );
+    const isRepeated = totalsAndPayments.some(other => other !== amount && other.cents === amount.cents);
     const isSum = addsToBase(breakdown);
     const evidence = sumEvidence([
       [breakdown !== null, 2],
@@ -89,8 +89,8 @@ export function rankTotals(amounts: Amount[], lineSumCents: number): TotalCandid
       [isSum && breakdown.baseCents === lineSumCents, 1],
       [isRepeated, 0.5],
       [isBaseOfTotal, -3],
-      [!isSum && amounts.some(other => isLargerTotal(other, amount, amounts)), -2.2],
-      [!breakdown && isAccountBalance(amount, amounts), -3],
+      [!isSum && clearTotals.some(other => isSlightlyLarger(other, amount)), -2.2],
+      [!breakdown && accountBalances.has(amount), -3],
       [amount.cents < MIN_SHARE_OF_LINE_SUM * lineSumCents, -2],
     ]);
     // Between equals, the later amount wins.
@@ -122,8 +122,8 @@ export function selectTotal(amounts: Amount[], lineSumCents: number): SelectedTo
   const isVerified = isLabelled ? breakdown !== null : matchesLines && addsToBase(breakdown);
   const isClear = isLabelled && amount.page.source === 'textLayer' && isReadReliably(amount.cell.words);
   const confidence = isVerified ? CONFIDENCE.verified : isClear ? CONFIDENCE.clear : CONFIDENCE.uncertain;
-  const hasRival = amounts.some(
-    other => other.cents !== breakdown?.baseCents && isLargerTotal(other, amount, amounts),
+  const hasRival = listClearTotals(amounts, findAccountBalances(amounts)).some(
+    other => other.cents !== breakdown?.baseCents && isSlightlyLarger(other, amount),
   );
   const isContested = margin < MIN_CLEAR_MARGIN || hasRival;
   return {
