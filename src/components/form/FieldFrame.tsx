@@ -11,6 +11,8 @@ export interface FieldProps {
   /** Why the value needs a check. Turns the field amber. */
   warning?: string | null;
   hint?: string | null;
+  /** For a narrow field, whose row shows the message at full width. */
+  isMessageHidden?: boolean;
   disabled?: boolean;
   className?: string;
 }
@@ -60,6 +62,7 @@ export function FieldFrame({
   error,
   warning,
   hint,
+  isMessageHidden = false,
   className = '',
   children,
 }: Omit<FieldProps, 'ref'> & {frameRef?: Ref<View>; children: ReactNode}): ReactElement {
@@ -69,7 +72,7 @@ export function FieldFrame({
         {label}
       </Text>
       {children}
-      <FieldMessage error={error} warning={warning} hint={hint} />
+      {!isMessageHidden && <FieldMessage error={error} warning={warning} hint={hint} />}
     </View>
   );
 }

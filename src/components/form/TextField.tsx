@@ -35,6 +35,7 @@ export function TextField({
   error,
   warning,
   hint,
+  isMessageHidden,
   disabled,
   className,
   kind = 'text',
@@ -46,7 +47,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const {frameRef, inputRef} = useFieldFocus(ref);
   const [isFocused, setIsFocused] = useState(false);
-  const fieldProps = {label, error, warning, hint, disabled, className};
+  const fieldProps = {label, error, warning, hint, isMessageHidden, disabled, className};
   const affixTone = warning ? 'muted-strong' : 'muted';
   return (
     <FieldFrame frameRef={frameRef} {...fieldProps}>
