@@ -5,6 +5,9 @@ import type {Rectifier, Word} from './types.ts';
 /** A description that fills its field can touch the barcode in the next column. */
 const WORD_PATTERN = /\S*\p{L}(?=\d{12,}(?:\s|$))(?<=\p{L}{2})(?<!(?:^|\s)\p{L}{2})|\S+/gu;
 
+/** OCR reads a table's ruling as underscores and bars. */
+const RULING_PATTERN = /(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])|[│┃]|(?<=\S)\||\|(?=\S)/gu;
+
 /** Splits `box` at its spaces, and positions each word by its characters. */
 export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
   const {text, characterPositions: positions, characterScores} = box;
@@ -12,7 +15,7 @@ export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
   const pitches = positions.slice(1).map((position, index) => position - (positions[index] ?? 0));
   const halfPitch = (pitches.length > 0 ? getMedian(pitches) : 1) / 2;
   const height = getDistance(topLeft, bottomLeft);
-  return [...text.matchAll(WORD_PATTERN)].map(match => {
+  return [...text.replace(RULING_PATTERN, ' ').matchAll(WORD_PATTERN)].map(match => {
     const endIndex = match.index + match[0].length;
     const start = Math.max(0, (positions[match.index] ?? 0) - halfPitch);
     const end = Math.min(1, (positions[endIndex - 1] ?? 1) + halfPitch);

@@ -5,24 +5,37 @@ import {getHeight} from '../layout/geometry.ts';
 import {parseNumber} from '../layout/parseNumber.ts';
 import type {Word} from '../layout/types.ts';
 import type {Item, Table} from './types.ts';
-import {isMassOrVolume, parseUnit} from './units.ts';
+import {findSimilarUnit, isMassOrVolume, parseUnit} from './units.ts';
 
 /** In text heights. */
 const MAX_SIZE_GAP = 1.5;
 const MISREAD_LITRE_PATTERN = /^[1Ii|!]$/;
 
-export const parseUnitCell = (text: string): Unit | null =>
-  MISREAD_LITRE_PATTERN.test(text) ? 'l' : parseUnit(text);
+/** The unit in a cell of a unit column, where a tick or a stamp can add or change one character. */
+export function parseUnitCell(text: string): Unit | null {
+  if (MISREAD_LITRE_PATTERN.test(text)) return 'l';
+  const letters = text.replace(/^[^\p{L}]+|[^\p{L}]+$/gu, '');
+  return (
+    parseUnit(letters) ??
+    (letters.length > 3 ? (parseUnit(letters.slice(0, -1)) ?? findSimilarUnit(letters)) : null)
+  );
+}
 
 /** The columns in which most cells are the name of a unit. */
 export function findUnitColumns(columns: Column[], rows: Table['rows']): Column[] {
   return columns.filter(column => {
     const cells = rows.map(({row}) => selectWordsInSpan(row, column)).filter(words => words.length > 0);
-    const isUnitCell = ([word, ...others]: Word[]): boolean =>
-      word !== undefined &&
-      others.length === 0 &&
-      (word.text.length > 1 || column.role === 'unit') &&
-      parseUnit(word.text) !== null;
+    const isUnitCell = (words: Word[]): boolean => {
+      const [word, ...others] = words.filter(
+        ({text}) => column.role === 'pack' || column.role === null || !/^[\dOo]+$/.test(text),
+      );
+      return (
+        word !== undefined &&
+        others.length === 0 &&
+        (word.text.length > 1 || column.role === 'unit') &&
+        parseUnit(word.text) !== null
+      );
+    };
     return column.role !== 'tax' && column.role !== 'description' && getFraction(cells, isUnitCell) >= 0.5;
   });
 }
@@ -62,15 +75,19 @@ export function listCellUnits(item: Item): Unit[] {
       const column = findColumn(table.columns, word);
       const isInUnitColumn = column !== null && table.unitColumns.includes(column);
       const isUsed = descriptionWords.includes(word) || amounts.operands.quantity?.token.words.includes(word);
-      if (isUsed || column?.role === 'tax' || column?.role === 'other') return [];
-      if (isInUnitColumn && MISREAD_LITRE_PATTERN.test(word.text)) return 'l';
+      if (isUsed || column?.role === 'tax' || (column?.role === 'other' && !isInUnitColumn)) return [];
+      if (
+        isInUnitColumn &&
+        MISREAD_LITRE_PATTERN.test(word.text) &&
+        selectWordsInSpan(tableRow.row, column).length === 1
+      )
+        return 'l';
       if (/^\d/.test(word.text) && !parseUnit(word.text)) {
         return isInUnitColumn || column === table.quantityColumn ? (readJoinedUnit(item, word) ?? []) : [];
       }
       const isCandidate = isInUnitColumn || column?.role === 'unit' || word.text.length > 1;
-      return isCandidate && !belongsToOtherNumber(item, word, words[index - 1])
-        ? (parseUnit(word.text) ?? [])
-        : [];
+      if (!isCandidate || belongsToOtherNumber(item, word, words[index - 1])) return [];
+      return (isInUnitColumn ? parseUnitCell(word.text) : parseUnit(word.text)) ?? [];
     })
     .reverse()
     .concat(tableRow.rereadUnits);

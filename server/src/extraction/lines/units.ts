@@ -16,6 +16,14 @@ export function parseUnit(text: string): Unit | null {
   return UNITS_BY_NAME.get(normalizeText(text).replace(/\(s\)|^[€£$]?\/|[.,:()]/g, '')) ?? null;
 }
 
+/** The unit whose name differs from `text` in one letter. */
+export function findSimilarUnit(text: string): Unit | null {
+  const letters = [...normalizeText(text)];
+  const isSimilar = (name: string): boolean =>
+    name.length === letters.length && letters.filter((letter, index) => letter !== name[index]).length === 1;
+  return [...UNITS_BY_NAME].find(([name]) => isSimilar(name))?.[1] ?? null;
+}
+
 /** The unit that is attached to the number or follows it. A single letter must be close: it may be a tax code. */
 export function findAdjacentUnit({token, row}: Operand): Unit | null {
   if (token.suffix) return parseUnit(token.suffix);

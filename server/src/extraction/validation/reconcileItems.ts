@@ -2,7 +2,7 @@ import {sumBy} from '../layout/collections.ts';
 import {joinWords} from '../layout/buildRows.ts';
 import {countNameLetters} from '../lines/descriptionCells.ts';
 import type {Item, Table} from '../lines/types.ts';
-import {isChargeText} from '../vocabulary/rowLabels.ts';
+import {isChargeText, isReferenceText} from '../vocabulary/rowLabels.ts';
 
 /** The unsigned amounts that the header stage takes for the invoice's subtotal and total. */
 export interface SumTargets {
@@ -85,7 +85,8 @@ function isLikelyLine(item: Item): boolean {
   if (item.tableRow.isAfterEnd) return false;
   // A text layer loses no amounts, so there a blank total means that the item is not billed.
   if (item.amounts.check === 'derivedTotal' && item.table.page.source === 'textLayer') return false;
-  return hasName(item) || hasPriceAndTotal(item);
+  const description = joinWords(item.descriptionWords);
+  return hasPriceAndTotal(item) || (hasName(item) && !isReferenceText(description));
 }
 
 /** The items after the apparent end whose descriptions line up with the table's, unlike labels of a totals block. */

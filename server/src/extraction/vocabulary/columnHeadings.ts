@@ -38,7 +38,7 @@ export const COLUMN_HEADINGS: {role: ColumnRole; terms: string}[] = [
   },
   {
     role: 'ordered',
-    terms: `*rdered, ord, order qty, qty order, bestel*, pedid*, command*, cde, ordinat*, encomend*`,
+    terms: `*rdered, ord, order qty, qty order, bestel*, pedid*, command*, qte cde, ordinat*, encomend*`,
   },
   {
     role: 'total',

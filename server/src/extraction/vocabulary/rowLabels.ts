@@ -20,11 +20,11 @@ export const isCarriedForwardLabel = createTermMatcher(`
 
 /** An item number with its label, which some layouts print in place of the name on the row of the amounts. */
 export const isReferenceText = createTermMatcher(`
-  ^art nr, ^artikel nr, ^artikelnummer, ^item no, ^item #, ^ref, ^sku, ^ean, ^upc, ^gtin, ^code, ^codigo, ^cod art*`);
+  ^art nr, ^artikel nr, ^artikelnummer, ^item no, ^item #, ^ref, ^sku, ^promo #, ^ean, ^upc, ^gtin, ^code, ^codigo, ^cod art*`);
 
 /** Traceability data and references that are printed under or between descriptions. */
 export const isNoteText = createTermMatcher(`
-  ^lot, ^lote, ^lotto, ^lotnr, ^batch, ^charge, ^chargen*, ^ch nr, gtin, ^isbn, ^serial, ^promo #,
+  ^lot, ^lote, ^lotto, ^lotnr, ^batch, ^charge, ^chargen*, ^ch nr, gtin, ^isbn, ^serial, 
   best before, use by, ^bbd, ^bbe, ^exp, ^expiry, ^mhd, haltbar*, verbrauch bis, ^dlc, ^dluo, ^ddm, ^tht, ^cad,
   caducidad, ^scad*, ^validade, ^origin, ^origine, ^origen, ^origem, ^herkunft, ^herkomst, ^coo, country of origin,
   ^fao, ^albaran, ^n albaran, ^s albaran, delivery note, ^lieferschein*, bon de livraison, ^bl, ^ddt, ^pakbon,
