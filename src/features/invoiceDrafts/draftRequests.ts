@@ -1,5 +1,5 @@
-import {parseTypedDecimal} from '../../domain';
-import type {InvoiceCreation, InvoiceLineInput, InvoiceUpdate} from '../../services/generatedApi';
+import {getAliasKey, parseTypedDecimal} from '../../domain';
+import type {InvoiceCreation, InvoiceLineInput, InvoiceUpdate, Product} from '../../services/generatedApi';
 import {toPricedLine} from './draftAmounts';
 import type {DraftHeader, DraftLine, InvoiceDraft} from './invoiceDraft';
 
@@ -30,14 +30,18 @@ function toLineInput(
   };
 }
 
-/** Saves what the screen shows. Only a proposal that the server has not seen is left to its matching. */
-export function toInvoiceUpdate({version, header, lines}: InvoiceDraft): InvoiceUpdate {
+/** Saves what the screen shows, except that a known alias overrides a proposal that the server has not seen. */
+export function toInvoiceUpdate(
+  {version, header, lines}: InvoiceDraft,
+  products: Pick<Product, 'aliases'>[],
+): InvoiceUpdate {
+  const aliasKeys = new Set(products.flatMap(product => product.aliases.map(getAliasKey)));
   return {
     version,
     ...toHeaderFields(header),
     lines: lines.map(line => {
-      const isMatched = line.matchSource !== 'local';
-      return toLineInput(line, {hasProduct: isMatched, hasPack: isMatched});
+      const isSettled = line.matchSource !== 'local' || !aliasKeys.has(getAliasKey(line.rawDescription));
+      return toLineInput(line, {hasProduct: isSettled, hasPack: isSettled});
     }),
   };
 }

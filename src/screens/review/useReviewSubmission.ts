@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useToast} from '../../components/overlay/ToastContext';
 import {useBusiness} from '../../features/auth/useBusiness';
+import {useProducts} from '../../features/catalog/useCatalog';
 import {toInvoiceUpdate} from '../../features/invoiceDrafts/draftRequests';
 import {getSupplierName, type InvoiceDraft} from '../../features/invoiceDrafts/invoiceDraft';
 import type {ScreenProps} from '../../navigation/routes';
@@ -38,6 +39,7 @@ export function useReviewSubmission({
 }: LoadedReview): ReviewSubmission {
   const navigation = useNavigation<ScreenProps<'ReviewInvoice'>['navigation']>();
   const businessId = useBusiness().id;
+  const products = useProducts({isCacheOnly: true}).items;
   const submitWrite = useWrite();
   const sendOperation = useApiRequest();
   const showToast = useToast();
@@ -78,7 +80,7 @@ export function useReviewSubmission({
     const operation = intent === 'confirm' && !isConfirmed ? 'confirmInvoice' : 'updateInvoice';
     return submitWrite(
       operation,
-      {id, body: toInvoiceUpdate(submitted)},
+      {id, body: toInvoiceUpdate(submitted, products)},
       {label, replacedWriteId: rejectedSave?.id},
     );
   }

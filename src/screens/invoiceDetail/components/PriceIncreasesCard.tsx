@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {Fragment, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -8,6 +7,8 @@ import {ListRow} from '../../../components/ListRow';
 import {PriceChangeBadge} from '../../../components/PriceChangeBadge';
 import {Text} from '../../../components/Text';
 import {Decimal, sumDecimals} from '../../../domain';
+import {formatPriceChange} from '../../../features/alerts/formatPriceChange';
+import {useOpenAlert} from '../../../features/alerts/useOpenAlert';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {PriceAlert} from '../../../services/generatedApi';
 
@@ -18,8 +19,9 @@ function sortByCost(alerts: PriceAlert[]): PriceAlert[] {
 }
 
 export function PriceIncreasesCard({alerts}: {alerts: PriceAlert[]}): ReactElement {
-  const navigation = useNavigation();
-  const {formatCount, formatApproximateMoney, formatPricePerUnit} = useFormatters();
+  const openAlert = useOpenAlert();
+  const formatters = useFormatters();
+  const {formatCount, formatApproximateMoney} = formatters;
   const [isExpanded, setIsExpanded] = useState(false);
   const monthlyCost = sumDecimals(alerts.flatMap(alert => alert.monthlyCost ?? []));
   const visibleAlerts = sortByCost(alerts).slice(0, isExpanded ? undefined : COLLAPSED_ALERT_COUNT);
@@ -48,12 +50,10 @@ export function PriceIncreasesCard({alerts}: {alerts: PriceAlert[]}): ReactEleme
           <ListRow
             variant="plain"
             title={alert.productName}
-            subtitle={`${formatPricePerUnit(alert.previousPrice, alert.baseUnit)} → ${formatPricePerUnit(alert.newPrice, alert.baseUnit)}`}
+            subtitle={formatPriceChange(alert, formatters)}
             trailing={<PriceChangeBadge changePct={alert.changePct} />}
             hasChevron
-            onPress={() =>
-              navigation.navigate('ProductDetail', {productId: alert.productId, alertId: alert.id})
-            }
+            onPress={() => openAlert(alert)}
           />
         </Fragment>
       ))}

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {DateField} from '../../../components/form/DateField';
 import {DecimalField} from '../../../components/form/DecimalField';
@@ -9,7 +10,8 @@ import {PickerField} from '../../../components/form/PickerField';
 import {SelectField} from '../../../components/form/SelectField';
 import {SwitchRow} from '../../../components/form/SwitchRow';
 import {TextField} from '../../../components/form/TextField';
-import {addDays, MAX_NAME_LENGTH} from '../../../domain';
+import {Text} from '../../../components/Text';
+import {addDays, MAX_NAME_LENGTH, type Decimal} from '../../../domain';
 import {CURRENCY_OPTIONS} from '../../../features/auth/businessForm';
 import {SupplierPickerSheet} from '../../../features/catalog/SupplierPickerSheet';
 import type {HeaderErrors} from '../../../features/invoiceDrafts/draftErrors';
@@ -18,9 +20,10 @@ import {
   type DraftHeader,
   type HeaderField,
 } from '../../../features/invoiceDrafts/invoiceDraft';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {LOW_CONFIDENCE_MESSAGE} from '../reviewMessages';
+import {FieldRow} from './FieldRow';
 
-/** A narrower field wraps to the next row. It grows with the text size. */
 const MIN_FIELD_WIDTH = 150;
 const MIN_AMOUNT_WIDTH = 110;
 
@@ -29,7 +32,7 @@ export interface HeaderFieldsProps {
   errors: HeaderErrors;
   today: string;
   /** The sum of lines and tax, which an empty total becomes. */
-  totalPlaceholder: string;
+  expectedTotal: Decimal;
   onChange(changes: Partial<DraftHeader>): void;
   onFieldFocus(field: HeaderField): void;
 }
@@ -38,14 +41,13 @@ export function HeaderFields({
   header,
   errors,
   today,
-  totalPlaceholder,
+  expectedTotal,
   onChange,
   onFieldFocus,
 }: HeaderFieldsProps): ReactElement {
   const [isSupplierPickerOpen, setIsSupplierPickerOpen] = useState(false);
-  const {fontScale} = useWindowDimensions();
-  const cellStyle = {flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale};
-  const amountCellStyle = {...cellStyle, flexBasis: MIN_AMOUNT_WIDTH * fontScale};
+  const [hasExtraFields, setHasExtraFields] = useState(false);
+  const {formatAmount} = useFormatters();
   const {currency, printedCurrency} = header;
   const supplierName = getSupplierName(header);
   const setCurrency = (code: string): void => onChange({currency: code, printedCurrency: null});
@@ -80,8 +82,19 @@ export function HeaderFields({
           setIsSupplierPickerOpen(true);
         }}
       />
-      <View className="flex-row flex-wrap gap-2.5">
-        <View style={cellStyle} onTouchStart={() => onFieldFocus('date')}>
+      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
+        <TextField
+          label="Invoice number"
+          kind="reference"
+          placeholder="Optional"
+          value={header.number}
+          maxLength={MAX_NAME_LENGTH}
+          warning={getWarning('number', header.number)}
+          returnKeyType="done"
+          onFocus={() => onFieldFocus('number')}
+          onChangeText={number => onChange({number})}
+        />
+        <View onTouchStart={() => onFieldFocus('date')}>
           <DateField
             label="Date"
             placeholder="Choose"
@@ -91,70 +104,68 @@ export function HeaderFields({
             warning={getWarning('date', header.date)}
             onChange={date => onChange({date})}
           />
-          {header.date === null && (
-            <ChipRow isWrapping>
-              <Chip label="Today" onPress={() => onChange({date: today})} />
-              <Chip label="Yesterday" onPress={() => onChange({date: addDays(today, -1)})} />
-            </ChipRow>
-          )}
         </View>
-        <View style={cellStyle}>
-          <TextField
-            label="Invoice number"
-            kind="reference"
-            placeholder="Optional"
-            value={header.number}
-            maxLength={MAX_NAME_LENGTH}
-            warning={getWarning('number', header.number)}
-            returnKeyType="done"
-            onFocus={() => onFieldFocus('number')}
-            onChangeText={number => onChange({number})}
-          />
+      </FieldRow>
+      {header.date === null && (
+        <View className="-my-1.5 flex-row flex-wrap justify-end gap-x-2">
+          <Chip label="Yesterday" onPress={() => onChange({date: addDays(today, -1)})} />
+          <Chip label="Today" onPress={() => onChange({date: today})} />
         </View>
-      </View>
-      <View className="flex-row flex-wrap gap-2.5">
-        <View style={amountCellStyle}>
-          <DecimalField
-            isMoney
-            isSigned
-            label="Tax"
-            placeholder="None"
-            value={header.tax}
-            error={errors.tax}
-            onFocus={() => onFieldFocus('total')}
-            onChangeText={tax => onChange({tax})}
-          />
-        </View>
-        <View style={amountCellStyle}>
-          <DecimalField
-            isMoney
-            isSigned
-            label="Total"
-            placeholder={totalPlaceholder}
-            value={header.total}
-            error={errors.total}
-            warning={getWarning('total', header.total)}
-            onFocus={() => onFieldFocus('total')}
-            onChangeText={total => onChange({total})}
-          />
-        </View>
-      </View>
-      {printedCurrency === null && (
-        <SelectField
-          label="Currency"
-          options={CURRENCY_OPTIONS}
-          searchPlaceholder="Search currencies"
-          value={currency}
-          onChange={setCurrency}
-        />
       )}
-      <View className="-mt-2">
-        <SwitchRow
-          label="Prices include tax"
-          value={header.pricesIncludeTax}
-          onChange={pricesIncludeTax => onChange({pricesIncludeTax})}
+      <FieldRow minFieldWidth={MIN_AMOUNT_WIDTH}>
+        <DecimalField
+          isMoney
+          isSigned
+          label="Tax"
+          placeholder={formatAmount('0')}
+          value={header.tax}
+          error={errors.tax}
+          onFocus={() => onFieldFocus('total')}
+          onChangeText={tax => onChange({tax})}
         />
-      </View>
+        <DecimalField
+          isMoney
+          isSigned
+          label="Total"
+          placeholder={formatAmount(expectedTotal)}
+          value={header.total}
+          error={errors.total}
+          warning={getWarning('total', header.total)}
+          onFocus={() => onFieldFocus('total')}
+          onChangeText={total => onChange({total})}
+        />
+      </FieldRow>
+      {hasExtraFields ? (
+        <View>
+          {printedCurrency === null && (
+            <SelectField
+              label="Currency"
+              options={CURRENCY_OPTIONS}
+              searchPlaceholder="Search currencies"
+              value={currency}
+              onChange={setCurrency}
+            />
+          )}
+          <SwitchRow
+            label="Prices include tax"
+            value={header.pricesIncludeTax}
+            onChange={pricesIncludeTax => onChange({pricesIncludeTax})}
+          />
+        </View>
+      ) : (
+        <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="detail" tone="muted">
+            {currency} · prices {header.pricesIncludeTax ? 'include' : 'exclude'} tax
+          </Text>
+          <Button
+            variant="text"
+            size="small"
+            label="Change"
+            aria-label="Change currency or tax"
+            onPress={() => setHasExtraFields(true)}
+          />
+        </View>
+      )}
       <SupplierPickerSheet
         visible={isSupplierPickerOpen}
         value={header.supplier?.id}

@@ -1,5 +1,5 @@
 import {useRef, useState, type ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {DecimalField} from '../../../components/form/DecimalField';
 import {SelectField} from '../../../components/form/SelectField';
@@ -24,11 +24,11 @@ import {formatPackInput, LINE_KIND_LABELS} from '../../../features/invoiceDrafts
 import {useFormatters} from '../../../hooks/useFormatters';
 import {describeLineWarning} from '../reviewMessages';
 import {AcceptPackChip} from './AcceptPackChip';
+import {FieldRow} from './FieldRow';
 import {LineProductField} from './LineProductField';
 import {NetPriceNote} from './NetPriceNote';
 
 const KIND_OPTIONS = LINE_KINDS.map(kind => ({value: kind, label: LINE_KIND_LABELS[kind]}));
-/** A narrower field wraps to the next row. It grows with the text size. */
 const MIN_FIELD_WIDTH = 88;
 
 interface LineFieldsProps {
@@ -40,11 +40,6 @@ interface LineFieldsProps {
 
 export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsProps): ReactElement {
   const formatters = useFormatters();
-  const cellStyle = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
-  };
   const [hasExtraFields, setHasExtraFields] = useState(line.kind !== 'product' || line.discountPct !== '');
   const quantityRef = useRef<FieldHandle>(null);
   const unitPriceRef = useRef<FieldHandle>(null);
@@ -57,6 +52,7 @@ export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsP
 
   function getAmountProps(field: AmountField) {
     return {
+      isMessageHidden: true,
       value: line[field],
       error: errors[field],
       warning: getWarning(field),
@@ -79,62 +75,55 @@ export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsP
         onChangeText={text => onEdit(current => setDescription(current, text))}
       />
       {line.kind !== 'charge' && <LineProductField line={line} onEdit={onEdit} />}
-      <View className="flex-row flex-wrap gap-2.5">
-        <View style={cellStyle}>
-          <DecimalField
-            ref={quantityRef}
-            label="Quantity"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => unitPriceRef.current?.focus()}
-            {...getAmountProps('quantity')}
-          />
-        </View>
-        <View style={cellStyle}>
-          <SelectField
-            label="Unit"
-            options={UNIT_OPTIONS}
-            value={line.unit}
-            warning={getWarning('unit')}
-            onChange={unit => onEdit(current => setUnit(current, unit))}
-          />
-        </View>
+      <FieldRow
+        minFieldWidth={MIN_FIELD_WIDTH}
+        error={errors.quantity ?? errors.pack}
+        warning={getWarning('quantity') ?? getWarning('unit') ?? getWarning('packQuantity')}>
+        <DecimalField
+          ref={quantityRef}
+          label="Quantity"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => unitPriceRef.current?.focus()}
+          {...getAmountProps('quantity')}
+        />
+        <SelectField
+          isMessageHidden
+          label="Unit"
+          options={UNIT_OPTIONS}
+          value={line.unit}
+          warning={getWarning('unit')}
+          onChange={unit => onEdit(current => setUnit(current, unit))}
+        />
         {line.kind === 'product' && isCountUnit(line.unit) && (
-          <View style={cellStyle}>
-            <TextField
-              label="Each holds"
-              placeholder="Optional"
-              value={line.packText ?? (line.pack ? formatPackInput(line.pack, formatters) : '')}
-              error={errors.pack}
-              warning={getWarning('packQuantity')}
-              autoCapitalize="none"
-              autoCorrect={false}
-              onChangeText={text => onEdit(current => setPackText(current, text))}
-            />
-          </View>
+          <TextField
+            isMessageHidden
+            label="Each holds"
+            placeholder="Size"
+            value={line.packText ?? (line.pack ? formatPackInput(line.pack, formatters) : '')}
+            error={errors.pack}
+            warning={getWarning('packQuantity')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            onChangeText={text => onEdit(current => setPackText(current, text))}
+          />
         )}
-      </View>
+      </FieldRow>
       <AcceptPackChip line={line} warnings={warnings} className="-my-1" onEdit={onEdit} />
-      <View className="flex-row flex-wrap gap-2.5">
-        <View style={cellStyle}>
-          <DecimalField
-            ref={unitPriceRef}
-            isMoney
-            label="Unit price"
-            returnKeyType="done"
-            {...getAmountProps('unitPrice')}
-          />
-        </View>
-        <View style={cellStyle}>
-          <DecimalField
-            isMoney
-            label="Line total"
-            returnKeyType="done"
-            hint={line.kind === 'credit' ? 'Taken off the invoice.' : undefined}
-            {...getAmountProps('lineTotal')}
-          />
-        </View>
-      </View>
+      <FieldRow
+        minFieldWidth={MIN_FIELD_WIDTH}
+        error={errors.unitPrice ?? errors.lineTotal}
+        warning={getWarning('lineTotal') ?? getWarning('unitPrice')}
+        hint={line.kind === 'credit' ? 'This amount is taken off the invoice.' : undefined}>
+        <DecimalField
+          ref={unitPriceRef}
+          isMoney
+          label="Unit price"
+          returnKeyType="done"
+          {...getAmountProps('unitPrice')}
+        />
+        <DecimalField isMoney label="Line total" returnKeyType="done" {...getAmountProps('lineTotal')} />
+      </FieldRow>
       <View className="-my-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
         <NetPriceNote line={line} priceIncreasePct={priceIncreasePct} />
         {!hasExtraFields && (

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {HeaderAction} from '../../../components/AppHeader';
 import {DataList} from '../../../components/DataList';
-import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {useBusiness} from '../../../features/auth/useBusiness';
 import {checkDraftTotal} from '../../../features/invoiceDrafts/draftAmounts';
@@ -16,7 +15,6 @@ import {
 } from '../../../features/invoiceDrafts/invoiceDraft';
 import {useDraftPreview} from '../../../features/invoiceDrafts/useDraftPreview';
 import {getPageSources} from '../../../features/invoicePages/pageSources';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {ScreenHeader} from '../../../navigation/ScreenHeader';
 import {getPageFocus} from '../getPageFocus';
@@ -29,6 +27,7 @@ import {HeaderCard} from './HeaderCard';
 import {LineCard} from './LineCard';
 import {LineEditorSheet} from './LineEditorSheet';
 import {LineFilterBar} from './LineFilterBar';
+import {NoLinesState} from './NoLinesState';
 import {PageStrip} from './PageStrip';
 import {DuplicateBanner, ExtractionBanner, SubmissionBanner} from './ReviewBanners';
 import {ConflictSheet, ReviewMenu} from './ReviewSheets';
@@ -56,7 +55,6 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
   const {id: invoiceId, header, lines, baseStatus} = draft;
   const navigation = useNavigation();
   const {alertThresholdPct} = useBusiness();
-  const {formatAmount} = useFormatters();
   const isKeyboardVisible = useIsKeyboardVisible();
   const submission = useReviewSubmission(review);
   const {listRef, today, headerErrors, problem, validate} = useReviewValidation(draft, submission.error);
@@ -151,7 +149,7 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
               header={header}
               errors={headerErrors}
               today={today}
-              totalPlaceholder={formatAmount(totalCheck.expectedTotal)}
+              expectedTotal={totalCheck.expectedTotal}
               isExpanded={isHeaderExpanded}
               onExpandedChange={setIsHeaderExpanded}
               onChange={changes => editDraft(current => editHeader(current, changes))}
@@ -170,22 +168,11 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
           </>
         }
         emptyState={
-          lines.length > 0 ? (
-            <EmptyState
-              isCompact
-              illustration="synced"
-              title="Nothing left to check"
-              secondaryAction={{label: 'Show all lines', onPress: () => setIsFlaggedOnly(false)}}
-            />
-          ) : (
-            <EmptyState
-              isCompact
-              illustration="products"
-              title="What was delivered?"
-              message="Add each line with its quantity and price."
-              secondaryAction={{label: 'Add line', icon: 'add', onPress: lineEditor.addLine}}
-            />
-          )
+          <NoLinesState
+            hasLines={lines.length > 0}
+            onShowAll={() => setIsFlaggedOnly(false)}
+            onAddLine={lineEditor.addLine}
+          />
         }
       />
       <LineEditorSheet

@@ -1,0 +1,125 @@
+import {renderInvoicePdf} from '../../server/dev/documents/renderInvoice';
+import {createWholesaleInvoice} from '../../server/dev/documents/samples/sampleDocuments';
+import {
+  buildInvoice,
+  buildTomatoLine,
+  closeLineEditor,
+  getButton,
+  getDate,
+  getLineCard,
+  openInvoice,
+  openManualEntry,
+  openScan,
+  SAMPLE_PHOTOS,
+  scanPhoto,
+  waitForReviewForm,
+} from '../support/invoiceFlows';
+import {expect, test} from '../support/screenshots';
+
+const LONG_NAME = 'Hand-dived Orkney king scallops in the half shell, extra large';
+
+test('a rise, from scan to detail', async ({page, api, device, signIn, captureScreen}) => {
+  await api.createConfirmedInvoice(buildInvoice());
+  await signIn();
+  await scanPhoto(page, device, SAMPLE_PHOTOS.laterProduce);
+  await waitForReviewForm(page);
+  await expect(page.getByLabel('Loading')).toHaveCount(0);
+  await captureScreen('clean');
+
+  await getLineCard(page, 'Tomatoes').click();
+  await captureScreen('line-editor');
+  await getButton(page, 'Product, Tomatoes').click();
+  await captureScreen('product-picker');
+  await page.getByRole('radio', {name: /^Tomatoes/}).click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await closeLineEditor(page);
+
+  await getButton(page, 'Open page 1 of 1').click();
+  await captureScreen('page-viewer');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByText('1 price rise')).toBeVisible();
+  await captureScreen('detail-confirmed');
+  await getButton(page, 'Delete invoice').click();
+  await captureScreen('detail-delete');
+});
+
+test('flags', async ({page, api, device, signIn, captureScreen}) => {
+  const invoice = {...createWholesaleInvoice(getDate(-1)), deliveryFee: '7.50'};
+  invoice.lines[1].lineTotal = '128.40';
+  const lines = [
+    buildTomatoLine({rawDescription: 'Chopped tomatoes'}),
+    buildTomatoLine({rawDescription: 'Strong flour'}),
+  ];
+  await api.createConfirmedInvoice(
+    buildInvoice({newSupplier: {name: invoice.supplier.name}, number: invoice.number, lines}),
+  );
+  await signIn();
+  await openScan(page);
+  await device.pickFiles(() => getButton(page, 'Files').click(), {
+    name: 'invoice.pdf',
+    mimeType: 'application/pdf',
+    buffer: await renderInvoicePdf(invoice),
+  });
+  await getButton(page, 'Done (1)').click();
+  await waitForReviewForm(page);
+  await captureScreen('flags');
+
+  await getButton(page, /^To check/).click();
+  await getLineCard(page, 'Chopped tomatoes').click();
+  await captureScreen('line-editor-pack');
+  await getButton(page, 'Next line').click();
+  await getButton(page, 'Discount, fee or return').click();
+  await captureScreen('line-editor-mismatch');
+  await closeLineEditor(page);
+
+  await getButton(page, 'More actions').click();
+  await captureScreen('menu');
+});
+
+test('manual entry', async ({page, signIn, captureScreen}) => {
+  await signIn();
+  await openManualEntry(page);
+  await captureScreen('manual-empty');
+  await getButton(page, 'Confirm').click();
+  await captureScreen('manual-invalid');
+  await getButton(page, 'Add line').click();
+  await getButton(page, 'Next line').click();
+  await captureScreen('line-editor-invalid');
+});
+
+test('extremes, conflict and offline', async ({page, api, device, signIn, captureScreen}) => {
+  const lines = [
+    buildTomatoLine({
+      rawDescription: LONG_NAME,
+      quantity: '1250',
+      unitPrice: '1899.9999',
+      lineTotal: '2374999.88',
+    }),
+    buildTomatoLine({quantity: '0'}),
+    buildTomatoLine({rawDescription: 'Empty crates', kind: 'credit', unit: 'unit', lineTotal: '-20.00'}),
+  ];
+  const draft = await api.post(
+    '/invoices',
+    buildInvoice({newSupplier: {name: LONG_NAME}, tax: '474999.98', total: '2849999.86', lines}),
+  );
+  await signIn();
+  await openInvoice(page, /Orkney/);
+  await getButton(page, 'Confirm').click();
+  await captureScreen('extremes-invalid');
+
+  await getLineCard(page, 'Tomatoes').click();
+  await page.getByLabel('Quantity').fill('10');
+  await closeLineEditor(page);
+  await api.patch(`/invoices/${draft.id}`, {version: draft.version, number: 'HF-2'});
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByText('Keep my version')).toBeVisible();
+  await captureScreen('conflict');
+
+  await getButton(page, 'Close').click();
+  await device.goOffline();
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await captureScreen('detail-queued');
+});
