@@ -4,8 +4,16 @@ import {CreateBusinessScreen} from '../screens/auth/CreateBusinessScreen';
 import {InvitationsScreen} from '../screens/auth/InvitationsScreen';
 import {InvoiceDetailScreen} from '../screens/invoiceDetail/InvoiceDetailScreen';
 import {PageViewerScreen} from '../screens/pageViewer/PageViewerScreen';
+import {CategorizeProductsScreen} from '../screens/products/CategorizeProductsScreen';
+import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
+import {ProductFormScreen} from '../screens/products/ProductFormScreen';
+import {ProductsScreen} from '../screens/products/ProductsScreen';
 import {ReviewScreen} from '../screens/review/ReviewScreen';
 import {ScanScreen} from '../screens/scan/ScanScreen';
+import {SupplierDetailScreen} from '../screens/suppliers/SupplierDetailScreen';
+import {SupplierFormScreen} from '../screens/suppliers/SupplierFormScreen';
+import {SupplierProductsScreen} from '../screens/suppliers/SupplierProductsScreen';
+import {SuppliersScreen} from '../screens/suppliers/SuppliersScreen';
 import {WriteQueueScreen} from '../screens/writeQueue/WriteQueueScreen';
 import type {StackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
@@ -24,6 +32,14 @@ export function StackNavigator(): ReactElement {
         component={PageViewerScreen}
         options={{animation: 'fade', gestureEnabled: false}}
       />
+      <Stack.Screen name="Suppliers" component={SuppliersScreen} />
+      <Stack.Screen name="SupplierDetail" component={SupplierDetailScreen} />
+      <Stack.Screen name="SupplierForm" component={SupplierFormScreen} />
+      <Stack.Screen name="SupplierProducts" component={SupplierProductsScreen} />
+      <Stack.Screen name="Products" component={ProductsScreen} />
+      <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+      <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+      <Stack.Screen name="CategorizeProducts" component={CategorizeProductsScreen} />
       <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
       <Stack.Screen name="Invitations" component={InvitationsScreen} />
       <Stack.Screen name="WriteQueue" component={WriteQueueScreen} />

@@ -18,7 +18,8 @@ export type StackParamList = {
   PageViewer: {invoiceId: string; pageNumber?: number};
   Suppliers: undefined;
   SupplierDetail: {supplierId: string};
-  SupplierForm: {supplierId?: string; writeId?: string} | undefined;
+  SupplierForm: {supplierId?: string; writeId?: string; focusField?: 'phone' | 'email'} | undefined;
+  SupplierProducts: {supplierId: string};
   Products: undefined;
   ProductDetail: {productId: string; alertId?: string};
   ProductForm: {productId?: string; writeId?: string} | undefined;

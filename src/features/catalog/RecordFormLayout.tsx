@@ -1,0 +1,38 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {ScreenHeader} from '../../navigation/ScreenHeader';
+
+interface RecordFormLayoutProps {
+  title: string;
+  submitLabel: string;
+  /** A failure that belongs to no field. */
+  errorMessage: string | undefined;
+  isSubmitting: boolean;
+  onSubmit(): void;
+  children: ReactNode;
+}
+
+export function RecordFormLayout({
+  title,
+  submitLabel,
+  errorMessage,
+  isSubmitting,
+  onSubmit,
+  children,
+}: RecordFormLayoutProps): ReactElement {
+  return (
+    <Screen
+      header={<ScreenHeader title={title} />}
+      footer={
+        <>
+          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />
+        </>
+      }>
+      <ScrollContent className="gap-4 p-4">{children}</ScrollContent>
+    </Screen>
+  );
+}

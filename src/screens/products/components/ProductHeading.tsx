@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {SyncBadge} from '../../../components/SyncBadge';
+import {Text} from '../../../components/Text';
+import {convertQuantity, getDisplayUnit} from '../../../domain';
+import {joinDetails} from '../../../features/catalog/priceLabels';
+import {useFormatters} from '../../../hooks/useFormatters';
+import type {Product, ProductDetail} from '../../../services/generatedApi';
+import type {Overlaid} from '../../../sync/overlays/overlay';
+
+const ESTIMATE_SIGNIFICANT_DIGITS = 2;
+
+interface ProductHeadingProps {
+  product: Overlaid<Product>;
+  detail: ProductDetail | undefined;
+}
+
+export function ProductHeading({product, detail}: ProductHeadingProps): ReactElement {
+  const {formatQuantity} = useFormatters();
+  const unit = getDisplayUnit(product.baseUnit);
+  const monthlyQuantity = detail?.monthlyQuantity
+    ? convertQuantity(detail.monthlyQuantity, detail.baseUnit, unit)?.toSignificantDigits(
+        ESTIMATE_SIGNIFICANT_DIGITS,
+      )
+    : undefined;
+  return (
+    <View className="gap-0.5">
+      <Text role="heading" variant="display">
+        {product.name}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="detail" tone="muted" className="shrink">
+          {joinDetails([
+            product.categoryName ?? 'Uncategorised',
+            `priced per ${unit}`,
+            monthlyQuantity && `about ${formatQuantity(monthlyQuantity, unit)} a month`,
+          ])}
+        </Text>
+        <SyncBadge syncState={product.syncState} />
+      </View>
+    </View>
+  );
+}
