@@ -16,6 +16,9 @@ export interface ProcessExtractor extends Extractor {
 const CHILD_ENVIRONMENT = {
   // onnxruntime sends telemetry unless this is set before it loads.
   ORT_DISABLE_TELEMETRY: '1',
+  // With its defaults, glibc keeps freed image buffers in one heap for each thread, and the process keeps growing.
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: String(2 ** 20),
 };
 
 /**

@@ -12,38 +12,39 @@ export interface Component {
   meanValue: number;
 }
 
-/** Returns the 4-connected sets of pixels whose value exceeds `threshold`. */
-export function findComponents({data, width, height}: FloatMap, threshold: number): Component[] {
-  const isVisited = new Uint8Array(data.length);
-  const components: Component[] = [];
-  let pixels: Point[] = [];
+/** Sets the values of the component to 0, which marks its pixels as visited. */
+function extractComponent({data, width, height}: FloatMap, seed: Point, threshold: number): Component {
+  const pixels: Point[] = [];
   let valueSum = 0;
 
   function visitPixel(x: number, y: number): void {
     if (x < 0 || y < 0 || x >= width || y >= height) return;
-    const index = y * width + x;
-    const value = data[index] ?? 0;
-    if (value <= threshold || isVisited[index]) return;
-    isVisited[index] = 1;
+    const value = data[y * width + x] ?? 0;
+    if (value <= threshold) return;
+    data[y * width + x] = 0;
     valueSum += value;
     pixels.push({x, y});
   }
 
-  for (let startY = 0; startY < height; startY++) {
-    for (let startX = 0; startX < width; startX++) {
-      visitPixel(startX, startY);
-      if (pixels.length === 0) continue;
-      // The array grows during the iteration: it is the queue of a breadth-first search.
-      for (const {x, y} of pixels) {
-        visitPixel(x - 1, y);
-        visitPixel(x + 1, y);
-        visitPixel(x, y - 1);
-        visitPixel(x, y + 1);
-      }
-      components.push({pixels, meanValue: valueSum / pixels.length});
-      pixels = [];
-      valueSum = 0;
-    }
+  visitPixel(seed.x, seed.y);
+  // The array grows during the iteration: it is the queue of a breadth-first search.
+  for (const {x, y} of pixels) {
+    visitPixel(x - 1, y);
+    visitPixel(x + 1, y);
+    visitPixel(x, y - 1);
+    visitPixel(x, y + 1);
+  }
+  return {pixels, meanValue: valueSum / pixels.length};
+}
+
+/** Returns the 4-connected sets of pixels whose value exceeds `threshold`, which is positive. */
+export function findComponents(source: FloatMap, threshold: number): Component[] {
+  const map = {...source, data: source.data.slice()};
+  const {data, width} = map;
+  const components: Component[] = [];
+  for (let index = 0; index < data.length; index++) {
+    if ((data[index] ?? 0) > threshold)
+      components.push(extractComponent(map, {x: index % width, y: Math.floor(index / width)}, threshold));
   }
   return components;
 }

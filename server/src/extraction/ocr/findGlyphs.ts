@@ -1,4 +1,4 @@
-import {createSharpPipeline, readRasterImage, type RasterImage} from '../pages/rasterImage.ts';
+import {createSharpPipeline, type RasterImage} from '../pages/rasterImage.ts';
 import {findComponents, type FloatMap} from './findComponents.ts';
 import {fitRectangle, type Rectangle} from './rectangle.ts';
 import {getQuantile} from './statistics.ts';
@@ -17,28 +17,30 @@ const MAX_GLYPH_HEIGHT = 0.95;
 const MAX_GLYPH_WIDTH = 3;
 
 /**
- * Returns how much darker (0 to 1) each pixel is than the paper to its left and right. This horizontal
+ * Returns how much darker (0 to 1) each pixel of a one-channel image is than the paper to its left and right. This horizontal
  * morphological closing leaves out shadows, shaded rows and horizontal rules.
  */
-function computeContrast({data, width, height}: RasterImage): FloatMap {
+function computeContrast(data: Uint8Array, width: number, height: number): FloatMap {
   const contrast = new Float32Array(width * height);
   const blockMaxima = new Uint8Array(Math.ceil(width / BLOCK_WIDTH));
-  for (let y = 0; y < height; y++) {
-    const row = data.subarray(y * width, (y + 1) * width);
-    blockMaxima.fill(1);
-    for (let x = 0; x < width; x++) {
-      const block = Math.floor(x / BLOCK_WIDTH);
-      blockMaxima[block] = Math.max(blockMaxima[block] ?? 0, row[x] ?? 0);
+  for (let rowStart = 0; rowStart < data.length; rowStart += width) {
+    for (let block = 0; block < blockMaxima.length; block++) {
+      const end = rowStart + Math.min(width, (block + 1) * BLOCK_WIDTH);
+      let maximum = 1;
+      for (let index = rowStart + block * BLOCK_WIDTH; index < end; index++)
+        maximum = Math.max(maximum, data[index] ?? 0);
+      blockMaxima[block] = maximum;
     }
-    blockMaxima.forEach((maximum, block) => {
-      const background = Math.max(
-        maximum,
-        Math.min(blockMaxima[block - 1] ?? 0, blockMaxima[block + 1] ?? 0),
+    for (let block = 0; block < blockMaxima.length; block++) {
+      const end = rowStart + Math.min(width, (block + 1) * BLOCK_WIDTH);
+      const neighbors = Math.min(
+        blockMaxima[Math.max(0, block - 1)] ?? 0,
+        blockMaxima[Math.min(blockMaxima.length - 1, block + 1)] ?? 0,
       );
-      const end = Math.min(width, (block + 1) * BLOCK_WIDTH);
-      for (let x = block * BLOCK_WIDTH; x < end; x++)
-        contrast[y * width + x] = 1 - (row[x] ?? 0) / background;
-    });
+      const background = Math.max(blockMaxima[block] ?? 1, neighbors);
+      for (let index = rowStart + block * BLOCK_WIDTH; index < end; index++)
+        contrast[index] = 1 - (data[index] ?? 0) / background;
+    }
   }
   return {data: contrast, width, height};
 }
@@ -64,20 +66,19 @@ export async function findGlyphs(
     WORKING_LINE_HEIGHT / lineHeight,
     Math.sqrt(MAX_WORKING_PIXELS / (image.width * image.height)),
   );
-  const scaleSide = (side: number): number => Math.max(1, Math.round(side * scale));
-  const pipeline = createSharpPipeline(image).resize(scaleSide(image.width), scaleSide(image.height), {
-    fit: 'fill',
-  });
-  const contrast = computeContrast(await readRasterImage(pipeline.greyscale()));
+  const width = Math.max(1, Math.round(image.width * scale));
+  const height = Math.max(1, Math.round(image.height * scale));
+  const pipeline = createSharpPipeline(image).resize(width, height, {fit: 'fill'}).extractChannel('green');
+  const contrast = computeContrast(await pipeline.raw().toBuffer(), width, height);
   const threshold = Math.max(MIN_CONTRAST, INK_THRESHOLD * measureTextContrast(contrast, lines, scale));
   return findComponents(contrast, threshold)
     .filter(({pixels}) => pixels.length >= MIN_GLYPH_HEIGHT * lineHeight * scale)
     .map(({pixels}) => {
-      const {center, width, height} = fitRectangle(pixels, 0);
+      const bounds = fitRectangle(pixels, 0);
       return {
-        center: {x: (center.x + 0.5) / scale, y: (center.y + 0.5) / scale},
-        width: (width + 1) / scale,
-        height: (height + 1) / scale,
+        center: {x: (bounds.center.x + 0.5) / scale, y: (bounds.center.y + 0.5) / scale},
+        width: (bounds.width + 1) / scale,
+        height: (bounds.height + 1) / scale,
         angle: 0,
       };
     })

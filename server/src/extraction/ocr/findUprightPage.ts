@@ -9,8 +9,10 @@ export interface DetectedPage {
 }
 
 const SAMPLE_COUNT = 6;
+const SAMPLED_SHARE = 0.7;
 const SAMPLE_ASPECT_RATIO = 4;
 const MIN_LINE_ASPECT_RATIO = 2.2;
+const MIN_HORIZONTAL_SHARE = 0.8;
 /** An orientation with this score is accepted without trying the others. */
 const CONCLUSIVE_SCORE = 0.85;
 /** Lines that slope by less are followed one by one, which spares resampling the page. */
@@ -20,7 +22,7 @@ function findHorizontalLines(rectangles: Rectangle[]): Rectangle[] {
   return rectangles.filter(({width, height}) => width > MIN_LINE_ASPECT_RATIO * height);
 }
 
-/** Returns 0 to 1: how well the longest lines read, reduced when much of the text runs vertically. */
+/** Returns 0 to 1: how well a sample of the lines reads, reduced when much of the text runs vertically. */
 async function scoreOrientation(
   {image, rectangles}: DetectedPage,
   angleOffset: number,
@@ -28,7 +30,8 @@ async function scoreOrientation(
 ): Promise<number> {
   const lines = findHorizontalLines(rectangles).sort((a, b) => b.width - a.width);
   if (lines.length === 0) return 0;
-  const stride = Math.max(1, Math.floor(lines.length / SAMPLE_COUNT / 2));
+  // The shortest lines are left out: they are mostly numbers, which can read well upside down.
+  const stride = Math.max(1, Math.floor((SAMPLED_SHARE * lines.length) / SAMPLE_COUNT));
   const samples = lines
     .filter((_, index) => index % stride === 0)
     .slice(0, SAMPLE_COUNT)
@@ -44,7 +47,9 @@ async function scoreOrientation(
   );
   const horizontalLength = sumValues(lines.map(({width}) => width));
   const verticalLength = sumValues(rectangles.map(({width, height}) => (height > 1.5 * width ? height : 0)));
-  return meanScore * Math.min(1, horizontalLength / (horizontalLength + verticalLength) / 0.8);
+  return (
+    meanScore * Math.min(1, horizontalLength / (horizontalLength + verticalLength) / MIN_HORIZONTAL_SHARE)
+  );
 }
 
 /**
@@ -72,13 +77,8 @@ export async function findUprightPage(
     if (score > best.score) best = {page, degrees, score};
     if (score > CONCLUSIVE_SCORE) break;
   }
-  const skewDegrees =
-    ((getQuantile(
-      findHorizontalLines(best.page.rectangles).map(({angle}) => angle),
-      0.5,
-    ) ?? 0) *
-      180) /
-    Math.PI;
+  const angles = findHorizontalLines(best.page.rectangles).map(({angle}) => angle);
+  const skewDegrees = ((getQuantile(angles, 0.5) ?? 0) * 180) / Math.PI;
   if (Math.abs(skewDegrees) >= MIN_DESKEW_DEGREES) return detectRotated(best.degrees - skewDegrees);
   return best.degrees < 180 ? best.page : detectRotated(best.degrees);
 }

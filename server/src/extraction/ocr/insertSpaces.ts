@@ -18,6 +18,8 @@ interface BlankRun {
 }
 
 const CERTAIN_SPACE_PROBABILITY = 0.15;
+/** In a monospaced font the true spaces are far wider than the gaps beside narrow letters. */
+const MIN_SHARE_OF_CERTAIN_SPACE = 0.6;
 const WIDE_CHARACTER_RULES: SpaceRule[] = [
   {minGap: 0.2, minProbability: 0.01},
   {minGap: 0.3, minProbability: 0.001},
@@ -60,7 +62,7 @@ function findBlankRuns(crop: RasterImage): BlankRun[] {
 
 function selectRules(before: string, after: string): SpaceRule[] {
   if (/\d[.,] \d|\d [.,]\d/.test(`${before} ${after}`)) return DECIMAL_SEPARATOR_RULES;
-  return /\d \d|[^\p{L}\d] | [^\p{L}\d]|[1Iil] | [1Iil]/u.test(`${before} ${after}`)
+  return /\d \d|[^\p{L}\d] | [^\p{L}\d]|[1ILil] | [1Iil]/u.test(`${before} ${after}`)
     ? NARROW_CHARACTER_RULES
     : WIDE_CHARACTER_RULES;
 }
@@ -86,6 +88,9 @@ export function insertSpaces(characters: DecodedCharacter[], crop: RasterImage):
   const meanAdvance = getMean(
     boundaries.filter(({isCertainSpace}) => !isCertainSpace).map(({advance}) => advance),
   );
+  const certainSpaceGaps = boundaries.filter(({isCertainSpace}) => isCertainSpace).map(({gap}) => gap);
+  const minSpaceGap =
+    MIN_SHARE_OF_CERTAIN_SPACE * (certainSpaceGaps.length > 0 ? Math.min(...certainSpaceGaps) : 0);
   const text = characters.map(({character}) => character).join('');
 
   return characters.flatMap((decoded, index) => {
@@ -94,11 +99,12 @@ export function insertSpaces(characters: DecodedCharacter[], crop: RasterImage):
     const rules = selectRules(text.slice(Math.max(0, index - 2), index), text.slice(index, index + 2));
     const isSpace =
       boundary.isCertainSpace ||
-      rules.some(
-        rule =>
-          boundary.gap - medianGap >= rule.minGap * meanAdvance &&
-          decoded.spaceProbability >= rule.minProbability,
-      );
+      (boundary.gap >= minSpaceGap &&
+        rules.some(
+          rule =>
+            boundary.gap - medianGap >= rule.minGap * meanAdvance &&
+            decoded.spaceProbability >= rule.minProbability,
+        ));
     return isSpace
       ? [{...decoded, character: SPACE, position: decoded.position - boundary.advance / 2, score: 1}, decoded]
       : decoded;

@@ -25,7 +25,8 @@ export function getPoint({center, angle}: Frame, u: number, v: number): Point {
 
 /** The inverse of getPoint. */
 export function getOffsets({center, angle}: Frame, {x, y}: Point): {u: number; v: number} {
-  const [deltaX, deltaY] = [x - center.x, y - center.y];
+  const deltaX = x - center.x;
+  const deltaY = y - center.y;
   return {
     u: deltaX * Math.cos(angle) + deltaY * Math.sin(angle),
     v: deltaY * Math.cos(angle) - deltaX * Math.sin(angle),
@@ -51,9 +52,11 @@ export function getCorners(rectangle: Rectangle): TextBox['corners'] {
 /** Returns the smallest rectangle at `angle` that contains `points`. */
 export function fitRectangle(points: Point[], angle: number): Rectangle {
   const frame = {center: {x: 0, y: 0}, angle};
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   let [minU, maxU, minV, maxV] = [Infinity, -Infinity, Infinity, -Infinity];
-  for (const point of points) {
-    const {u, v} = getOffsets(frame, point);
+  for (const {x, y} of points) {
+    const u = x * cos + y * sin;
+    const v = y * cos - x * sin;
     minU = Math.min(minU, u);
     maxU = Math.max(maxU, u);
     minV = Math.min(minV, v);
