@@ -28,7 +28,11 @@ export function getInvoiceSubtitle(invoice: InvoiceSummary, formatters: Formatte
 }
 
 /** Completes "Delete …?". */
-export function getInvoiceName({number, supplierName, pageCount}: InvoiceSummary): string {
+export function getInvoiceName({
+  number,
+  supplierName,
+  pageCount,
+}: Pick<InvoiceSummary, 'number' | 'supplierName' | 'pageCount'>): string {
   const name = number ? `invoice ${number}` : 'this invoice';
   if (supplierName) return `${name} from ${supplierName}`;
   return !number && pageCount > 0 ? 'this scan' : name;
