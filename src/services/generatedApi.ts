@@ -1904,8 +1904,9 @@ export type OrderUpdate = {
   deliveryDate?: string | null;
   lines?: OrderLineInput[];
   version: number;
-  /** Changing a draft to `sent` records a WhatsApp hand-off. */
-  status?: 'draft' | 'sent' | 'received' | 'cancelled';
+  status?: OrderStatus;
+  /** With status `sent`: whatsapp (the default for a draft), or null for copied or shared text. */
+  channel?: ('whatsapp' | null) | null;
 };
 export type OrderEmailRequest = {
   version?: number;
@@ -1921,6 +1922,8 @@ export type OrderGuideItem = {
   date: string;
   /** In `unit`. Null when no recent invoice has the product. */
   medianQuantity: string | null;
+  /** True when at least half of the supplier's recent invoices have the product. */
+  isRegular: boolean;
 };
 export type OrderGuide = {
   items: OrderGuideItem[];

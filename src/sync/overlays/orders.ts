@@ -1,4 +1,4 @@
-import {estimateOrder, getPriceInUnit} from '../../domain';
+import {applyStatusUpdate, estimateOrder, getPriceInUnit} from '../../domain';
 import type {OrderLine, OrderLineInput, OrderSummary, PurchaseOrder} from '../../services/generatedApi';
 import {findName, getQueuedTimestamp, type Overlay, type OverlayContext} from './overlay';
 
@@ -67,12 +67,10 @@ export function createOrderOverlay(context: OverlayContext): Overlay<PurchaseOrd
       if (write.reply !== undefined) return {...order, ...write.reply};
 
       const {lines, ...fields} = write.args.body;
-      const isHandOff = order.status === 'draft' && fields.status === 'sent';
       const updated = {
         ...order,
         ...fields,
-        ...(isHandOff && {channel: 'whatsapp' as const, sentAt: getQueuedTimestamp(write)}),
-        ...(fields.status === 'draft' && {channel: null, sentAt: null}),
+        ...applyStatusUpdate(order, fields, getQueuedTimestamp(write)),
         // `version` stays the server's, because the queue chains versions itself.
         version: order.version,
         supplierName: findName(context.suppliers, fields.supplierId) ?? order.supplierName,

@@ -41,20 +41,23 @@ export function selectOrderGuide(
        SELECT id FROM invoices WHERE business_id = $1 AND supplier_id = $2 AND status = 'confirmed'
        ORDER BY date DESC LIMIT $4
      ), purchases AS (
-       SELECT l.product_id, l.unit, sum(l.quantity) AS quantity
+       SELECT l.invoice_id, l.product_id, l.unit, sum(l.quantity) AS quantity
        FROM recent_invoices i JOIN invoice_lines l ON l.business_id = $1 AND l.invoice_id = i.id
        WHERE l.kind = 'product' GROUP BY l.invoice_id, l.product_id, l.unit
      ), purchase_statistics AS (
-       SELECT product_id, unit, count(*) AS purchase_count,
-         percentile_disc(0.5) WITHIN GROUP (ORDER BY quantity) AS median_quantity
+       SELECT product_id, unit, percentile_disc(0.5) WITHIN GROUP (ORDER BY quantity) AS median_quantity
        FROM purchases GROUP BY product_id, unit
+     ), purchase_counts AS (
+       SELECT product_id, count(DISTINCT invoice_id) AS invoice_count FROM purchases GROUP BY product_id
      )
      SELECT p.id AS product_id, p.name AS product_name, p.base_unit, last_purchase.*,
-       trim_scale(s.median_quantity) AS median_quantity
+       trim_scale(s.median_quantity) AS median_quantity,
+       coalesce(2 * c.invoice_count >= (SELECT count(*) FROM recent_invoices), false) AS is_regular
      FROM products p ${JOIN_LAST_PURCHASE}
      LEFT JOIN purchase_statistics s ON s.product_id = p.id AND s.unit = last_purchase.unit
+     LEFT JOIN purchase_counts c ON c.product_id = p.id
      WHERE p.business_id = $1 AND NOT p.archived
-     ORDER BY s.purchase_count DESC NULLS LAST, p.normalized_name, p.id`,
+     ORDER BY c.invoice_count DESC NULLS LAST, p.normalized_name, p.id`,
     [business.id, supplierId, business.currency, RECENT_INVOICE_COUNT],
   );
 }

@@ -77,6 +77,33 @@ describe('changing an order', () => {
     expect(order).toMatchObject({status: 'sent', channel: 'whatsapp', sentAt: expect.any(String)});
   });
 
+  it('records no channel for a text that was copied or shared', async () => {
+    const {business, createOrder} = await createOrderFixture();
+
+    const order = await getBody(changeOrder(business, await createOrder(), {status: 'sent', channel: null}));
+
+    expect(order).toMatchObject({status: 'sent', channel: null, sentAt: expect.any(String)});
+  });
+
+  it('records the channel of a second hand-off', async () => {
+    const {business, createOrder} = await createOrderFixture();
+    const order = await getBody(changeOrder(business, await createOrder(), {status: 'sent', channel: null}));
+
+    const resentOrder = await getBody(changeOrder(business, order, {status: 'sent', channel: 'whatsapp'}));
+
+    expect(resentOrder.channel).toBe('whatsapp');
+  });
+
+  it('keeps channel and sentAt when a received order is reopened', async () => {
+    const {business, createOrder} = await createOrderFixture();
+    const order = await getBody(changeOrder(business, await createOrder(), {status: 'sent', channel: null}));
+    const receivedOrder = await getBody(changeOrder(business, order, {status: 'received'}));
+
+    const reopenedOrder = await getBody(changeOrder(business, receivedOrder, {status: 'sent'}));
+
+    expect(reopenedOrder).toMatchObject({channel: null, sentAt: order.sentAt});
+  });
+
   it('clears the channel when a sent order returns to draft', async () => {
     const {business, createOrder} = await createOrderFixture();
     const sentOrder = await getBody(changeOrder(business, await createOrder(), {status: 'sent'}));
@@ -159,6 +186,21 @@ describe('the order guide', () => {
 
     expect(items).toMatchObject([
       {unit: 'kg', unitPrice: expect.stringMatching(/^2\.50*$/), medianQuantity: '12'},
+    ]);
+  });
+
+  it('marks a product as regular when at least half of the recent invoices have it', async () => {
+    const fixture = await createOrderFixture();
+    const saffron = await getBody(fixture.business.post('/products', {name: 'Saffron', baseUnit: 'kg'}));
+    await confirmPurchase(fixture, {date: '2026-03-01'});
+    await confirmPurchase(fixture, {date: '2026-03-08'});
+    await confirmPurchase(fixture, {date: '2026-03-15', rawDescription: 'Saffron', productId: saffron.id});
+
+    const {items} = await getBody(fixture.business.get(`/suppliers/${fixture.supplier.id}/order-guide`));
+
+    expect(items).toMatchObject([
+      {productId: fixture.product.id, isRegular: true},
+      {productId: saffron.id, isRegular: false},
     ]);
   });
 });

@@ -104,9 +104,16 @@ export const orderUpdateSchema = orderContentSchema
   .partial()
   .extend({
     version: versionSchema,
-    status: orderStatusSchema.optional().describe('Changing a draft to `sent` records a WhatsApp hand-off.'),
+    status: orderStatusSchema.optional(),
+    channel: z
+      .enum(['whatsapp'])
+      .nullish()
+      .describe('With status `sent`: whatsapp (the default for a draft), or null for copied or shared text.'),
   })
-  .meta({id: 'OrderUpdate', description: 'Fields other than `status` can change only in a draft.'});
+  .meta({
+    id: 'OrderUpdate',
+    description: 'Fields other than `status` and `channel` can change only in a draft.',
+  });
 export type OrderUpdate = z.infer<typeof orderUpdateSchema>;
 
 export const orderEmailRequestSchema = z
@@ -125,6 +132,9 @@ const orderGuideItemSchema = z
     medianQuantity: decimalSchema
       .nullable()
       .describe('In `unit`. Null when no recent invoice has the product.'),
+    isRegular: z
+      .boolean()
+      .describe("True when at least half of the supplier's recent invoices have the product."),
   })
   .meta({id: 'OrderGuideItem'});
 export type OrderGuideItem = z.infer<typeof orderGuideItemSchema>;

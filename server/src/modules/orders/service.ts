@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Database} from '../../db/query.ts';
 import {estimateOrder, getPriceInUnit} from '../../domain/orderEstimate.ts';
-import {isOrderTransitionAllowed, type OrderStatus} from '../../domain/orderStatus.ts';
+import {applyStatusUpdate, isOrderTransitionAllowed, type OrderStatus} from '../../domain/orderStatus.ts';
 import {composeOrderText} from '../../domain/orderText.ts';
 import type {BusinessScope} from '../../http/access.ts';
 import {ApiError, assertVersionCurrent, createValidationError, requireRecord} from '../../http/errors.ts';
@@ -149,21 +149,10 @@ function assertTransitionAllowed(
   }
 }
 
-function getSendFields(
-  order: OrderSummary,
-  nextStatus: OrderStatus,
-): Pick<OrderSummary, 'channel' | 'sentAt'> {
-  if (nextStatus === 'draft') return {channel: null, sentAt: null};
-  const isHandOff = order.status === 'draft' && nextStatus === 'sent';
-  return isHandOff
-    ? {channel: 'whatsapp', sentAt: new Date().toISOString()}
-    : {channel: order.channel, sentAt: order.sentAt};
-}
-
 export function updateOrder(
   scope: BusinessScope,
   id: string,
-  {version, status, ...changes}: OrderUpdate,
+  {version, status, channel, ...changes}: OrderUpdate,
 ): Promise<PurchaseOrder> {
   return runBusinessWrite(scope, async (client, business) => {
     const order = await getOrder(client, business.id, id);
@@ -173,8 +162,7 @@ export function updateOrder(
     if (Object.keys(changes).length > 0) await saveDraftContent(client, business, order, changes);
     await updateOrderStatus(client, business.id, {
       id,
-      status: nextStatus,
-      ...getSendFields(order, nextStatus),
+      ...applyStatusUpdate(order, {status, channel}, new Date().toISOString()),
     });
     return getOrder(client, business.id, id);
   });
