@@ -30,6 +30,8 @@ interface DataListProps<Item> extends Pick<
   onRefresh?(): unknown;
   onLoadMore?(): void;
   isLoadingMore?: boolean;
+  /** Set to false when the rows join into one card. */
+  hasSeparators?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
 }
@@ -48,6 +50,7 @@ export function DataList<Item>({
   onRefresh,
   onLoadMore,
   isLoadingMore = false,
+  hasSeparators = true,
   header,
   footer,
   ...listProps
@@ -69,7 +72,7 @@ export function DataList<Item>({
   return (
     <FlashList
       data={data}
-      ItemSeparatorComponent={RowSeparator}
+      ItemSeparatorComponent={hasSeparators ? RowSeparator : undefined}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={

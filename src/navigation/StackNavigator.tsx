@@ -3,6 +3,9 @@ import type {ReactElement} from 'react';
 import {CreateBusinessScreen} from '../screens/auth/CreateBusinessScreen';
 import {InvitationsScreen} from '../screens/auth/InvitationsScreen';
 import {InvoiceDetailScreen} from '../screens/invoiceDetail/InvoiceDetailScreen';
+import {OrderBuilderScreen} from '../screens/orders/OrderBuilderScreen';
+import {OrderDetailScreen} from '../screens/orders/OrderDetailScreen';
+import {OrdersScreen} from '../screens/orders/OrdersScreen';
 import {PageViewerScreen} from '../screens/pageViewer/PageViewerScreen';
 import {CategorizeProductsScreen} from '../screens/products/CategorizeProductsScreen';
 import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
@@ -40,6 +43,9 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
       <Stack.Screen name="ProductForm" component={ProductFormScreen} />
       <Stack.Screen name="CategorizeProducts" component={CategorizeProductsScreen} />
+      <Stack.Screen name="Orders" component={OrdersScreen} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="OrderBuilder" component={OrderBuilderScreen} />
       <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
       <Stack.Screen name="Invitations" component={InvitationsScreen} />
       <Stack.Screen name="WriteQueue" component={WriteQueueScreen} />

@@ -26,7 +26,10 @@ export type StackParamList = {
   CategorizeProducts: undefined;
   Orders: undefined;
   OrderDetail: {orderId: string};
-  OrderBuilder: {orderId?: string; supplierId?: string; productId?: string; writeId?: string} | undefined;
+  /** `orderId` edits a draft; `sourceOrderId` starts a new draft with that order's lines. */
+  OrderBuilder:
+    | {orderId?: string; sourceOrderId?: string; supplierId?: string; productId?: string; writeId?: string}
+    | undefined;
   WriteQueue: undefined;
   Settings: undefined;
   BusinessSettings: undefined;

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {Avatar} from '../../components/Avatar';
+import {ListRow} from '../../components/ListRow';
+import {SyncBadge} from '../../components/SyncBadge';
+import {useFormatters} from '../../hooks/useFormatters';
+import type {OrderSummary} from '../../services/generatedApi';
+import type {Overlaid} from '../../sync/overlays/overlay';
+import {OrderStatusBadge} from './OrderStatusBadge';
+import {useOrderWrites} from './useOrderWrites';
+
+/** Opens a draft in the builder, and any other order, or a draft with a queued email, in Order detail. */
+export function OrderRow({order}: {order: Overlaid<OrderSummary>}): ReactElement {
+  const navigation = useNavigation();
+  const {formatMoney, formatWeekdayDate} = useFormatters(order.currency);
+  const {emailWrite} = useOrderWrites(order.id);
+  const routeName = order.status === 'draft' && emailWrite === undefined ? 'OrderBuilder' : 'OrderDetail';
+  const hasEstimate = order.lineCount > order.unpricedLineCount;
+  return (
+    <ListRow
+      leading={<Avatar name={order.supplierName} />}
+      title={order.supplierName}
+      titleBadge={emailWrite === undefined && <SyncBadge syncState={order.syncState} />}
+      subtitle={`${order.number || 'No number yet'} · ${formatWeekdayDate(order.sentAt ?? order.createdAt)}`}
+      value={hasEstimate ? formatMoney(order.estimatedTotal) : null}
+      trailing={<OrderStatusBadge order={order} />}
+      onPress={() => navigation.navigate(routeName, {orderId: order.id})}
+    />
+  );
+}

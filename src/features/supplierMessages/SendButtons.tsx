@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
+import type {Channel, Supplier} from '../../services/generatedApi';
+import {listUsableChannels} from './channels';
+
+const CHANNEL_BUTTONS = {
+  whatsapp: {icon: 'logo-whatsapp', variant: 'success', label: 'Send via WhatsApp', shortLabel: 'WhatsApp'},
+  email: {icon: 'mail-outline', variant: 'primary', label: 'Send via email', shortLabel: 'Email'},
+} as const;
+
+interface SendButtonsProps {
+  /** Both buttons are disabled while it is undefined. */
+  supplier: Supplier | undefined;
+  sendingChannel: Channel | null;
+  disabled?: boolean;
+  onSend(channel: Channel): void;
+  /** Called before the supplier's form opens, so that a sheet can close. */
+  onNavigate?(): void;
+}
+
+function MissingContactNote({
+  supplier,
+  onNavigate,
+}: {
+  supplier: Supplier;
+  onNavigate?(): void;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const missingText = [!supplier.phone && 'phone number', !supplier.email && 'email']
+    .filter(Boolean)
+    .join(' or ');
+  if (missingText === '') return null;
+
+  function openSupplierForm(): void {
+    onNavigate?.();
+    navigation.navigate('SupplierForm', {
+      supplierId: supplier.id,
+      focusField: supplier.phone ? 'email' : 'phone',
+    });
+  }
+
+  return (
+    <View className="-mb-3 -mt-2 flex-row items-center gap-1.5">
+      <Text variant="detail" tone="muted" className="shrink">
+        This supplier has no {missingText}.
+      </Text>
+      <Button variant="text" size="small" label="Add one" onPress={openSupplierForm} />
+    </View>
+  );
+}
+
+/** The supplier's preferred channel is the main button, unless only the other one has an address. */
+export function SendButtons({
+  supplier,
+  sendingChannel,
+  disabled = false,
+  onSend,
+  onNavigate,
+}: SendButtonsProps): ReactElement {
+  const usableChannels = supplier ? listUsableChannels(supplier) : [];
+  const mainChannel = usableChannels[0] ?? supplier?.preferredChannel ?? 'whatsapp';
+
+  function renderButton(channel: Channel): ReactElement {
+    const {icon, variant, label, shortLabel} = CHANNEL_BUTTONS[channel];
+    const isMain = channel === mainChannel;
+    const isOtherSending = sendingChannel !== null && sendingChannel !== channel;
+    return (
+      <Button
+        icon={icon}
+        variant={isMain ? variant : 'secondary'}
+        label={isMain ? label : shortLabel}
+        aria-label={label}
+        className={isMain ? 'grow-[3]' : 'grow'}
+        disabled={disabled || isOtherSending || !usableChannels.includes(channel)}
+        isLoading={sendingChannel === channel}
+        onPress={() => onSend(channel)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        {renderButton(mainChannel === 'email' ? 'whatsapp' : 'email')}
+        {renderButton(mainChannel)}
+      </View>
+      {supplier && <MissingContactNote supplier={supplier} onNavigate={onNavigate} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {Keyboard, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {estimateOrder} from '../../../domain';
+import type {OrderDraftLine} from '../../../features/orderDrafts/orderDraft';
+import type {OrderDraftEditor} from '../../../features/orderDrafts/useOrderDraft';
+import {SendButtons} from '../../../features/supplierMessages/SendButtons';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
+import type {OrderSender} from '../useSendOrder';
+import {EstimateRow} from './EstimateRow';
+import {isConflict, SaveErrorBanner} from './SaveErrorBanner';
+import {SendErrorBanner} from './SendErrorBanner';
+
+interface BuilderFooterProps {
+  lines: OrderDraftLine[];
+  editor: OrderDraftEditor;
+  sender: OrderSender;
+}
+
+export function BuilderFooter({lines, editor, sender}: BuilderFooterProps): ReactElement {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const estimate = <EstimateRow lineCount={lines.length} {...estimateOrder(lines)} />;
+
+  // The decimal pad of iOS has no key that closes it.
+  if (isKeyboardVisible) {
+    return (
+      <View className="-my-2 flex-row items-center gap-4">
+        <View className="flex-1">{estimate}</View>
+        <Button variant="text" size="small" label="Done" onPress={Keyboard.dismiss} />
+      </View>
+    );
+  }
+  if (editor.error && isConflict(editor.error))
+    return <SaveErrorBanner editor={editor} error={editor.error} />;
+  return (
+    <>
+      {editor.error && <SaveErrorBanner editor={editor} error={editor.error} />}
+      {sender.error && <SendErrorBanner error={sender.error} supplierId={editor.draft.supplierId} />}
+      {estimate}
+      <SendButtons
+        supplier={sender.supplier}
+        sendingChannel={sender.sendingChannel}
+        disabled={lines.length === 0}
+        onSend={sender.sendOrder}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import {QuantityStepper} from '../../../components/form/QuantityStepper';
+import {Icon} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import {getQuantityStep} from '../../../features/orderDrafts/draftLines';
+import type {OrderDraftLine} from '../../../features/orderDrafts/orderDraft';
+import {useFormatters} from '../../../hooks/useFormatters';
+import type {ProductEntry} from '../builderEntries';
+import {CardSegment} from './CardSegment';
+
+interface BuilderRowProps {
+  entry: ProductEntry;
+  onChange(line: OrderDraftLine): void;
+  onUnitPress(line: OrderDraftLine): void;
+}
+
+export function BuilderRow({entry, onChange, onUnitPress}: BuilderRowProps): ReactElement {
+  const {line, isOrdered, medianQuantity, isFirst, isLast} = entry;
+  const {productName, quantity, unit, lastKnownPrice} = line;
+  const {formatPricePerUnit, formatNumber} = useFormatters();
+  const priceText =
+    lastKnownPrice === null ? `No price per ${unit}` : formatPricePerUnit(lastKnownPrice, unit);
+  const detail =
+    medianQuantity === null ? priceText : `${priceText} · usually\u00A0${formatNumber(medianQuantity)}`;
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <View className="flex-row items-center gap-2 py-2.5">
+        <Pressable
+          role="button"
+          aria-label={`${productName}, ${detail}. Change unit`}
+          onPress={() => onUnitPress(line)}
+          className="min-h-11 flex-1 justify-center gap-0.5 active:opacity-60">
+          <Text variant="title">{productName}</Text>
+          <View className="flex-row items-center gap-1">
+            <Text variant="detail" tone="muted" className="shrink">
+              {detail}
+            </Text>
+            {isOrdered && <Icon name="chevron-down" size={13} tone="muted" />}
+          </View>
+        </Pressable>
+        {/* The key resets the typed text when the list recycles this row. */}
+        <QuantityStepper
+          key={line.key}
+          name={productName}
+          value={isOrdered ? quantity : '0'}
+          unit={unit}
+          step={getQuantityStep(unit)}
+          initialValue={quantity}
+          onChange={value => onChange({...line, quantity: value})}
+        />
+      </View>
+    </CardSegment>
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../hooks/useFormatters';
+
+interface EstimateRowProps {
+  lineCount: number;
+  unpricedLineCount: number;
+  estimatedTotal: string;
+  currency?: string;
+}
+
+export function EstimateRow({
+  lineCount,
+  unpricedLineCount,
+  estimatedTotal,
+  currency,
+}: EstimateRowProps): ReactElement {
+  const {formatCount, formatMoney} = useFormatters(currency);
+  return (
+    <View accessible className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text variant="detail" tone="muted">
+          {lineCount === 0
+            ? 'Add a product to send this order'
+            : `${formatCount(lineCount, 'product')} · estimated total`}
+        </Text>
+        {unpricedLineCount > 0 && (
+          <Text variant="caption" weight="600" tone="warning">
+            {formatCount(unpricedLineCount, 'has no price yet', 'have no price yet')}
+          </Text>
+        )}
+      </View>
+      {lineCount > unpricedLineCount && (
+        <Text variant="figureSmall" numberOfLines={1} adjustsFontSizeToFit className="max-w-[60%]">
+          {formatMoney(estimatedTotal)}
+        </Text>
+      )}
+    </View>
+  );
+}

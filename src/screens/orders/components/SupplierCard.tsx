@@ -1,0 +1,38 @@
+import {useState, type ReactElement} from 'react';
+import {Avatar} from '../../../components/Avatar';
+import {Icon} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {SupplierPickerSheet, type PickedSupplier} from '../../../features/catalog/SupplierPickerSheet';
+import type {OrderDraft} from '../../../features/orderDrafts/orderDraft';
+import {CHANNEL_LABELS} from '../../../features/orders/orderLabels';
+import type {Supplier} from '../../../services/generatedApi';
+
+interface SupplierCardProps {
+  draft: OrderDraft;
+  supplier: Supplier | undefined;
+  onChange(supplier: PickedSupplier): void;
+}
+
+export function SupplierCard({draft, supplier, onChange}: SupplierCardProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const name = supplier?.name ?? draft.supplierName;
+  const details = [draft.number, supplier && `Prefers ${CHANNEL_LABELS[supplier.preferredChannel]}`];
+  return (
+    <>
+      <ListRow
+        aria-label={`Supplier, ${name}`}
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={<Icon name="chevron-down" size={18} tone="muted" />}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <SupplierPickerSheet
+        visible={isPickerOpen}
+        value={draft.supplierId}
+        onClose={() => setIsPickerOpen(false)}
+        onSelect={onChange}
+      />
+    </>
+  );
+}
