@@ -19,6 +19,14 @@ it('rejects with the error that the handler throws', async () => {
   await expect(createClient().sendRequest('throw')).rejects.toThrow('scripted failure');
 });
 
+it('discards the child after its handler throws', async () => {
+  const client = createClient();
+
+  await Promise.allSettled([client.sendRequest('throw')]);
+
+  expect(client.getProcessId()).toBeUndefined();
+});
+
 it('starts a new child after a crash', async () => {
   const client = createClient();
 

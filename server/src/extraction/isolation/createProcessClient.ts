@@ -15,7 +15,7 @@ export interface ProcessClient<Request, Response> {
   waitUntilReady(): Promise<void>;
   /** Undefined while no child is running. */
   getProcessId(): number | undefined;
-  /** Requests run one at a time. After a crash or a kill, the next request starts a new child. */
+  /** Requests run one at a time. After an error, a crash or a kill, the next request starts a new child. */
   sendRequest(request: Request, options?: RequestOptions): Promise<Response>;
   close(): Promise<void>;
 }
@@ -96,6 +96,8 @@ export function createProcessClient<Request extends Serializable, Response>(
       readyChild.send(request, error => error && killChild());
       const message = await receiveMessage<Response>(readyChild);
       if (message.type === 'response') return message.response;
+      // A handler that failed may have left work running, which must not reach the next request.
+      killChild();
       throw message.type === 'error' ? message.error : new Error(`unexpected message type ${message.type}`);
     } finally {
       clearTimeout(timer);
