@@ -15,9 +15,11 @@ import {getErrorProps} from '../../services/errorMessages';
 import {RefreshErrorBanner} from '../../services/RefreshErrorBanner';
 import {OrderButton} from './components/OrderButton';
 import {PriceHistoryRow} from './components/PriceHistoryRow';
+import {PriceInquiryButton} from './components/PriceInquiryButton';
 import {PriceSummary} from './components/PriceSummary';
 import {ProductHeading} from './components/ProductHeading';
 import {ProductMenu} from './components/ProductMenu';
+import {useInquiryAlert} from './useInquiryAlert';
 import {usePriceHistory} from './usePriceHistory';
 import {useProduct} from './useProduct';
 
@@ -25,6 +27,7 @@ export function ProductDetailScreen({navigation, route}: ScreenProps<'ProductDet
   const {product, pendingBaseUnit, query} = useProduct(route.params.productId);
   const detail = query.data;
   const history = usePriceHistory(route.params.productId, detail);
+  const alert = useInquiryAlert(route.params.alertId, detail);
   const {getArchiveAction} = useRecordActions('product');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!product) return <RecordPlaceholderScreen title="Product" query={query} />;
@@ -43,9 +46,10 @@ export function ProductDetailScreen({navigation, route}: ScreenProps<'ProductDet
         </ScreenHeader>
       }
       footer={
-        !product.archived && (
+        (alert || !product.archived) && (
           <View className="flex-row flex-wrap gap-3">
-            <OrderButton product={product} />
+            {alert && <PriceInquiryButton key={alert.id} alert={alert} />}
+            {!product.archived && <OrderButton product={product} />}
           </View>
         )
       }>
