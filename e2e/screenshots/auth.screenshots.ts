@@ -1,3 +1,4 @@
+import {API_URL} from '../support/environment';
 import {expect, test} from '../support/screenshots';
 import {authenticateUser, createEmailAddress} from '../support/users';
 
@@ -31,4 +32,17 @@ test('invitations', async ({page, api, openApp, captureScreen}) => {
   await openApp(await authenticateUser(email));
   await expect(page.getByRole('button', {name: /^Join/})).toBeVisible();
   await captureScreen('invitations');
+});
+
+test('account unavailable', async ({page, user, openApp, captureScreen}) => {
+  await page.route(`${API_URL}/me`, route => route.abort());
+  await openApp(user);
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await captureScreen('account-unavailable');
+});
+
+test('expired sign-in', async ({page, user, openApp, captureScreen}) => {
+  await openApp({...user, tokens: {accessToken: `${user.tokens.accessToken}x`, refreshToken: 'revoked'}});
+  await expect(page.getByText('Your sign-in has ended')).toBeVisible();
+  await captureScreen('sign-in-expired');
 });

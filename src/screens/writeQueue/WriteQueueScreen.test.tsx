@@ -3,7 +3,7 @@ import {createFixture} from '../../../jest/fixtures';
 import {renderApp} from '../../../jest/renderApp';
 import {seedWrites} from '../../../jest/seedWrites';
 import {StubProblem, StubServer} from '../../../jest/StubServer';
-import type {Invoice} from '../../services/generatedApi';
+import type {Invoice, Supplier} from '../../services/generatedApi';
 
 const CREATE_SUPPLIER = {operation: 'createSupplier', args: {body: {id: 'supplier-1', name: 'Dale Dairy'}}};
 const EDIT_INVOICE = {operation: 'updateInvoice', args: {id: 'invoice-1', body: {version: 1, number: '77'}}};
@@ -88,4 +88,19 @@ it('drops the deletion of a record that is already gone', async () => {
   await openWriteQueue([{operation: 'deleteInvoice', args: {id: 'invoice-1'}}], server);
 
   expect(await screen.findByRole('heading', {name: 'Everything is synced'})).toBeOnTheScreen();
+});
+
+it('replaces a rejected write with its edit, under a new key', async () => {
+  const server = new StubServer().on('createSupplier', new StubProblem(409, 'name_conflict'));
+  const {user} = await openWriteQueue([CREATE_SUPPLIER], server);
+  server.on('createSupplier', createFixture<Supplier>('Supplier', {id: 'supplier-1'}));
+
+  await user.press(await screen.findByRole('button', {name: 'Edit'}));
+  await user.paste(await screen.findByDisplayValue('Dale Dairy'), 'Dale Dairy North');
+  await user.press(screen.getByRole('button', {name: 'Save supplier'}));
+
+  await waitFor(() => expect(server.getRequests('createSupplier')).toHaveLength(2));
+  const [rejected, edited] = server.getRequests('createSupplier');
+  expect(edited.body).toMatchObject({id: 'supplier-1', name: 'Dale Dairy North'});
+  expect(edited.idempotencyKey).not.toBe(rejected.idempotencyKey);
 });
