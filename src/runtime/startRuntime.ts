@@ -11,7 +11,7 @@ import {createWriteSender} from '../sync/sendWrite';
 import {cacheInvalidated, connectivityChanged, queueChanged} from '../sync/syncSlice';
 import type {WriteQueue} from '../sync/WriteQueue';
 
-/** Stands in for a user id while nobody is signed in. Requests made with it are cancelled. */
+/** The user id while nobody is signed in. Requests made with it are cancelled. */
 const ANONYMOUS_USER_ID = 'anonymous';
 
 /** Everything that belongs to one sign-in. A change of user stops it and starts another. */

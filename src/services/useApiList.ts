@@ -70,10 +70,10 @@ export function useApiList<Name extends ListOperation>(
     options,
   );
 
-  const isServerSilent = data === undefined && (state.error === undefined || isTransientError(state.error));
+  const isReplyMissing = data === undefined && (state.error === undefined || isTransientError(state.error));
   const cachedLists = useAppSelector(
     rootState =>
-      isServerSilent && matchesFilters ? selectCachedLists<Item>(rootState, operation, businessId) : [],
+      isReplyMissing && matchesFilters ? selectCachedLists<Item>(rootState, operation, businessId) : [],
     shallowEqual,
   );
   const fetchedItems = useMemo(() => data && removeDuplicates(getItems(data)), [data]);

@@ -56,9 +56,9 @@ export function useWrite(): SubmitWrite {
           write.id,
           store.getState().sync.isConnected ? timeoutMs : 0,
         );
-        const isHeldByCaller =
+        const isContentRetained =
           isMounted.current && write.args.pages === undefined && !existingIds.includes(write.id);
-        if (result.status === 'rejected' && isHeldByCaller) await writeQueue.discard(write.id);
+        if (result.status === 'rejected' && isContentRetained) await writeQueue.discard(write.id);
         return result as WriteResult<WriteReply<Name>>;
       } catch (error) {
         logError(`Storing a ${operation} write failed`, error);

@@ -52,7 +52,7 @@ export function WriteQueueScreen({navigation}: ScreenProps<'WriteQueue'>): React
   const businesses = useAccount().data?.businesses ?? [];
   const writes = useAppSelector(selectQueuedWrites);
   const sendingWriteId = useAppSelector(selectSendingWriteId);
-  const isHeldUp = useAppSelector(({sync}) => !sync.isConnected || sync.transientError !== null);
+  const isDelayed = useAppSelector(({sync}) => !sync.isConnected || sync.transientError !== null);
   const blockedIds = findBlockedWrites(useAppSelector(state => state.sync.writes)).map(write => write.id);
 
   function renderRow(row: Row): ReactElement {
@@ -75,7 +75,7 @@ export function WriteQueueScreen({navigation}: ScreenProps<'WriteQueue'>): React
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}
         renderItem={({item}) => renderRow(item)}
-        header={isHeldUp && writes.length > 0 ? <ConnectionBanner /> : undefined}
+        header={isDelayed && writes.length > 0 ? <ConnectionBanner /> : undefined}
         emptyState={
           <EmptyState
             illustration="synced"

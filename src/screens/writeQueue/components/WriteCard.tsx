@@ -25,14 +25,14 @@ function RejectionActions({write}: {write: Write}): ReactElement {
   const {edit, retry, overwrite, discard} = useWriteActions(write);
   const [isOverwriting, setIsOverwriting] = useState(false);
 
-  async function keepMine(): Promise<void> {
+  async function handleOverwrite(): Promise<void> {
     setIsOverwriting(true);
     await overwrite();
     setIsOverwriting(false);
   }
 
   const isConflict = write.rejection?.error.code === 'version_conflict';
-  const keepMineLabel = write.operation === 'sendOrderEmail' ? 'Send anyway' : 'Keep mine';
+  const overwriteLabel = write.operation === 'sendOrderEmail' ? 'Send anyway' : 'Keep mine';
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <Button
@@ -44,7 +44,7 @@ function RejectionActions({write}: {write: Write}): ReactElement {
       />
       {edit && <Button variant="secondary" size="small" label="Edit" onPress={edit} />}
       {isConflict ? (
-        <Button size="small" label={keepMineLabel} isLoading={isOverwriting} onPress={keepMine} />
+        <Button size="small" label={overwriteLabel} isLoading={isOverwriting} onPress={handleOverwrite} />
       ) : (
         <Button size="small" icon="refresh" label="Retry" onPress={retry} />
       )}
