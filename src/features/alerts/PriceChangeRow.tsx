@@ -1,13 +1,10 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {Sparkline} from '../../components/charts/Sparkline';
-import {ListRow} from '../../components/ListRow';
 import {PriceChangeBadge} from '../../components/PriceChangeBadge';
+import {Text} from '../../components/Text';
 import {useFormatters} from '../../hooks/useFormatters';
 import {formatPriceChange, type PriceChange} from './formatPriceChange';
-
-/** At the default text size. A narrower window gives the sparkline's space to the text. */
-const MIN_SPARKLINE_WINDOW_WIDTH = 360;
 
 interface PriceChangeRowProps {
   change: PriceChange & {
@@ -23,20 +20,23 @@ interface PriceChangeRowProps {
 /** A row for a DividedCard. */
 export function PriceChangeRow({change, onPress}: PriceChangeRowProps): ReactElement {
   const formatters = useFormatters(change.currency);
-  const {width, fontScale} = useWindowDimensions();
-  const hasSpace = width / fontScale >= MIN_SPARKLINE_WINDOW_WIDTH;
   return (
-    <ListRow
-      variant="plain"
-      title={change.productName}
-      subtitle={`${change.supplierName} · ${formatPriceChange(change, formatters)}`}
-      trailing={
-        <View className="flex-row items-center gap-2">
-          {hasSpace && change.recentPrices && <Sparkline values={change.recentPrices} width={44} />}
-          <PriceChangeBadge changePct={change.changePct} />
-        </View>
-      }
-      onPress={onPress}
-    />
+    <Pressable role="button" onPress={() => onPress()} className="gap-1 py-3 active:opacity-60">
+      <View className="flex-row items-center gap-2">
+        <Text variant="title" className="flex-1">
+          {change.productName}
+        </Text>
+        {change.recentPrices && <Sparkline values={change.recentPrices} width={48} height={22} />}
+        <PriceChangeBadge changePct={change.changePct} />
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text variant="detail" tone="muted" numberOfLines={1} className="flex-1">
+          {change.supplierName}
+        </Text>
+        <Text variant="detail" weight="600" tone="muted-strong" className="max-w-[75%] text-right">
+          {formatPriceChange(change, formatters)}
+        </Text>
+      </View>
+    </Pressable>
   );
 }

@@ -4,6 +4,7 @@ import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
+import {SyncBadge} from '../../components/SyncBadge';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {Formatters} from '../../utils/formatters';
 import {getInvoiceSubtitle, getInvoiceTitle} from './describeInvoice';
@@ -27,11 +28,6 @@ function renderStatusBadge(
   ) : null;
 }
 
-function renderSyncBadge({syncState}: ListedInvoice): ReactElement | null {
-  if (syncState === 'rejected') return <Badge tone="danger" icon="alert-circle" label="Not saved" />;
-  return syncState === 'pending' ? <Badge icon="cloud-upload-outline" label="Not synced" /> : null;
-}
-
 /** Opens Invoice detail when the invoice is confirmed, and Review otherwise. */
 export function InvoiceRow({invoice}: {invoice: ListedInvoice}): ReactElement {
   const navigation = useNavigation();
@@ -41,7 +37,7 @@ export function InvoiceRow({invoice}: {invoice: ListedInvoice}): ReactElement {
     <ListRow
       leading={renderTile(invoice)}
       title={getInvoiceTitle(invoice)}
-      titleBadge={renderSyncBadge(invoice)}
+      titleBadge={<SyncBadge syncState={invoice.syncState} />}
       subtitle={getInvoiceSubtitle(invoice, formatters)}
       value={invoice.total && formatters.formatMoney(invoice.total)}
       trailing={renderStatusBadge(invoice, formatters)}

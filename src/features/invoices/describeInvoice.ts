@@ -1,6 +1,7 @@
 import {isToday, parseISO} from 'date-fns';
 import type {InvoiceSummary} from '../../services/generatedApi';
 import type {Formatters} from '../../utils/formatters';
+import {joinDetails} from '../catalog/priceLabels';
 
 const FAILURE_TITLES: Record<NonNullable<InvoiceSummary['failureReason']>, string> = {
   no_invoice_found: 'No invoice found',
@@ -22,7 +23,8 @@ export function getInvoiceSubtitle(invoice: InvoiceSummary, formatters: Formatte
   const {status, number, date, pageCount, createdAt} = invoice;
   const {formatCount, formatTime, formatWeekdayDate} = formatters;
   if (status === 'failed') return 'Retry, or enter it by hand';
-  if (number || date) return [number, date && formatWeekdayDate(date)].filter(Boolean).join(' · ');
+  // No-break spaces make a narrow row wrap before the date, not inside it.
+  if (number || date) return joinDetails([number, date && formatWeekdayDate(date).replaceAll(' ', '\u00a0')]);
   const source = pageCount > 0 ? formatCount(pageCount, 'page') : 'Entered by hand';
   return `${source} · ${isToday(parseISO(createdAt)) ? formatTime(createdAt) : formatWeekdayDate(createdAt)}`;
 }

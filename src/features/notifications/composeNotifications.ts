@@ -3,6 +3,7 @@ import {Decimal} from '../../domain';
 import type {PriceAlert} from '../../services/generatedApi';
 import {getFormatters} from '../../utils/formatters';
 import {formatPriceChange} from '../alerts/formatPriceChange';
+import {joinDetails} from '../catalog/priceLabels';
 import type {AlertTarget} from './notificationsSlice';
 
 type Notification = Parameters<Notifications['showNotification']>[0];
@@ -36,7 +37,7 @@ function composeNotification(
   return {
     id: invoiceId,
     title: `${productName} up ${formatters.formatPercent(alert.changePct)}`,
-    body: bodyParts.filter(Boolean).join(' · '),
+    body: joinDetails(bodyParts),
     data: {businessId, alertId, productId, productName} satisfies AlertTarget,
   };
 }

@@ -2,6 +2,7 @@ import type {SpendBar} from '../../components/charts/SpendBarChart';
 import {addMonths, Decimal} from '../../domain';
 import type {Report, ReportGroup, ReportRow, ReportTotals} from '../../services/generatedApi';
 import type {Formatters} from '../../utils/formatters';
+import {getInitials} from '../../utils/text';
 
 /** The row of a report by category that holds invoice totals less line totals. */
 export const TAX_AND_OTHER_KEY = 'tax_and_other';
@@ -48,12 +49,22 @@ export function getRowName(group: ReportGroup, {key, label}: ReportRow, {formatM
   return group === 'month' ? formatMonth(key) : label;
 }
 
+/** A supplier's initials match its avatar in the table. A category's first word fits below a bar. */
+function getBarLabel(
+  group: ReportGroup,
+  {key, label}: ReportRow,
+  formatMonth: (month: string) => string,
+): string {
+  if (group === 'month') return formatMonth(key);
+  return group === 'supplier' ? getInitials(label) : label.replace(/ .*/, '');
+}
+
 export function createBars(group: ReportGroup, rows: ReportRow[], formatters: Formatters): SpendBar[] {
-  const formatMonthLabel =
+  const formatMonth =
     rows.length > MONTHS_PER_YEAR ? formatters.formatShortMonthAndYear : formatters.formatShortMonth;
   return rows.map(row => ({
     key: row.key,
-    label: group === 'month' ? formatMonthLabel(row.key) : row.label,
+    label: getBarLabel(group, row, formatMonth),
     name: getRowName(group, row, formatters),
     value: row.lineTotalSum,
     topValue: getTaxAmount(row).toFixed(),

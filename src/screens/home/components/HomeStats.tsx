@@ -48,8 +48,12 @@ export function HomeStats({home}: {home: Home}): ReactElement {
           icon={mainCost ? 'trending-up' : 'checkmark'}
           tone={mainCost ? 'danger' : 'success'}
           label="Price rises"
-          value={mainCost ? getFormatters(mainCost.currency).formatSignedMoney(mainCost.monthlyCost) : 'None'}
-          caption={mainCost ? 'a month, at your volume' : 'in the last 30 days'}
+          value={
+            mainCost
+              ? getFormatters(mainCost.currency).formatSignedMoney(mainCost.monthlyCost)
+              : formatters.formatMoney('0')
+          }
+          caption="a month, at your volume"
           onPress={() => navigation.navigate('Tabs', {screen: 'Alerts'})}
         />
       </View>

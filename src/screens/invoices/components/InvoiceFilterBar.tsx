@@ -3,13 +3,12 @@ import {View} from 'react-native';
 import {ChipRow, FilterChip} from '../../../components/Chip';
 import {OptionSheet, type Option} from '../../../components/overlay/OptionSheet';
 import {SearchBar} from '../../../components/SearchBar';
-import {SupplierFilterSheet, useFilterSuppliers} from '../../../features/catalog/SupplierFilterSheet';
+import {SupplierFilterChip} from '../../../features/catalog/SupplierFilterChip';
 import {STATUS_LABELS} from '../../../features/invoices/invoiceStatus';
 import {formatPeriod} from '../../../features/periods/period';
 import {PeriodSheet} from '../../../features/periods/PeriodSheet';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {InvoiceStatus} from '../../../services/generatedApi';
-import {findName} from '../../../sync/overlays/overlay';
 import type {InvoiceSelection} from '../useInvoiceSelection';
 
 const STATUS_OPTIONS: Option<InvoiceStatus | null>[] = [
@@ -28,12 +27,11 @@ interface InvoiceFilterBarProps {
 export function InvoiceFilterBar({selection, onChange}: InvoiceFilterBarProps): ReactElement {
   const {search, supplierId, period, status} = selection;
   const formatters = useFormatters();
-  const suppliers = useFilterSuppliers();
-  const [openSheet, setOpenSheet] = useState<'supplier' | 'period' | 'status' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'period' | 'status' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <View className="-mb-1.5 gap-3">
+    <View className="gap-3">
       <SearchBar
         label="Search invoices"
         placeholder="Supplier, number, product or amount"
@@ -41,10 +39,10 @@ export function InvoiceFilterBar({selection, onChange}: InvoiceFilterBarProps): 
         onChangeText={text => onChange({search: text})}
       />
       <ChipRow>
-        <FilterChip
-          label={findName(suppliers, supplierId) ?? 'Supplier'}
-          isSelected={supplierId !== undefined}
-          onPress={() => setOpenSheet('supplier')}
+        <SupplierFilterChip
+          placeholder="Supplier"
+          value={supplierId}
+          onChange={id => onChange({supplierId: id})}
         />
         <FilterChip
           label={period === 'allTime' ? 'Dates' : formatPeriod(period, formatters)}
@@ -57,13 +55,6 @@ export function InvoiceFilterBar({selection, onChange}: InvoiceFilterBarProps): 
           onPress={() => setOpenSheet('status')}
         />
       </ChipRow>
-      <SupplierFilterSheet
-        visible={openSheet === 'supplier'}
-        suppliers={suppliers}
-        value={supplierId}
-        onChange={id => onChange({supplierId: id})}
-        onClose={closeSheet}
-      />
       <PeriodSheet
         visible={openSheet === 'period'}
         title="Dates"

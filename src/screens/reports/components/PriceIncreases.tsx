@@ -10,7 +10,7 @@ import type {Report} from '../../../services/generatedApi';
 export function PriceIncreases({report}: {report: Report}): ReactElement | null {
   const {priceChange, topPriceIncreases, currency} = report;
   const navigation = useNavigation();
-  const {formatCount, formatShortDate} = useFormatters();
+  const {formatCount, formatDate} = useFormatters();
   if (priceChange === null) return null;
   return (
     <>
@@ -34,9 +34,9 @@ export function PriceIncreases({report}: {report: Report}): ReactElement | null 
         </>
       )}
       <Text variant="caption" tone="muted" className="px-1">
-        Price changes compare {formatCount(priceChange.productCount, 'product')} bought at both ends of{' '}
-        {formatShortDate(priceChange.firstDate)} – {formatShortDate(priceChange.lastDate)}, weighted by spend.
-        Buying more doesn’t count as a rise.
+        Price changes compare {formatCount(priceChange.productCount, 'product')} bought near both{' '}
+        {formatDate(priceChange.firstDate)} and {formatDate(priceChange.lastDate)}, weighted by spend. Buying
+        more doesn’t count as a rise.
       </Text>
     </>
   );

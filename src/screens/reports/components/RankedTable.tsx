@@ -1,12 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
 import {DividedCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {Decimal} from '../../../domain';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Report, ReportRow} from '../../../services/generatedApi';
-import {getTaxAmount, TAX_AND_OTHER_KEY} from '../reportRows';
+import {TAX_AND_OTHER_KEY} from '../reportRows';
 
 const ROWS_PER_PAGE = 20;
 
@@ -17,22 +18,25 @@ interface RankedTableProps {
 
 /** Suppliers or categories, largest first. */
 export function RankedTable({report, onRowPress}: RankedTableProps): ReactElement {
-  const {rows, totals, currency} = report;
+  const {group, rows, totals, currency} = report;
   const {formatMoney, formatPercent} = useFormatters(currency);
   const [visibleRowCount, setVisibleRowCount] = useState(ROWS_PER_PAGE);
   const total = new Decimal(totals.invoiceTotalSum);
 
-  function describeRow(row: ReportRow): string {
+  function describeShare(row: ReportRow): string | undefined {
     const amount = new Decimal(row.invoiceTotalSum);
-    const tax = getTaxAmount(row);
     // Credit notes can make either amount negative, and then a share has no meaning.
-    const share = total.gt(0) && amount.gt(0) && formatPercent(amount.dividedBy(total).times(100));
-    const taxText = row.key !== TAX_AND_OTHER_KEY && !tax.isZero() && `${formatMoney(tax)} tax`;
-    return [share, taxText].filter(Boolean).join(' · ');
+    if (total.lte(0) || amount.lte(0)) return undefined;
+    return `${formatPercent(amount.dividedBy(total).times(100))} of spend`;
   }
 
   function renderRow(row: ReportRow): ReactElement {
-    const rowProps = {title: row.label, subtitle: describeRow(row), value: formatMoney(row.invoiceTotalSum)};
+    const rowProps = {
+      title: row.label,
+      subtitle: describeShare(row),
+      value: formatMoney(row.invoiceTotalSum),
+      leading: group === 'supplier' && <Avatar name={row.label} size="small" />,
+    };
     if (row.key !== TAX_AND_OTHER_KEY) {
       return (
         <ListRow key={row.key} variant="plain" hasChevron onPress={() => onRowPress(row)} {...rowProps} />

@@ -5,12 +5,11 @@ import {IconButton} from '../../../components/IconButton';
 import {OptionSheet} from '../../../components/overlay/OptionSheet';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
-import {SupplierFilterSheet, useFilterSuppliers} from '../../../features/catalog/SupplierFilterSheet';
+import {SupplierFilterChip} from '../../../features/catalog/SupplierFilterChip';
 import {formatPeriod} from '../../../features/periods/period';
 import {PeriodSheet} from '../../../features/periods/PeriodSheet';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Report} from '../../../services/generatedApi';
-import {findName} from '../../../sync/overlays/overlay';
 import type {ReportSelection} from '../useReportSelection';
 
 const GROUP_OPTIONS = [
@@ -29,8 +28,7 @@ interface ReportControlsProps {
 export function ReportControls({selection, report, onChange}: ReportControlsProps): ReactElement {
   const {group, period, supplierId, drillDown} = selection;
   const formatters = useFormatters();
-  const suppliers = useFilterSuppliers();
-  const [openSheet, setOpenSheet] = useState<'period' | 'supplier' | 'currency' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'period' | 'currency' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const currency = selection.currency ?? report?.currency;
   const currencies = [...new Set([...(report?.currencies ?? []), ...(currency ? [currency] : [])])];
@@ -71,10 +69,10 @@ export function ReportControls({selection, report, onChange}: ReportControlsProp
           />
         )}
         {!isSupplierDrillDown && (
-          <FilterChip
-            label={findName(suppliers, supplierId) ?? 'All suppliers'}
-            isSelected={supplierId !== undefined}
-            onPress={() => setOpenSheet('supplier')}
+          <SupplierFilterChip
+            placeholder="All suppliers"
+            value={supplierId}
+            onChange={id => onChange({supplierId: id})}
           />
         )}
       </ChipRow>
@@ -83,13 +81,6 @@ export function ReportControls({selection, report, onChange}: ReportControlsProp
         title="Period"
         value={period}
         onChange={value => onChange({period: value})}
-        onClose={closeSheet}
-      />
-      <SupplierFilterSheet
-        visible={openSheet === 'supplier'}
-        suppliers={suppliers}
-        value={supplierId}
-        onChange={id => onChange({supplierId: id})}
         onClose={closeSheet}
       />
       <OptionSheet

@@ -78,7 +78,8 @@ export function SpendCard({report}: {report: Report}): ReactElement {
         <View className="min-h-[22px]">
           {selectedRow || report.priceChange === null ? (
             <Text variant="detail" tone="muted">
-              {describeTaxSplit(selectedRow ?? totals, formatters)}
+              {describeTaxSplit(selectedRow ?? totals, formatters) ??
+                (selectedRow && `of ${formatters.formatMoney(totals.invoiceTotalSum)} in this period`)}
             </Text>
           ) : (
             <PriceChangeSummary priceChange={report.priceChange} />
