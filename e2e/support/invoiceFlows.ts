@@ -1,9 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {addDays, getLocalDate} from '../../server/src/domain/calendar';
+import {EXTRACTION_TIMEOUT_MS} from '../../server/src/domain/limits';
 import type {StubDevice} from './StubDevice';
-
-/** Covers the server's own extraction timeout of 60 s. */
-const EXTRACTION_TIMEOUT_MS = 60_000;
 
 export const SAMPLE_PHOTOS = {
   produce: '/samples/1-produce-invoice.jpg',

@@ -21,7 +21,7 @@ function parseAmounts(line: DraftLine): Parameters<typeof computeLineAmount>[0] 
 }
 
 /** The line as the shared rules take it. An amount that is empty or no number counts as 0. */
-export function toPricedLine(line: DraftLine): PricedLine {
+export function toPricedLine(line: DraftLine): Required<PricedLine> {
   const {kind, quantity, unitPrice, discountPct, lineTotal} = parseAmounts(line);
   return {
     kind,

@@ -13,7 +13,10 @@ const DUPLICATE_FIELDS = ['supplier', 'number'] as const;
 /** Withdraws what the server derived from the changed fields, until the next preview. */
 export function editHeader(draft: InvoiceDraft, changes: Partial<DraftHeader>): InvoiceDraft {
   const lowConfidenceFields = draft.header.lowConfidenceFields.filter(field => !(field in changes));
-  const header = {...draft.header, lowConfidenceFields, ...changes};
+  // A linked order belongs to the previous supplier.
+  const isSameSupplier = changes.supplier === undefined || changes.supplier?.id === draft.header.supplier?.id;
+  const orderId = isSameSupplier ? draft.header.orderId : null;
+  const header = {...draft.header, lowConfidenceFields, orderId, ...changes};
   const isChanged = (field: keyof DraftHeader): boolean =>
     JSON.stringify(header[field]) !== JSON.stringify(draft.header[field]);
   return {

@@ -57,10 +57,12 @@ export function setUnit(line: DraftLine, unit: Unit): DraftLine {
   return updateNewProduct({...line, unit, proposedPack, pack: null, packText: null, lowConfidenceFields});
 }
 
+/** Only a product line has a pack size field, so a size that could not be read is dropped. */
 export function setKind(line: DraftLine, kind: LineKind): DraftLine {
   if (kind === line.kind) return line;
-  if (kind === 'charge') return {...line, ...NO_MATCH, kind, matchSource: 'user'};
-  return line.product ? {...line, kind, matchSource: 'user'} : proposeProduct({...line, kind});
+  const edited = {...line, kind, packText: line.pack && line.packText};
+  if (kind === 'charge') return setUntracked(edited);
+  return line.product ? {...edited, matchSource: 'user'} : proposeProduct(edited);
 }
 
 export function setDiscount(line: DraftLine, discountPct: string): DraftLine {

@@ -1,4 +1,5 @@
 import {Decimal, getPackSize, isCountUnit, type LineKind, type PackSize, type PricedLine} from '../../domain';
+import type {InvoiceLine} from '../../services/generatedApi';
 import {formatDecimalInput} from '../../utils/decimalInput';
 import type {Formatters} from '../../utils/formatters';
 import {getUnitLabel} from '../../utils/numberFormatters';
@@ -8,6 +9,15 @@ export const LINE_KIND_LABELS: Record<LineKind, string> = {
   charge: 'Fee',
   credit: 'Return',
 };
+
+/** The name of the line's product, or its description when it has none. */
+export function getLineName({
+  product,
+  newProduct,
+  rawDescription,
+}: Pick<InvoiceLine, 'product' | 'newProduct' | 'rawDescription'>): string {
+  return (product ?? newProduct)?.name ?? (rawDescription || 'Unnamed line');
+}
 
 /** "12 kg", "2 cases of 10 kg", or "6" for a plain count. */
 export function formatLineQuantity(line: PricedLine, {formatNumber, formatQuantity}: Formatters): string {

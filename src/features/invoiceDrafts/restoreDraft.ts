@@ -8,7 +8,7 @@ import type {InvoiceSave} from './useInvoiceWrites';
 
 /** The draft that a rejected save carried, on the version that it was based on. */
 export function restoreDraft(invoice: Invoice, write: InvoiceSave, context: OverlayContext): InvoiceDraft {
-  const {version = invoice.version, lines: inputs = [], total} = write.args.body;
+  const {version = invoice.version, lines: inputs, total = invoice.total} = write.args.body;
   const saved = createInvoiceOverlay(context).update(invoice, write) ?? invoice;
   const draft = createDraft({...saved, status: 'confirmed', printedCurrency: null});
   return {
@@ -17,7 +17,7 @@ export function restoreDraft(invoice: Invoice, write: InvoiceSave, context: Over
     version,
     header: {...draft.header, total: total ?? ''},
     lines: draft.lines.map((line, index) =>
-      inputs[index]?.productId === undefined ? proposeProduct(line) : line,
+      inputs && inputs[index]?.productId === undefined ? proposeProduct(line) : line,
     ),
   };
 }

@@ -6,19 +6,15 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {DetailSkeleton} from '../../components/Skeleton';
+import {getSupplierName} from '../../features/invoiceDrafts/invoiceDraft';
 import {useDeleteInvoice} from '../../features/invoiceDrafts/useDeleteInvoice';
+import {getInvoiceName} from '../../features/invoices/describeInvoice';
 import {CurrencyContext} from '../../hooks/useFormatters';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
-import type {Invoice} from '../../services/generatedApi';
 import {QueryErrorState} from '../../services/QueryErrorState';
 import {useInvoice} from '../../sync/overlays/useOverlay';
 import {InvoiceContent} from './components/InvoiceContent';
-
-function formatInvoiceName({number, supplier, newSupplier}: Invoice): string {
-  const supplierName = (supplier ?? newSupplier)?.name;
-  return `${number ? `invoice ${number}` : 'this invoice'}${supplierName ? ` from ${supplierName}` : ''}`;
-}
 
 export function InvoiceDetailScreen({navigation, route}: ScreenProps<'InvoiceDetail'>): ReactElement {
   const {invoiceId, isJustConfirmed = false} = route.params;
@@ -46,7 +42,17 @@ export function InvoiceDetailScreen({navigation, route}: ScreenProps<'InvoiceDet
   }
 
   const confirmDeletion = async (): Promise<void> => {
-    if (await deleteInvoice({name: formatInvoiceName(invoice), isConfirmed: true})) navigation.goBack();
+    if (
+      await deleteInvoice({
+        name: getInvoiceName({
+          number: invoice.number,
+          supplierName: getSupplierName(invoice) ?? null,
+          pageCount: invoice.files.length,
+        }),
+        isConfirmed: true,
+      })
+    )
+      navigation.goBack();
   };
   return (
     <Screen

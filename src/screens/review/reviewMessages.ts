@@ -69,7 +69,7 @@ export function describeLineWarning(
     case 'pack_size_required':
       return {
         label: 'Add pack size',
-        reason: `Its price is tracked per ${productUnit}. Say what each ${line.unit} holds.`,
+        reason: `Needs a pack size to compare per ${productUnit}.`,
       };
     case 'unit_not_convertible':
       return {

@@ -8,6 +8,7 @@ import {getSupplierName, type InvoiceDraft} from '../../features/invoiceDrafts/i
 import type {ScreenProps} from '../../navigation/routes';
 import {useLeaveGuard} from '../../navigation/useLeaveGuard';
 import type {ApiError} from '../../services/apiError';
+import {getErrorMessage} from '../../services/errorMessages';
 import {useApiRequest} from '../../services/useApiRequest';
 import {useWrite} from '../../sync/useWrite';
 import type {WriteResult} from '../../sync/writeTypes';
@@ -25,6 +26,8 @@ export interface ReviewSubmission {
   submit(intent: SubmissionIntent): Promise<void>;
   /** Repeats the last submission over the server's current version. */
   overwrite(): Promise<void>;
+  /** Creates the invoice again, without its pages, after someone deleted it. */
+  recreate(): Promise<void>;
   /** Closes the screen without the question about unsaved edits. */
   leave(): void;
 }
@@ -48,6 +51,7 @@ export function useReviewSubmission({
   const [isConflictOpen, setIsConflictOpen] = useState(false);
   const lastIntent = useRef<SubmissionIntent>('confirm');
   const isConfirmed = draft.baseStatus === 'confirmed';
+  const label = [getSupplierName(draft.header), draft.header.number].filter(Boolean).join(' · ') || undefined;
 
   // An unconfirmed invoice keeps its draft. Edits to a confirmed one would otherwise seem saved.
   const allowLeaving = useLeaveGuard(
@@ -67,16 +71,17 @@ export function useReviewSubmission({
     navigation.goBack();
   }
 
+  /** Created empty, so that only the save that follows can be refused. */
+  function queueCreation(): Promise<WriteResult> {
+    return submitWrite('createInvoice', {body: {id: draft.id}}, {label, timeoutMs: 0});
+  }
+
   async function queueDraft(submitted: InvoiceDraft, intent: SubmissionIntent): Promise<WriteResult> {
-    const {id, header, baseStatus} = submitted;
-    const label = [getSupplierName(header), header.number].filter(Boolean).join(' · ') || undefined;
-    if (baseStatus === 'new') {
-      // Created empty, so that only the save that follows can be refused.
-      const result = await submitWrite('createInvoice', {body: {id}}, {label, timeoutMs: 0});
-      if (result.status === 'rejected') return result;
-    }
+    const {id, baseStatus} = submitted;
+    const creation = baseStatus === 'new' ? await queueCreation() : undefined;
+    if (creation?.status === 'rejected') return creation;
     // Editing also stops the form from following the invoice, which the queued write is about to change.
-    editDraft(() => ({...submitted, baseStatus: baseStatus === 'new' ? 'review' : baseStatus}));
+    editDraft(() => ({...submitted, baseStatus: creation ? 'review' : baseStatus}));
     const operation = intent === 'confirm' && !isConfirmed ? 'confirmInvoice' : 'updateInvoice';
     return submitWrite(
       operation,
@@ -114,6 +119,12 @@ export function useReviewSubmission({
     else setError(current.error);
   }
 
+  async function recreate(): Promise<void> {
+    const result = await queueCreation();
+    if (result.status === 'rejected') showToast({tone: 'danger', message: getErrorMessage(result.error)});
+    else editDraft(current => ({...current, baseStatus: 'review', version: 1}));
+  }
+
   return {
     isSubmitting,
     error: error ?? rejectedSave?.rejection?.error,
@@ -121,6 +132,7 @@ export function useReviewSubmission({
     setIsConflictOpen,
     submit: intent => submitDraft(draft, intent),
     overwrite,
+    recreate,
     leave,
   };
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -34,6 +35,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
   const [isCameraRequested, setIsCameraRequested] = useState(!startsWithFiles);
   const {access, reportFailure, retry} = useCameraAccess(isCameraRequested);
   const isAppActive = useIsAppActive();
+  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const cameraRef = useRef<CameraHandle>(null);
 
@@ -63,6 +65,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
   }, [startsWithFiles]);
 
   const notice = describeCameraAccess(isCameraRequested ? access : 'notRequested', {
+    isPicking: task === 'picking',
     pickFiles: scan.pickFiles,
     openSettings: links.openAppSettings,
     startCamera() {
@@ -82,7 +85,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
         {hasCamera && (
           <camera.View
             ref={cameraRef}
-            isActive={isAppActive}
+            isActive={isAppActive && isFocused}
             isTorchOn={isTorchOn}
             style={StyleSheet.absoluteFill}
             onError={reportFailure}

@@ -3,6 +3,7 @@ import type {CameraNoticeProps} from './components/CameraNotice';
 import type {CameraAccess} from './useCameraAccess';
 
 interface NoticeActions {
+  isPicking: boolean;
   pickFiles(): void;
   openSettings(): void;
   startCamera(): void;
@@ -16,6 +17,7 @@ export function describeCameraAccess(
   const filesAction: ButtonProps = {
     label: 'Choose a photo or PDF',
     icon: 'documents-outline',
+    isLoading: actions.isPicking,
     onPress: actions.pickFiles,
   };
   switch (access) {

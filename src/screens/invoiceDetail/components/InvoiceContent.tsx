@@ -8,12 +8,14 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {
   formatLineDiscount,
   formatLineQuantity,
+  getLineName,
   LINE_KIND_LABELS,
 } from '../../../features/invoiceDrafts/lineText';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Invoice, InvoiceLine} from '../../../services/generatedApi';
 import type {Overlaid} from '../../../sync/overlays/overlay';
 import {InvoiceSummaryCard} from './InvoiceSummaryCard';
+import {OrderSection} from './OrderSection';
 import {OutcomeBanner} from './OutcomeBanner';
 import {PriceIncreasesCard} from './PriceIncreasesCard';
 import {TotalsCard} from './TotalsCard';
@@ -30,7 +32,7 @@ function LineRow({line, changePct}: {line: InvoiceLine; changePct: string | unde
   const {productId, kind} = line;
   return (
     <ListRow
-      title={(line.product ?? line.newProduct)?.name ?? (line.rawDescription || 'Unnamed line')}
+      title={getLineName(line)}
       titleBadge={kind !== 'product' && <Badge label={LINE_KIND_LABELS[kind]} />}
       subtitle={`${formatLineQuantity(line, formatters)} × ${formatters.formatUnitPrice(line.unitPrice)}${formatLineDiscount(line, formatters)}`}
       value={formatters.formatMoney(line.lineTotal)}
@@ -61,6 +63,7 @@ export function InvoiceContent({invoice, isJustConfirmed, onRefresh}: InvoiceCon
           <OutcomeBanner invoice={invoice} isJustConfirmed={isJustConfirmed} />
           {alerts.length > 0 && <PriceIncreasesCard alerts={alerts} />}
           <InvoiceSummaryCard invoice={invoice} />
+          <OrderSection invoice={invoice} />
           <SectionHeader title={formatCount(invoice.lines.length, 'line')} />
         </>
       }

@@ -14,6 +14,7 @@ import {isLineBlank} from '../../../features/invoiceDrafts/lineEdits';
 import {
   formatLineDiscount,
   formatLineQuantity,
+  getLineName,
   LINE_KIND_LABELS,
 } from '../../../features/invoiceDrafts/lineText';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -56,8 +57,7 @@ export const LineCard = memo(function LineCardView({
   const warnings = getDraftLineWarnings(line);
   const flag = warnings[0] && describeLineWarning(warnings[0], line, formatters);
   const isMarked = (...fields: string[]): boolean => warnings.some(({field}) => fields.includes(field));
-  const productName = (line.product ?? line.newProduct)?.name;
-  const title = productName ?? (line.rawDescription || 'New line');
+  const title = getLineName(line);
 
   return (
     <Card shape="row" isPadded={false} outline={error ? 'danger' : flag && 'warning'}>

@@ -9,6 +9,8 @@ import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import type {LineEditor} from '../useLineEditor';
 import {LineFields} from './LineFields';
 
+const PAGE_GAP = 6;
+
 interface LineEditorSheetProps {
   editor: LineEditor;
   priceIncreasePct: string | null;
@@ -46,7 +48,7 @@ export function LineEditorSheet({
       visible={isOpen}
       title={`Line ${editor.lineNumber} of ${editor.lineCount}`}
       isBackdropDimmed={pageBottom === undefined}
-      topOffset={isKeyboardVisible ? undefined : pageBottom}
+      topOffset={isKeyboardVisible || pageBottom === undefined ? undefined : pageBottom + PAGE_GAP}
       onClose={editor.close}
       onClosed={editor.removeBlankLine}
       headerAction={

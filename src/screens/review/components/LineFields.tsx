@@ -5,30 +5,23 @@ import {DecimalField} from '../../../components/form/DecimalField';
 import {SelectField} from '../../../components/form/SelectField';
 import {TextField} from '../../../components/form/TextField';
 import type {FieldHandle} from '../../../components/form/useFieldFocus';
-import {SegmentedControl} from '../../../components/SegmentedControl';
-import {isCountUnit, LINE_KINDS, MAX_DESCRIPTION_LENGTH, type AmountField} from '../../../domain';
+import {isCountUnit, MAX_DESCRIPTION_LENGTH, type AmountField} from '../../../domain';
 import {UNIT_OPTIONS} from '../../../features/catalog/unitOptions';
 import {setLineAmount} from '../../../features/invoiceDrafts/draftAmounts';
 import {getDraftLineWarnings} from '../../../features/invoiceDrafts/draftChecks';
 import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
 import type {LineErrors} from '../../../features/invoiceDrafts/draftErrors';
 import type {DraftLine} from '../../../features/invoiceDrafts/invoiceDraft';
-import {
-  setDescription,
-  setDiscount,
-  setKind,
-  setPackText,
-  setUnit,
-} from '../../../features/invoiceDrafts/lineEdits';
-import {formatPackInput, LINE_KIND_LABELS} from '../../../features/invoiceDrafts/lineText';
+import {setDescription, setPackText, setUnit} from '../../../features/invoiceDrafts/lineEdits';
+import {formatPackInput} from '../../../features/invoiceDrafts/lineText';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {describeLineWarning} from '../reviewMessages';
 import {AcceptPackChip} from './AcceptPackChip';
 import {FieldRow} from './FieldRow';
 import {LineProductField} from './LineProductField';
+import {LineTermsFields} from './LineTermsFields';
 import {NetPriceNote} from './NetPriceNote';
 
-const KIND_OPTIONS = LINE_KINDS.map(kind => ({value: kind, label: LINE_KIND_LABELS[kind]}));
 const MIN_FIELD_WIDTH = 88;
 
 interface LineFieldsProps {
@@ -40,7 +33,8 @@ interface LineFieldsProps {
 
 export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsProps): ReactElement {
   const formatters = useFormatters();
-  const [hasExtraFields, setHasExtraFields] = useState(line.kind !== 'product' || line.discountPct !== '');
+  const [isTermsRequested, setIsTermsRequested] = useState(false);
+  const [hasLineTerms] = useState(line.kind !== 'product' || line.discountPct !== '');
   const quantityRef = useRef<FieldHandle>(null);
   const unitPriceRef = useRef<FieldHandle>(null);
   const warnings = getDraftLineWarnings(line);
@@ -126,32 +120,22 @@ export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsP
       </FieldRow>
       <View className="-my-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
         <NetPriceNote line={line} priceIncreasePct={priceIncreasePct} />
-        {!hasExtraFields && (
+        {!hasLineTerms && !isTermsRequested && (
           <Button
             variant="text"
             size="small"
             label="Discount, fee or return"
-            onPress={() => setHasExtraFields(true)}
+            onPress={() => setIsTermsRequested(true)}
           />
         )}
       </View>
-      {hasExtraFields && (
-        <>
-          <SegmentedControl
-            label="Type of line"
-            options={KIND_OPTIONS}
-            value={line.kind}
-            onChange={kind => onEdit(current => setKind(current, kind))}
-          />
-          <DecimalField
-            label="Discount"
-            suffix="%"
-            placeholder="0"
-            value={line.discountPct}
-            error={errors.discountPct}
-            onChangeText={value => onEdit(current => setDiscount(current, value))}
-          />
-        </>
+      {(hasLineTerms || isTermsRequested) && (
+        <LineTermsFields
+          line={line}
+          error={errors.discountPct}
+          isScrolledIntoView={isTermsRequested}
+          onEdit={onEdit}
+        />
       )}
     </>
   );

@@ -26,7 +26,7 @@ export function NoLinesState({hasLines, onShowAll, onAddLine}: NoLinesStateProps
       aria-label="Add line"
       title="Add line"
       titleTone="primary"
-      subtitle="What was delivered, how much, and its price"
+      subtitle="Product, quantity and price"
       leading={<IconTile icon="add" />}
       outline="primary"
       onPress={onAddLine}

@@ -120,7 +120,7 @@ export const PageStrip = memo(function PageStripView({
         setWidth(layout.width);
         onBottomChange(layout.y + layout.height);
       }}
-      className="overflow-hidden bg-viewer active:opacity-90"
+      className="overflow-hidden border-b-2 border-viewer bg-viewer active:opacity-90"
       style={{height}}>
       {page === undefined && <PagePicture source={source} />}
       {page !== undefined && width > 0 && (

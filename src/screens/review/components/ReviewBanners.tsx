@@ -60,15 +60,14 @@ export function SubmissionBanner({
   review: LoadedReview;
   submission: ReviewSubmission;
 }): ReactElement | null {
-  const {error} = submission;
-  if (review.query.error?.code === 'not_found' && review.draft.baseStatus !== 'new') {
-    const restoreAsNew = (): void => review.editDraft(draft => ({...draft, baseStatus: 'new', version: 1}));
+  const {error, recreate} = submission;
+  if (review.invoice === undefined && review.query.error?.code === 'not_found') {
     return (
       <Banner
         tone="danger"
         message="Someone deleted this invoice"
         detail="Your edits are still here."
-        action={{label: 'Keep as new', onPress: restoreAsNew}}
+        action={{label: 'Keep as new', onPress: recreate}}
       />
     );
   }

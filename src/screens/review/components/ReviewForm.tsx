@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 import {HeaderAction} from '../../../components/AppHeader';
 import {DataList} from '../../../components/DataList';
 import {Screen} from '../../../components/Screen';
@@ -30,6 +31,7 @@ import {LineFilterBar} from './LineFilterBar';
 import {NoLinesState} from './NoLinesState';
 import {PageStrip} from './PageStrip';
 import {DuplicateBanner, ExtractionBanner, SubmissionBanner} from './ReviewBanners';
+import {ReviewOrderCard} from './ReviewOrderCard';
 import {ConflictSheet, ReviewMenu} from './ReviewSheets';
 import {TotalsFooter} from './TotalsFooter';
 
@@ -101,92 +103,99 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
     onPress: confirmInvoice,
   };
   return (
-    <Screen
-      header={
-        <>
-          <ScreenHeader title={TITLES[baseStatus] ?? 'Review invoice'}>
-            <HeaderAction
-              icon="ellipsis-vertical"
-              label="More actions"
-              disabled={submission.isSubmitting}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          </ScreenHeader>
-          {invoice && (
-            <PageStrip
-              sources={sources}
-              pages={invoice.pages}
-              {...pageFocus}
-              onOpen={openPage}
-              onBottomChange={setPageBottom}
-            />
-          )}
-        </>
-      }
-      footer={
-        !isKeyboardVisible && (
-          <TotalsFooter draft={draft} totalCheck={totalCheck} problem={problem} action={confirmAction} />
-        )
-      }>
-      <DataList
-        ref={listRef}
-        data={isFlaggedOnly ? flaggedLines : lines}
-        keyExtractor={getLineKey}
-        renderItem={({item}) => (
-          <LineCard
-            line={item}
-            priceIncreasePct={getIncreasePct(item)}
-            onOpen={lineEditor.openLine}
-            onEdit={lineEditor.editLineById}
-          />
-        )}
+    // An edit made while the save is in flight would be lost.
+    <View className="flex-1" pointerEvents={submission.isSubmitting ? 'none' : 'auto'}>
+      <Screen
         header={
           <>
-            <SubmissionBanner review={review} submission={submission} />
-            <ExtractionBanner review={review} />
-            <DuplicateBanner duplicate={draft.duplicate} />
-            <HeaderCard
-              header={header}
-              errors={headerErrors}
-              today={today}
-              expectedTotal={totalCheck.expectedTotal}
-              isExpanded={isHeaderExpanded}
-              onExpandedChange={setIsHeaderExpanded}
-              onChange={changes => editDraft(current => editHeader(current, changes))}
-              onFieldFocus={setFocusedField}
-            />
-            <DifferenceBanner review={review} totalCheck={totalCheck} />
-            {lines.length > 0 && (
-              <LineFilterBar
-                lineCount={lines.length}
-                flaggedLineCount={flaggedLines.length}
-                isFlaggedOnly={isFlaggedOnly}
-                onFlaggedOnlyChange={setIsFlaggedOnly}
-                onAddLine={lineEditor.addLine}
+            <ScreenHeader
+              title={TITLES[baseStatus] ?? 'Review invoice'}
+              caption={baseStatus === 'new' && isEdited ? 'Draft saved' : undefined}>
+              <HeaderAction
+                icon="ellipsis-vertical"
+                label="More actions"
+
+                onPress={() => setIsMenuOpen(true)}
+              />
+            </ScreenHeader>
+            {invoice && (
+              <PageStrip
+                sources={sources}
+                pages={invoice.pages}
+                {...pageFocus}
+                onOpen={openPage}
+                onBottomChange={setPageBottom}
               />
             )}
           </>
         }
-        emptyState={
-          <NoLinesState
-            hasLines={lines.length > 0}
-            onShowAll={() => setIsFlaggedOnly(false)}
-            onAddLine={lineEditor.addLine}
-          />
-        }
-      />
-      <LineEditorSheet
-        editor={lineEditor}
-        priceIncreasePct={lineEditor.line ? getIncreasePct(lineEditor.line) : null}
-        pageBottom={pageBottom}
-      />
-      <ReviewMenu
-        review={review}
-        submission={submission}
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-      />
-      <ConflictSheet review={review} submission={submission} />
-    </Screen>
+        footer={
+          !isKeyboardVisible && (
+            <TotalsFooter draft={draft} totalCheck={totalCheck} problem={problem} action={confirmAction} />
+          )
+        }>
+        <DataList
+          ref={listRef}
+          data={isFlaggedOnly ? flaggedLines : lines}
+          keyExtractor={getLineKey}
+          renderItem={({item}) => (
+            <LineCard
+              line={item}
+              priceIncreasePct={getIncreasePct(item)}
+              onOpen={lineEditor.openLine}
+              onEdit={lineEditor.editLineById}
+            />
+          )}
+          header={
+            <>
+              <SubmissionBanner review={review} submission={submission} />
+              <ExtractionBanner review={review} />
+              <DuplicateBanner duplicate={draft.duplicate} />
+              <HeaderCard
+                header={header}
+                errors={headerErrors}
+                today={today}
+                expectedTotal={totalCheck.expectedTotal}
+                isExpanded={isHeaderExpanded}
+                onExpandedChange={setIsHeaderExpanded}
+                onChange={changes => editDraft(current => editHeader(current, changes))}
+                onFieldFocus={setFocusedField}
+              />
+              <DifferenceBanner review={review} totalCheck={totalCheck} />
+              <ReviewOrderCard review={review} />
+              {lines.length > 0 && (
+                <LineFilterBar
+                  lineCount={lines.length}
+                  flaggedLineCount={flaggedLines.length}
+                  isFlaggedOnly={isFlaggedOnly}
+                  onFlaggedOnlyChange={setIsFlaggedOnly}
+                  onAddLine={lineEditor.addLine}
+                />
+              )}
+            </>
+          }
+          emptyState={
+            <NoLinesState
+              hasLines={lines.length > 0}
+              onShowAll={() => setIsFlaggedOnly(false)}
+              onAddLine={lineEditor.addLine}
+            />
+          }
+        />
+        {lineEditor.isOpen && pageBottom !== undefined && <View className="absolute inset-0 bg-scrim" />}
+        <LineEditorSheet
+          editor={lineEditor}
+          priceIncreasePct={lineEditor.line ? getIncreasePct(lineEditor.line) : null}
+          pageBottom={pageBottom}
+        />
+        <ReviewMenu
+          review={review}
+          submission={submission}
+          visible={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+        />
+        <ConflictSheet review={review} submission={submission} />
+      </Screen>
+    </View>
   );
 }

@@ -1,0 +1,195 @@
+import {renderInvoicePdf} from '../server/dev/documents/renderInvoice';
+import {createProduceInvoice} from '../server/dev/documents/samples/sampleDocuments';
+import {expect, test} from './support/fixtures';
+import {
+  buildInvoice,
+  buildTomatoLine,
+  closeLineEditor,
+  getButton,
+  getDate,
+  getLineCard,
+  openInvoice,
+  scanPdf,
+  waitForReviewForm,
+} from './support/invoiceFlows';
+
+const PRODUCE_INVOICE = createProduceInvoice('HF-10001', getDate(-1), '2.00');
+
+async function setTomatoField(page, label: string, value: string) {
+  await getLineCard(page, 'Tomatoes').click();
+  await page.getByLabel(label).fill(value);
+  await closeLineEditor(page);
+}
+
+test('acceptance 7: quantity 0 blocks Confirm and highlights the line', async ({page, api, signIn}) => {
+  const {id} = await api.post('/invoices', buildInvoice());
+  await signIn();
+  await openInvoice(page, /Hartley/);
+  await setTomatoField(page, 'Quantity', '0');
+
+  await getButton(page, 'Confirm').click();
+
+  await expect(page.getByText('Correct line 1')).toBeVisible();
+  await expect(getLineCard(page, 'Tomatoes')).toContainText('Quantity must be more than 0.');
+  expect((await api.get(`/invoices/${id}`)).status).toBe('review');
+});
+
+test('Confirm scrolls to an invalid line far down a long invoice', async ({page, api, signIn}) => {
+  const lines = Array.from({length: 100}, (_, index) =>
+    buildTomatoLine({rawDescription: `Item ${index + 1}`, quantity: index === 79 ? '0' : '10'}),
+  );
+  await api.post('/invoices', buildInvoice({lines, total: '2000.00'}));
+  await signIn();
+  await openInvoice(page, /Hartley/);
+
+  await getButton(page, 'Confirm').click();
+
+  await expect(getLineCard(page, 'Item 80')).toBeInViewport();
+});
+
+test('a future date blocks Confirm with a message beside the field', async ({page, api, signIn}) => {
+  const {id} = await api.post('/invoices', buildInvoice({date: getDate(3)}));
+  await signIn();
+  await openInvoice(page, /Hartley/);
+
+  await getButton(page, 'Confirm').click();
+
+  await expect(page.getByText('Check the invoice details')).toBeVisible();
+  await expect(page.getByText('The date can’t be in the future.')).toBeInViewport();
+  expect((await api.get(`/invoices/${id}`)).status).toBe('review');
+});
+
+test('edits survive a restart', async ({page, api, signIn}) => {
+  await api.post('/invoices', buildInvoice());
+  await signIn();
+  await openInvoice(page, /Hartley/);
+  await setTomatoField(page, 'Quantity', '12');
+
+  await page.reload();
+  await openInvoice(page, /Hartley/);
+
+  await expect(getLineCard(page, 'Tomatoes')).toContainText('12 kg × £2.00');
+});
+
+test('a repeated invoice number links to the earlier invoice', async ({page, api, signIn}) => {
+  await api.createConfirmedInvoice(buildInvoice());
+  await api.post('/invoices', buildInvoice({number: 'HF-2'}));
+  await signIn();
+  await openInvoice(page, /HF-2/);
+  await page.getByRole('button', {name: /HF-2 ·/}).click();
+
+  await page.getByLabel('Invoice number').fill('hf 10001');
+  await page.getByRole('button', {name: /You may already have this invoice/}).click();
+
+  await expect(getButton(page, 'Edit invoice')).toBeVisible();
+});
+
+test('an accepted pack size gives a price per kg', async ({page, api, signIn}) => {
+  const {invoice} = await api.createConfirmedInvoice(buildInvoice());
+  const line = {
+    rawDescription: 'Tomatoes 6x2.5kg',
+    productId: invoice.lines[0].productId,
+    quantity: '1',
+    unit: 'case',
+    unitPrice: '33.00',
+    lineTotal: '33.00',
+  };
+  await api.post('/invoices', buildInvoice({number: 'HF-2', date: getDate(), total: '33.00', lines: [line]}));
+  await signIn();
+  await openInvoice(page, /HF-2/);
+
+  await getButton(page, 'Each case holds 15 kg').click();
+  await getButton(page, 'Confirm').click();
+
+  await expect(page.getByText(/£2\.00\s→\s£2\.20\/kg/).last()).toBeVisible();
+});
+
+test('a delivery fee in the totals block explains the difference', async ({page, device, signIn}) => {
+  await signIn();
+  await scanPdf(page, device, await renderInvoicePdf({...PRODUCE_INVOICE, deliveryFee: '7.50'}));
+  await waitForReviewForm(page);
+
+  await getButton(page, 'Add as a line').click();
+
+  await expect(page.getByText('Lines match the total')).toBeVisible();
+});
+
+test('an invoice printed in another currency is confirmed in the chosen one', async ({
+  page,
+  api,
+  device,
+  signIn,
+}) => {
+  await signIn();
+  await scanPdf(page, device, await renderInvoicePdf({...PRODUCE_INVOICE, currency: 'EUR'}));
+  await waitForReviewForm(page);
+
+  await getButton(page, 'Use EUR').click();
+  await getButton(page, 'Confirm').click();
+
+  await expect(page.getByText('Invoice confirmed')).toBeVisible();
+  expect((await api.get('/invoices')).items).toMatchObject([{currency: 'EUR'}]);
+});
+
+test('a page that was seen once opens offline after a restart', async ({page, device, signIn}) => {
+  await signIn();
+  await scanPdf(page, device, await renderInvoicePdf(PRODUCE_INVOICE));
+  await expect(getButton(page, 'Open page 1 of 1').locator('img')).toBeAttached({timeout: 60_000});
+  await getButton(page, 'Back').click();
+  await openInvoice(page, /Hartley/);
+  await device.goOffline();
+
+  await page.reload();
+  await openInvoice(page, /Hartley/);
+  await getButton(page, 'Open page 1 of 1').click();
+
+  await expect(page.getByRole('img', {name: 'Invoice page'}).first()).toBeVisible();
+});
+
+test.describe('after a colleague changed the invoice', () => {
+  test.beforeEach(async ({page, api, signIn}) => {
+    const {id, version} = await api.post('/invoices', buildInvoice());
+    await signIn();
+    await openInvoice(page, /Hartley/);
+    await setTomatoField(page, 'Quantity', '12');
+    await api.patch(`/invoices/${id}`, {
+      version,
+      lines: [buildTomatoLine({quantity: '5', lineTotal: '10.00'})],
+    });
+  });
+
+  test('the user can keep their own version', async ({page}) => {
+    await getButton(page, 'Confirm').click();
+
+    await page.getByText('Keep my version').click();
+
+    await expect(page.getByText('Invoice confirmed')).toBeVisible();
+    await expect(getLineCard(page, 'Tomatoes')).toContainText('12 kg');
+  });
+
+  test('the user can take the other version', async ({page}) => {
+    await getButton(page, 'Confirm').click();
+
+    await page.getByText('Use their version').click();
+
+    await expect(getLineCard(page, 'Tomatoes')).toContainText('5 kg');
+  });
+
+  test('a confirmation that is refused later reopens from Waiting to sync with its edits', async ({
+    page,
+    device,
+  }) => {
+    await device.goOffline();
+    await getButton(page, 'Confirm').click();
+    await getButton(page, 'Done').click();
+    await device.goOnline();
+
+    await page
+      .getByRole('button', {name: /1 change couldn’t be saved/})
+      .last()
+      .click();
+    await page.getByRole('button', {name: /^Edit/}).click();
+
+    await expect(getLineCard(page, 'Tomatoes')).toContainText('12 kg');
+  });
+});

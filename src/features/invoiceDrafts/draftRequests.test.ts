@@ -1,0 +1,32 @@
+import {createBlankDraft, createBlankLine} from './createDraft';
+import {toInvoiceUpdate, toPreviewRequest} from './draftRequests';
+import type {DraftLine} from './invoiceDraft';
+import {setDescription, setUntracked} from './lineEdits';
+
+const TYPED_LINE = setDescription(createBlankLine('line-1'), 'TOMATO VINE');
+
+function createDraftWithLine(line: DraftLine) {
+  return {...createBlankDraft('invoice-1', 'GBP'), lines: [line]};
+}
+
+it('saves the product proposed for a line typed offline', () => {
+  const {lines} = toInvoiceUpdate(createDraftWithLine(TYPED_LINE), []);
+
+  expect(lines).toMatchObject([{newProduct: {name: 'Tomato vine'}}]);
+});
+
+it('leaves a line typed offline to the server when its description is a known alias', () => {
+  const {lines} = toInvoiceUpdate(createDraftWithLine(TYPED_LINE), [{aliases: ['tomato vine']}]);
+
+  expect(lines?.[0]).not.toHaveProperty('newProduct');
+});
+
+it('asks a preview to match a line that the user has not chosen a product for', () => {
+  expect(toPreviewRequest(createDraftWithLine(TYPED_LINE)).lines?.[0]).not.toHaveProperty('productId');
+});
+
+it('keeps an untracked line untracked in a preview', () => {
+  const {lines} = toPreviewRequest(createDraftWithLine(setUntracked(TYPED_LINE)));
+
+  expect(lines).toMatchObject([{productId: null, newProduct: null}]);
+});
