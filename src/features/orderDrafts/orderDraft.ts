@@ -74,8 +74,9 @@ export function changeSupplier(draft: OrderDraft, supplier: {id: string; name: s
   return {...draft, supplierId: supplier.id, supplierName: supplier.name, lines};
 }
 
-export function isDraftEmpty({lines, note}: OrderDraft): boolean {
-  return lines.length === 0 && note.trim() === '';
+/** Such a draft is never stored or queued. */
+export function isNewAndEmpty({version, lines, note}: OrderDraft): boolean {
+  return version === null && lines.length === 0 && note.trim() === '';
 }
 
 export function getOrderContent({

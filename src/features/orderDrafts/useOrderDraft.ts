@@ -3,7 +3,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import type {ApiError} from '../../services/apiError';
 import {useWrite} from '../../sync/useWrite';
 import {useDraftStore} from '../drafts/useDrafts';
-import {isDraftEmpty, ORDER_DRAFT_TYPE, type OrderDraft} from './orderDraft';
+import {isNewAndEmpty, ORDER_DRAFT_TYPE, type OrderDraft} from './orderDraft';
 import {submitOrderDraft} from './submitOrderDraft';
 
 const INITIAL_VERSION = 1;
@@ -26,7 +26,10 @@ export interface OrderDraftEditor {
   /** Why the last save was refused. */
   error: ApiError | undefined;
   editDraft(edit: (draft: OrderDraft) => OrderDraft): void;
-  /** Hands the draft to the write queue. Resolves with null when it is refused. */
+  /**
+   * Hands the draft to the write queue even without an edit, so that the server checks its version and
+   * refreshes its prices. Resolves with null when it is refused.
+   */
   saveDraft(): Promise<SavedDraft | null>;
   /** Drops the edits that the write queue does not have, so that leaving saves nothing. */
   discardEdits(): void;
@@ -53,8 +56,8 @@ export function useOrderDraft({baseDraft, isUnsaved, rejectedWrite}: DraftSource
     (draft: OrderDraft) => {
       latestDraft.current = draft;
       setDetachedDraft(draft);
-      const isWorthKeeping = draft.version !== null || !isDraftEmpty(draft);
-      if (hasEdits.current && isWorthKeeping) draftStore.saveDraft(draft.id, draft);
+
+      if (hasEdits.current && !isNewAndEmpty(draft)) draftStore.saveDraft(draft.id, draft);
       else draftStore.deleteDraft(draft.id);
     },
     [draftStore],
@@ -75,10 +78,9 @@ export function useOrderDraft({baseDraft, isUnsaved, rejectedWrite}: DraftSource
 
   async function submitDraft(timeoutMs?: number): Promise<SavedDraft | null> {
     const draft = latestDraft.current;
-    const isSaved = !hasEdits.current;
+
     // The stored copy goes first: once queued, a copy that outlived a crash would be submitted twice.
     discardEdits();
-    if (isSaved && draft.version !== null) return {...draft, version: draft.version};
 
     const result = await submitOrderDraft(submitWrite, draft, {
       timeoutMs,
@@ -98,8 +100,7 @@ export function useOrderDraft({baseDraft, isUnsaved, rejectedWrite}: DraftSource
   }
 
   async function submitEdits(): Promise<void> {
-    const draft = latestDraft.current;
-    if (hasEdits.current && (draft.version !== null || !isDraftEmpty(draft))) await submitDraft(0);
+    if (hasEdits.current && !isNewAndEmpty(latestDraft.current)) await submitDraft(0);
   }
 
   /** One save at a time, so that the second is an update of what the first created. */

@@ -12,7 +12,7 @@ import {useOrderWrites} from './useOrderWrites';
 /** Opens a draft in the builder, and any other order, or a draft with a queued email, in Order detail. */
 export function OrderRow({order}: {order: Overlaid<OrderSummary>}): ReactElement {
   const navigation = useNavigation();
-  const {formatMoney, formatWeekdayDate} = useFormatters(order.currency);
+  const {formatMoney, formatShortDate} = useFormatters(order.currency);
   const {emailWrite} = useOrderWrites(order.id);
   const routeName = order.status === 'draft' && emailWrite === undefined ? 'OrderBuilder' : 'OrderDetail';
   const hasEstimate = order.lineCount > order.unpricedLineCount;
@@ -21,7 +21,7 @@ export function OrderRow({order}: {order: Overlaid<OrderSummary>}): ReactElement
       leading={<Avatar name={order.supplierName} />}
       title={order.supplierName}
       titleBadge={emailWrite === undefined && <SyncBadge syncState={order.syncState} />}
-      subtitle={`${order.number || 'No number yet'} · ${formatWeekdayDate(order.sentAt ?? order.createdAt)}`}
+      subtitle={`${order.number || 'No number yet'} · ${formatShortDate(order.sentAt ?? order.createdAt)}`}
       value={hasEstimate ? formatMoney(order.estimatedTotal) : null}
       trailing={<OrderStatusBadge order={order} />}
       onPress={() => navigation.navigate(routeName, {orderId: order.id})}

@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import type {Channel, Supplier} from '../../services/generatedApi';
 import {listUsableChannels} from './channels';
+
+/** In points, at the default text size. Below it, the main button's full label would start a second row. */
+const FULL_LABEL_MIN_WIDTH = 375;
 
 const CHANNEL_BUTTONS = {
   whatsapp: {icon: 'logo-whatsapp', variant: 'success', label: 'Send via WhatsApp', shortLabel: 'WhatsApp'},
@@ -60,6 +63,8 @@ export function SendButtons({
   onSend,
   onNavigate,
 }: SendButtonsProps): ReactElement {
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = width >= FULL_LABEL_MIN_WIDTH * fontScale;
   const usableChannels = supplier ? listUsableChannels(supplier) : [];
   const mainChannel = usableChannels[0] ?? supplier?.preferredChannel ?? 'whatsapp';
 
@@ -71,7 +76,7 @@ export function SendButtons({
       <Button
         icon={icon}
         variant={isMain ? variant : 'secondary'}
-        label={isMain ? label : shortLabel}
+        label={isMain && isWide ? label : shortLabel}
         aria-label={label}
         className={isMain ? 'grow-[3]' : 'grow'}
         disabled={disabled || isOtherSending || !usableChannels.includes(channel)}

@@ -1,6 +1,8 @@
 import {createGuideLine, type GuideIndex} from '../../features/orderDrafts/draftLines';
 import type {OrderDraftLine} from '../../features/orderDrafts/orderDraft';
 
+export const COLLAPSED_PRODUCT_COUNT = 5;
+
 export type BuilderSection = 'added' | 'regular' | 'occasional';
 
 export interface ProductEntry {
@@ -17,6 +19,12 @@ export interface ProductEntry {
 
 export type BuilderEntry = ProductEntry | {type: 'header'; key: BuilderSection};
 
+interface EntryOptions {
+  pinnedKeys: readonly string[];
+  /** When false, occasional products beyond COLLAPSED_PRODUCT_COUNT are listed only while ordered. */
+  isExpanded: boolean;
+}
+
 /**
  * The builder's rows. A guide product keeps its position when its quantity changes. Lines outside the
  * guide, and those in `pinnedKeys`, come first, the newest at the top.
@@ -24,7 +32,7 @@ export type BuilderEntry = ProductEntry | {type: 'header'; key: BuilderSection};
 export function listBuilderEntries(
   lines: OrderDraftLine[],
   guide: GuideIndex | undefined,
-  pinnedKeys: readonly string[],
+  {pinnedKeys, isExpanded}: EntryOptions,
 ): BuilderEntry[] {
   const linesByKey = new Map(lines.map(line => [line.key, line]));
   const addedLines = lines.filter(({key}) => pinnedKeys.includes(key) || !guide?.has(key)).reverse();
@@ -53,9 +61,12 @@ export function listBuilderEntries(
     return entries.length === 0 ? [] : [{type: 'header', key: section}, ...entries];
   }
 
+  const occasionalLines = listGuideLines(false).filter(
+    ({key}, index) => isExpanded || index < COLLAPSED_PRODUCT_COUNT || linesByKey.has(key),
+  );
   return [
     ...createSection('added', addedLines),
     ...createSection('regular', listGuideLines(true)),
-    ...createSection('occasional', listGuideLines(false)),
+    ...createSection('occasional', occasionalLines),
   ];
 }

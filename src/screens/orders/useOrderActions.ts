@@ -51,7 +51,7 @@ export function useOrderActions(
       onPress: () => navigation.replace('OrderBuilder', {orderId: order.id}),
     },
     duplicate: {
-      label: 'Order again',
+      label: 'Duplicate order',
       description: 'A new draft with these products, at today’s prices',
       icon: 'copy-outline',
       onPress: () => navigation.push('OrderBuilder', {sourceOrderId: order.id}),

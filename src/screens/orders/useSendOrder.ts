@@ -115,7 +115,7 @@ export function useSendOrder({order, saveOrder, onSent}: SendOrderOptions): Orde
     async openPreview() {
       setMessageSheet({isOpen: true, isWhatsAppMissing: false});
       // Saving assigns the number that the message quotes.
-      if ((await saveOrder()) === null) closeMessageSheet();
+      if (!order.number && (await saveOrder()) === null) closeMessageSheet();
     },
   };
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Keyboard, View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
 import {estimateOrder} from '../../../domain';
 import type {OrderDraftLine} from '../../../features/orderDrafts/orderDraft';
 import type {OrderDraftEditor} from '../../../features/orderDrafts/useOrderDraft';
@@ -36,7 +37,16 @@ export function BuilderFooter({lines, editor, sender}: BuilderFooterProps): Reac
     <>
       {editor.error && <SaveErrorBanner editor={editor} error={editor.error} />}
       {sender.error && <SendErrorBanner error={sender.error} supplierId={editor.draft.supplierId} />}
-      {estimate}
+      <View className="-mt-1 flex-row items-center gap-3">
+        <IconButton
+          icon="eye-outline"
+          label="Preview message"
+          className="rounded-control bg-primary-tint"
+          disabled={lines.length === 0 || sender.sendingChannel !== null}
+          onPress={sender.openPreview}
+        />
+        <View className="flex-1">{estimate}</View>
+      </View>
       <SendButtons
         supplier={sender.supplier}
         sendingChannel={sender.sendingChannel}

@@ -1,12 +1,10 @@
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {DataList} from '../../../components/DataList';
 import {EmptyState} from '../../../components/EmptyState';
-import {Icon} from '../../../components/Icon';
 import {useToast} from '../../../components/overlay/ToastContext';
 import {SectionHeader} from '../../../components/SectionHeader';
-import {Text} from '../../../components/Text';
 import {MAX_LINE_COUNT} from '../../../domain';
 import {ProductPickerSheet} from '../../../features/catalog/ProductPickerSheet';
 import {
@@ -21,7 +19,13 @@ import type {OrderDraftEditor} from '../../../features/orderDrafts/useOrderDraft
 import {getErrorMessage} from '../../../services/errorMessages';
 import type {LineProduct} from '../../../services/generatedApi';
 import type {QueryState} from '../../../services/useCachedQuery';
-import {listBuilderEntries, type BuilderEntry, type BuilderSection} from '../builderEntries';
+import {
+  COLLAPSED_PRODUCT_COUNT,
+  listBuilderEntries,
+  type BuilderEntry,
+  type BuilderSection,
+} from '../builderEntries';
+import {AddProductButton} from './AddProductButton';
 import {BuilderRow} from './BuilderRow';
 import {UnitSheet} from './UnitSheet';
 
@@ -41,21 +45,6 @@ interface BuilderListProps {
   footer: ReactNode;
 }
 
-function AddProductButton({onPress}: {onPress(): void}): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      aria-label="Add a product"
-      onPress={onPress}
-      className="min-h-12 flex-row items-center gap-2.5 rounded-control border border-border-strong bg-surface px-3.5 active:opacity-70">
-      <Icon name="search-outline" size={18} tone="muted" />
-      <Text tone="muted" className="flex-1">
-        Add a product
-      </Text>
-    </Pressable>
-  );
-}
-
 export function BuilderList({
   lines,
   guideQuery,
@@ -69,16 +58,21 @@ export function BuilderList({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unitSheet, setUnitSheet] = useState<{line: OrderDraftLine; isOpen: boolean}>();
   const [pinnedKeys, setPinnedKeys] = useState(pinnedProductId ? [pinnedProductId] : []);
-  const entries = useMemo(() => listBuilderEntries(lines, guide, pinnedKeys), [lines, guide, pinnedKeys]);
-  const orderedKeys = new Set(lines.map(line => line.key));
-  const unorderedRegularItems = [...(guide?.values() ?? [])].filter(
-    item => item.isRegular && !orderedKeys.has(item.productId),
+  const [isExpanded, setIsExpanded] = useState(false);
+  const entries = useMemo(
+    () => listBuilderEntries(lines, guide, {pinnedKeys, isExpanded}),
+    [lines, guide, pinnedKeys, isExpanded],
   );
+  const orderedKeys = new Set(lines.map(line => line.key));
+  const guideItems = [...(guide?.values() ?? [])];
+  const unorderedRegularItems = guideItems.filter(item => item.isRegular && !orderedKeys.has(item.productId));
+  const occasionalItemCount = guideItems.filter(item => !item.isRegular).length;
 
   function changeLine(line: OrderDraftLine): void {
     if (lines.length >= MAX_LINE_COUNT && !orderedKeys.has(line.key)) {
       return showToast({tone: 'danger', message: `An order can have up to ${MAX_LINE_COUNT} products.`});
     }
+    if (line.quantity === '0') setPinnedKeys(keys => keys.filter(key => key !== line.key));
     editDraft(draft => setLine(draft, line));
   }
 
@@ -87,10 +81,16 @@ export function BuilderList({
     if (!orderedKeys.has(product.id)) changeLine(createProductLine(product, guide));
   }
 
-  const fillAction = {
-    label: 'Fill as usual',
-    onPress: () => editDraft(draft => addLines(draft, unorderedRegularItems.map(createGuideLine))),
-  };
+  function getSectionAction(section: BuilderSection): {label: string; onPress(): void} | undefined {
+    if (section === 'regular' && unorderedRegularItems.length > 0) {
+      const usualLines = unorderedRegularItems.map(createGuideLine);
+      return {label: 'Fill as usual', onPress: () => editDraft(draft => addLines(draft, usualLines))};
+    }
+    if (section === 'occasional' && occasionalItemCount > COLLAPSED_PRODUCT_COUNT) {
+      return {label: isExpanded ? 'Show fewer' : 'Show all', onPress: () => setIsExpanded(!isExpanded)};
+    }
+    return undefined;
+  }
 
   function renderEntry({item, index}: {item: BuilderEntry; index: number}): ReactElement {
     if (item.type === 'product') {
@@ -102,10 +102,9 @@ export function BuilderList({
         />
       );
     }
-    const canFill = item.key === 'regular' && unorderedRegularItems.length > 0;
     return (
       <View className={index === 0 ? 'pb-3 pt-0.5' : 'py-3'}>
-        <SectionHeader title={SECTION_TITLES[item.key]} action={canFill ? fillAction : undefined} />
+        <SectionHeader title={SECTION_TITLES[item.key]} action={getSectionAction(item.key)} />
       </View>
     );
   }

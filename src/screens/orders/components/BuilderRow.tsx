@@ -17,7 +17,8 @@ interface BuilderRowProps {
 
 export function BuilderRow({entry, onChange, onUnitPress}: BuilderRowProps): ReactElement {
   const {line, isOrdered, medianQuantity, isFirst, isLast} = entry;
-  const {productName, quantity, unit, lastKnownPrice} = line;
+  const {quantity, unit, lastKnownPrice} = line;
+  const productName = line.productName || 'Deleted product';
   const {formatPricePerUnit, formatNumber} = useFormatters();
   const priceText =
     lastKnownPrice === null ? `No price per ${unit}` : formatPricePerUnit(lastKnownPrice, unit);
@@ -32,12 +33,10 @@ export function BuilderRow({entry, onChange, onUnitPress}: BuilderRowProps): Rea
           onPress={() => onUnitPress(line)}
           className="min-h-11 flex-1 justify-center gap-0.5 active:opacity-60">
           <Text variant="title">{productName}</Text>
-          <View className="flex-row items-center gap-1">
-            <Text variant="detail" tone="muted" className="shrink">
-              {detail}
-            </Text>
-            {isOrdered && <Icon name="chevron-down" size={13} tone="muted" />}
-          </View>
+          <Text variant="detail" tone="muted">
+            {isOrdered ? `${detail}\u00A0` : detail}
+            {isOrdered && <Icon name="chevron-down" size={12} tone="muted" />}
+          </Text>
         </Pressable>
         {/* The key resets the typed text when the list recycles this row. */}
         <QuantityStepper

@@ -1,13 +1,12 @@
 import {useEffect, useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {HeaderAction} from '../../../components/AppHeader';
-import {Button} from '../../../components/Button';
 import {DateField} from '../../../components/form/DateField';
 import {TextField} from '../../../components/form/TextField';
 import {Screen} from '../../../components/Screen';
 import {MAX_NOTE_LENGTH} from '../../../domain';
 import {refreshPrices} from '../../../features/orderDrafts/draftLines';
-import {changeSupplier, isDraftEmpty} from '../../../features/orderDrafts/orderDraft';
+import {changeSupplier, isNewAndEmpty} from '../../../features/orderDrafts/orderDraft';
 import {useOrderDraft, type DraftSource} from '../../../features/orderDrafts/useOrderDraft';
 import {useOrderGuide} from '../../../features/orderDrafts/useOrderGuide';
 import {useToday} from '../../../hooks/useToday';
@@ -57,7 +56,7 @@ export function OrderBuilder({title, source, pinnedProductId}: OrderBuilderProps
     navigation.goBack();
   }
 
-  const isSaved = draft.version !== null || (isDetached && !isDraftEmpty(draft));
+  const isSaved = draft.version !== null || (isDetached && !isNewAndEmpty(draft));
   const isSending = sender.sendingChannel !== null;
   return (
     <Screen
@@ -94,7 +93,7 @@ export function OrderBuilder({title, source, pinnedProductId}: OrderBuilderProps
             <>
               <TextField
                 label="Note"
-                placeholder="Before 10 am please, back door"
+                placeholder="Anything the supplier should know"
                 multiline
                 maxLength={MAX_NOTE_LENGTH}
                 value={draft.note}
@@ -108,13 +107,6 @@ export function OrderBuilder({title, source, pinnedProductId}: OrderBuilderProps
                 warning={deliveryDate !== null && deliveryDate < today ? 'This day has passed.' : undefined}
                 onChange={date => editDraft(current => ({...current, deliveryDate: date}))}
                 onClear={() => editDraft(current => ({...current, deliveryDate: null}))}
-              />
-              <Button
-                variant="secondary"
-                icon="chatbubble-ellipses-outline"
-                label="Preview message"
-                disabled={lines.length === 0}
-                onPress={sender.openPreview}
               />
             </>
           }

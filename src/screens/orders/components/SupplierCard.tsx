@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {Avatar} from '../../../components/Avatar';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
+import {joinDetails} from '../../../features/catalog/priceLabels';
 import {SupplierPickerSheet, type PickedSupplier} from '../../../features/catalog/SupplierPickerSheet';
 import type {OrderDraft} from '../../../features/orderDrafts/orderDraft';
 import {CHANNEL_LABELS} from '../../../features/orders/orderLabels';
@@ -23,7 +24,7 @@ export function SupplierCard({draft, supplier, onChange}: SupplierCardProps): Re
         aria-label={`Supplier, ${name}`}
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         trailing={<Icon name="chevron-down" size={18} tone="muted" />}
         onPress={() => setIsPickerOpen(true)}
       />
