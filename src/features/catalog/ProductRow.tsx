@@ -35,9 +35,9 @@ export function ProductRow({product, variant, isSupplierShown = true}: ProductRo
   const {formatPricePerUnit, formatShortDate} = useFormatters(lastPrice?.currency);
   const details = lastPrice
     ? [
-        isSupplierShown && lastPrice.supplierName,
         formatShortDate(lastPrice.date),
         lastPrice.includesTax && TAX_INCLUDED_LABEL,
+        isSupplierShown ? lastPrice.supplierName : categoryName,
       ]
     : [categoryName, 'No price yet'];
   return (

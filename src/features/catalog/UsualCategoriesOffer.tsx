@@ -10,7 +10,7 @@ import {getErrorMessage} from '../../services/errorMessages';
 import {useWrite} from '../../sync/useWrite';
 
 const USUAL_CATEGORY_NAMES = [
-  'Fruit and veg',
+  'Fruit and vegetables',
   'Meat',
   'Fish',
   'Dairy and eggs',

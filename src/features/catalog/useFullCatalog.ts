@@ -21,11 +21,12 @@ function useCombinedList<Item extends {id: string; name: string}>(
   overlay: Overlay<Item>,
 ): CatalogList<Item> {
   const items = useMemo(() => {
-    const records = [
-      ...overlayRecords(overlay, archivedList.items, archivedList.writes),
-      ...overlayRecords(overlay, activeList.items, activeList.writes),
-    ];
-    return sortByName([...new Map(records.map(record => [record.id, record])).values()]);
+    const activeRecords = overlayRecords(overlay, activeList.items, activeList.writes);
+    const activeIds = new Set(activeRecords.map(({id}) => id));
+    const archivedRecords = overlayRecords(overlay, archivedList.items, archivedList.writes);
+    const records = [...activeRecords, ...archivedRecords.filter(({id}) => !activeIds.has(id))];
+    const hasWrites = activeList.writes.length > 0 || archivedList.writes.length > 0;
+    return hasWrites ? sortByName(records) : records;
   }, [overlay, activeList.items, activeList.writes, archivedList.items, archivedList.writes]);
 
   async function refresh(): Promise<void> {
@@ -35,7 +36,7 @@ function useCombinedList<Item extends {id: string; name: string}>(
   return {...activeList, items, refresh};
 }
 
-/** Active and archived suppliers by name, with queued changes. */
+/** Active and archived suppliers, with queued changes. Each of the two kinds is in name order. */
 export function useAllSuppliers(options?: QueryOptions): CatalogList<Supplier> {
   return useCombinedList(
     useFullList('listSuppliers', {}, options),
@@ -44,7 +45,7 @@ export function useAllSuppliers(options?: QueryOptions): CatalogList<Supplier> {
   );
 }
 
-/** Active and archived products by name, with queued changes. */
+/** Active and archived products, with queued changes. Each of the two kinds is in name order. */
 export function useAllProducts(options?: QueryOptions): CatalogList<Product> {
   const categories = useCategories({isCacheOnly: true}).items;
   const overlay = useMemo(() => createProductOverlay(categories), [categories]);

@@ -42,7 +42,7 @@ export function useRecordActions(recordType: keyof typeof OPERATIONS): RecordAct
   async function deleteRecord({id, name}: CatalogRecord, onDeleted: () => void): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
-      message: `This ${recordType} isn’t on any invoice or order. Deleting it can’t be undone.`,
+      message: `This can’t be undone. To keep the ${recordType}’s details, archive it instead.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

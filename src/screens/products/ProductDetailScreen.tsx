@@ -6,7 +6,7 @@ import {Card} from '../../components/Card';
 import {DataList} from '../../components/DataList';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
-import {DetailSkeleton} from '../../components/Skeleton';
+import {Skeleton, SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
 import {RecordPlaceholderScreen} from '../../features/catalog/RecordPlaceholderScreen';
 import {useRecordActions} from '../../features/catalog/useRecordActions';
 import type {ScreenProps} from '../../navigation/routes';
@@ -33,6 +33,8 @@ export function ProductDetailScreen({navigation, route}: ScreenProps<'ProductDet
   if (!product) return <RecordPlaceholderScreen title="Product" query={query} />;
 
   const {baseUnit} = detail ?? product;
+  // Without the detail this is an estimate, and the server refuses to delete a product in use.
+  const isInUse = detail?.isInUse ?? product.lastPrice !== null;
   return (
     <Screen
       header={
@@ -58,7 +60,12 @@ export function ProductDetailScreen({navigation, route}: ScreenProps<'ProductDet
         keyExtractor={price => price.invoiceId}
         renderItem={({item}) => <PriceHistoryRow price={item} baseUnit={baseUnit} />}
         isLoading={query.isLoading}
-        skeleton={<DetailSkeleton />}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock className="h-44" />
+            <SkeletonRows />
+          </Skeleton>
+        }
         {...getErrorProps(detail ? history.error : query.error)}
         onRefresh={() => Promise.all([query.refresh(), history.refresh()])}
         onLoadMore={history.loadMore}
@@ -90,6 +97,12 @@ export function ProductDetailScreen({navigation, route}: ScreenProps<'ProductDet
               illustration="reports"
               title="No prices yet"
               message={`A price appears when you confirm an invoice with this product in a unit that converts to ${baseUnit}.`}
+              action={{
+                label: 'Scan an invoice',
+                icon: 'scan',
+                variant: 'secondary',
+                onPress: () => navigation.navigate('Scan'),
+              }}
             />
           </Card>
         }
@@ -97,7 +110,7 @@ export function ProductDetailScreen({navigation, route}: ScreenProps<'ProductDet
       <ProductMenu
         visible={isMenuOpen}
         product={product}
-        isDeletable={detail?.isInUse === false}
+        isDeletable={!isInUse}
         onClose={() => setIsMenuOpen(false)}
       />
     </Screen>

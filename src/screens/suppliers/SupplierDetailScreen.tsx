@@ -23,7 +23,9 @@ export function SupplierDetailScreen({navigation, route}: ScreenProps<'SupplierD
   if (!supplier) return <RecordPlaceholderScreen title="Supplier" query={query} />;
 
   const archiveAction = getArchiveAction(supplier);
-  const deleteActions = query.data?.isInUse === false ? [getDeleteAction(supplier, navigation.goBack)] : [];
+  // Without the detail this is an estimate, and the server refuses to delete a supplier in use.
+  const isInUse = query.data?.isInUse ?? supplier.lastInvoiceDate !== null;
+  const deleteActions = isInUse ? [] : [getDeleteAction(supplier, navigation.goBack)];
   return (
     <Screen
       header={

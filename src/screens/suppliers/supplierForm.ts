@@ -1,9 +1,8 @@
 import {z} from 'zod';
+import {MAX_TAX_ID_LENGTH} from '../../domain';
 import {shortTextSchema} from '../../features/catalog/useRecordForm';
 import type {Channel, SupplierUpdate} from '../../services/generatedApi';
 import {convertToE164, formatPhoneNumber} from './phoneNumbers';
-
-const MAX_TAX_ID_LENGTH = 40;
 
 export interface SupplierFormValues {
   name: string;

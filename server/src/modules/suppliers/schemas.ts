@@ -1,6 +1,6 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import {z} from 'zod';
-import {MAX_NAME_LENGTH} from '../../domain/limits.ts';
+import {MAX_NAME_LENGTH, MAX_TAX_ID_LENGTH} from '../../domain/limits.ts';
 import {
   createSingleLineSchema,
   dateSchema,
@@ -12,7 +12,6 @@ import {createPageSchema} from '../../http/pagination.ts';
 import type {nameListQuerySchema} from '../products/nameSearch.ts';
 
 const MAX_PHONE_LENGTH = 40;
-const MAX_TAX_ID_LENGTH = 40;
 const MAX_CATEGORY_COUNT = 100;
 
 function convertToE164(text: string): string | null {

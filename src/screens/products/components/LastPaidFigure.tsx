@@ -10,7 +10,7 @@ import type {PriceEntry} from '../../../services/generatedApi';
 export function LastPaidFigure({price, baseUnit}: {price: PriceEntry; baseUnit: Unit}): ReactElement {
   const {formatUnitPrice} = useFormatters(price.currency);
   return (
-    <View className="shrink">
+    <View className="shrink grow-[100]">
       <Text variant="label" tone="muted">
         {joinDetails(['Last paid', price.includesTax && TAX_INCLUDED_LABEL])}
       </Text>

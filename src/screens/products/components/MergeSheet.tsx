@@ -87,6 +87,7 @@ export function MergeSheet({product, visible, onClose}: MergeSheetProps): ReactE
           : getErrorMessage(error),
       );
     }
+    setTargetId(null);
     onClose();
     showToast({message: `Merged into ${target.name}`});
     navigation.setParams({productId: target.id});

@@ -36,12 +36,18 @@ export function PriceChartCard({detail, lastPrice, history}: PriceChartCardProps
   }
   return (
     <Card className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <LastPaidFigure
           price={prices.find(price => price.currency === currency) ?? lastPrice}
           baseUnit={detail.baseUnit}
         />
-        <SegmentedControl label="Period" options={PRICE_PERIODS} value={period} onChange={setPeriod} />
+        <SegmentedControl
+          label="Period"
+          options={PRICE_PERIODS}
+          value={period}
+          onChange={setPeriod}
+          className="grow"
+        />
       </View>
       {series.length > 0 ? (
         <CurrencyContext value={currency}>

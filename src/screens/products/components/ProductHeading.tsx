@@ -9,6 +9,8 @@ import type {Product, ProductDetail} from '../../../services/generatedApi';
 import type {Overlaid} from '../../../sync/overlays/overlay';
 
 const ESTIMATE_SIGNIFICANT_DIGITS = 2;
+/** A longer name is set smaller, so that it does not push the price off a small screen. */
+const MAX_DISPLAY_NAME_LENGTH = 32;
 
 interface ProductHeadingProps {
   product: Overlaid<Product>;
@@ -25,7 +27,7 @@ export function ProductHeading({product, detail}: ProductHeadingProps): ReactEle
     : undefined;
   return (
     <View className="gap-0.5">
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={product.name.length > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display'}>
         {product.name}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -43,7 +43,7 @@ export function ProductMenu({product, isDeletable, ...sheetProps}: ProductMenuPr
         ]}
       />
       <AliasesSheet visible={openSheet === 'aliases'} product={product} onClose={closeSheet} />
-      <MergeSheet key={product.id} visible={openSheet === 'merge'} product={product} onClose={closeSheet} />
+      <MergeSheet visible={openSheet === 'merge'} product={product} onClose={closeSheet} />
     </>
   );
 }

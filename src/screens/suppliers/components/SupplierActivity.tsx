@@ -11,7 +11,7 @@ import {QueryErrorState} from '../../../services/QueryErrorState';
 import type {QueryState} from '../../../services/useCachedQuery';
 import {SpendCard} from './SpendCard';
 
-const MAX_PRODUCT_COUNT = 6;
+const MAX_PRODUCT_COUNT = 5;
 
 /** Spend, products and invoices. A supplier that exists only in the write queue has none. */
 export function SupplierActivity({

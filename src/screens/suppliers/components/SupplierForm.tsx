@@ -34,7 +34,9 @@ export function SupplierForm({supplier, writeId, focusField}: SupplierFormProps)
   });
   const {control, formState, setFocus} = form;
   const handleSaveResult = useRecordForm(form, rejectedWrite);
-  const e164Phone = convertToE164(form.watch('phone'), regionCode);
+  const phoneText = form.watch('phone');
+  const e164Phone = convertToE164(phoneText, regionCode);
+  const internationalPhone = e164Phone ? formatPhoneNumber(e164Phone) : phoneText;
 
   const submit = form.handleSubmit(async fields => {
     const options = {label: fields.name, replacedWriteId: rejectedWrite?.id};
@@ -76,7 +78,7 @@ export function SupplierForm({supplier, writeId, focusField}: SupplierFormProps)
         label="Phone"
         kind="phone"
         placeholder="For orders by WhatsApp"
-        hint={e164Phone && `WhatsApp orders go to ${formatPhoneNumber(e164Phone)}.`}
+        hint={internationalPhone === phoneText ? undefined : `This is saved as ${internationalPhone}.`}
         autoFocus={focusField === 'phone'}
         onSubmitEditing={() => setFocus('email')}
       />
