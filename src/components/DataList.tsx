@@ -14,7 +14,7 @@ const VISIBLE_CONTENT_POSITION = {disabled: true};
 
 interface DataListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'getItemType' | 'extraData' | 'testID'
+  'renderItem' | 'getItemType' | 'extraData' | 'testID' | 'onViewableItemsChanged'
 > {
   ref?: Ref<FlashListRef<Item>>;
   data: readonly Item[] | undefined;
