@@ -18,8 +18,6 @@ interface BlankRun {
 }
 
 const CERTAIN_SPACE_PROBABILITY = 0.15;
-/** In a monospaced font the true spaces are far wider than the gaps beside narrow letters. */
-const MIN_SHARE_OF_CERTAIN_SPACE = 0.6;
 const WIDE_CHARACTER_RULES: SpaceRule[] = [
   {minGap: 0.2, minProbability: 0.01},
   {minGap: 0.3, minProbability: 0.001},
@@ -62,7 +60,7 @@ function findBlankRuns(crop: RasterImage): BlankRun[] {
 
 function selectRules(before: string, after: string): SpaceRule[] {
   if (/\d[.,] \d|\d [.,]\d/.test(`${before} ${after}`)) return DECIMAL_SEPARATOR_RULES;
-  return /\d \d|[^\p{L}\d] | [^\p{L}\d]|[1ILil] | [1Iil]/u.test(`${before} ${after}`)
+  return /\d \d|[^\p{L}\d] | [^\p{L}\d]|[1Iil] | [1Iil]/u.test(`${before} ${after}`)
     ? NARROW_CHARACTER_RULES
     : WIDE_CHARACTER_RULES;
 }
@@ -80,31 +78,21 @@ export function insertSpaces(characters: DecodedCharacter[], crop: RasterImage):
       isCertainSpace: spaceProbability >= CERTAIN_SPACE_PROBABILITY,
     };
   });
-  const medianGap =
-    getQuantile(
-      boundaries.map(({gap}) => gap),
-      0.49,
-    ) ?? 0;
+  const gaps = boundaries.map(({gap}) => gap);
+  // Of two gaps the narrower counts as the median, since the wider may be the space.
+  const medianGap = getQuantile(gaps, 0.49) ?? 0;
   const meanAdvance = getMean(
     boundaries.filter(({isCertainSpace}) => !isCertainSpace).map(({advance}) => advance),
   );
-  const certainSpaceGaps = boundaries.filter(({isCertainSpace}) => isCertainSpace).map(({gap}) => gap);
-  const minSpaceGap =
-    MIN_SHARE_OF_CERTAIN_SPACE * (certainSpaceGaps.length > 0 ? Math.min(...certainSpaceGaps) : 0);
   const text = characters.map(({character}) => character).join('');
 
   return characters.flatMap((decoded, index) => {
     const boundary = boundaries[index - 1];
     if (!boundary) return decoded;
     const rules = selectRules(text.slice(Math.max(0, index - 2), index), text.slice(index, index + 2));
-    const isSpace =
-      boundary.isCertainSpace ||
-      (boundary.gap >= minSpaceGap &&
-        rules.some(
-          rule =>
-            boundary.gap - medianGap >= rule.minGap * meanAdvance &&
-            decoded.spaceProbability >= rule.minProbability,
-        ));
+    const matchesRule = ({minGap, minProbability}: SpaceRule): boolean =>
+      boundary.gap - medianGap >= minGap * meanAdvance && decoded.spaceProbability >= minProbability;
+    const isSpace = boundary.isCertainSpace || rules.some(matchesRule);
     return isSpace
       ? [{...decoded, character: SPACE, position: decoded.position - boundary.advance / 2, score: 1}, decoded]
       : decoded;

@@ -11,13 +11,14 @@ function resolveText(text, score) {
 it.each([
   ['ROCKET 5O0G', 'ROCKET 500G'],
   ['POTAT0, VEG 0IL', 'POTATO, VEG OIL'],
+  ['Vani1la', 'Vanilla'],
   ['lceberg', 'Iceberg'],
   ['vinyI 75cI', 'vinyl 75cl'],
 ])('corrects %s to %s', (text, expected) => {
   expect(resolveText(text, 0.3)).toBe(expected);
 });
 
-it.each(['12OZ', '10KG', 'INV001', '5 lbs', 'lemons'])('keeps %s', text => {
+it.each(['12OZ', '10KG', 'INV001', '5 lbs', 'lemons', 'Rice1kg'])('keeps %s', text => {
   expect(resolveText(text, 0.3)).toBe(text);
 });
 

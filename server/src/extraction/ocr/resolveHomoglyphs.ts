@@ -12,6 +12,8 @@ const HOMOGLYPH_RULES = [
   {pattern: /\bl(?=[cdmnrst][a-z]{2}|[A-Z]{2})|(?<=[A-Z])l(?=[A-Z])/g, replacement: 'I'},
   // vinyI and 75cI.
   {pattern: /(?<=[a-z\d][a-z])I(?![A-Z])|(?<=[A-Za-z])I(?=[a-z]{2})/g, replacement: 'l'},
+  // Gainesvi1le.
+  {pattern: /(?<=[A-Za-z][a-z])1(?=[a-z]{2})(?!kg|lb|ml|cl|lt)/g, replacement: 'l'},
 ];
 
 /** Many fonts draw 0 and O, or I and l, alike. Context decides between them when the recogniser has a doubt. */

@@ -41,7 +41,7 @@ export async function renderPage(page: PDFPageProxy, viewport: PageViewport): Pr
   const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
   await page.render({canvas, viewport}).promise;
   page.cleanup();
-  return readRasterImage(
-    sharp(canvas.data(), {raw: {width: canvas.width, height: canvas.height, channels: 4}}).removeAlpha(),
-  );
+  // canvas.data() would point into memory that is freed with the canvas, while sharp still reads it.
+  const {data, width, height} = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+  return readRasterImage(sharp(data, {raw: {width, height, channels: 4}}).removeAlpha());
 }
