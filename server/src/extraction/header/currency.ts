@@ -1,9 +1,11 @@
-import type {PageLayout} from '../layout/types.ts';
+import type {PageLayout, Row} from '../layout/types.ts';
 import type {ExtractionHints} from '../types.ts';
 import {CURRENCY_MARKS, REGION_MARKS} from '../vocabulary/regions.ts';
+import {findLabelledCells, findTextCells} from './cells/findLabels.ts';
 import {CONFIDENCE, createReading, getDocumentText, type FieldReading} from './fields.ts';
 
-const DOLLAR_PATTERN = /\$ ?\d/g;
+const DOLLAR_PATTERN = /\$/g;
+const SYMBOL_PATTERN = /[A-Z]{0,2}\$|[€£₹]|\bRM ?\d+\.\d\d/g;
 const DOLLAR_CURRENCIES = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN', 'ARS', 'CLP', 'COP'];
 /** A currency has to be named this many times more often than any other. */
 const MIN_DOMINANCE = 2;
@@ -17,12 +19,23 @@ function identifyDollar(documentText: string, {businessCurrency}: ExtractionHint
 }
 
 /** Returns the currency that the pages name by a code or a symbol, or null. It is never inferred from the language. */
-export function findCurrency(pages: readonly PageLayout[], hints: ExtractionHints): FieldReading | null {
+export function findCurrency(
+  pages: readonly PageLayout[],
+  tableRows: ReadonlySet<Row>,
+  hints: ExtractionHints,
+): FieldReading | null {
   const documentText = getDocumentText(pages);
+  // Descriptions and sentences contain abbreviations such as CHF (chef) and CAD.
+  const labels = findTextCells(pages).filter(cell => cell.unknownCount <= 1 && !tableRows.has(cell.row));
+  const amounts = findLabelledCells(pages).filter(({cell}) => cell.kind === 'amount');
+  const codeTexts = [...labels, ...amounts.map(({cell}) => cell)].map(({text}) =>
+    text.replace(SYMBOL_PATTERN, ''),
+  );
+  const markText = [...codeTexts, ...(documentText.match(SYMBOL_PATTERN) ?? [])].join('\n');
   const countMarks = ([currency, pattern]: [string, RegExp]) => ({
     currency,
     pattern,
-    count: documentText.match(pattern)?.length ?? 0,
+    count: markText.match(pattern)?.length ?? 0,
   });
   const namedMarks = Object.entries(CURRENCY_MARKS)
     .map(countMarks)

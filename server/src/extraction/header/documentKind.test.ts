@@ -22,6 +22,18 @@ describe('isInvoice', () => {
     expect(readHeader(text, {lineSum: '12'}).isInvoice).toBe(true);
   });
 
+  it('accepts the first part of a long receipt', () => {
+    expect(readHeader('Farrow Depot\n26/01/2026 14:39\nSUBTOTAL   46.51', {lineSum: '46.51'}).isInvoice).toBe(
+      true,
+    );
+  });
+
+  it('accepts a first page with a field for the purchase order', () => {
+    const text = 'PURCHASE ORDER     ROUTE\n\nINVOICE NUMBER\n20417';
+
+    expect(readHeader(text, {lineSum: '80', verifiedLineCount: 3}).isInvoice).toBe(true);
+  });
+
   it('rejects a menu', () => {
     expect(readHeader('The Mill\nSoup     6.50\nPie     16.00', {lineSum: '22.50'}).isInvoice).toBe(false);
   });

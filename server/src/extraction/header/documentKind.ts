@@ -8,7 +8,7 @@ import {findLabelledCells, findTextCells} from './cells/findLabels.ts';
 import {hasAny} from './cells/concepts.ts';
 import type {TextCell} from './cells/types.ts';
 import {getHeight} from '../layout/geometry.ts';
-import {CONFIDENCE, getRelativeY, sumEvidence} from './fields.ts';
+import {CONFIDENCE, getBodyTextHeight, getRelativeY, sumEvidence} from './fields.ts';
 
 const MAX_TITLE_Y = 0.5;
 const MAX_TITLE_WORD_COUNT = 5;
@@ -64,7 +64,7 @@ export function isCreditNote(pages: readonly PageLayout[]): boolean {
 }
 
 /** True when the most prominent title calls the document a menu, a price list, a statement or a quotation. */
-function hasNonInvoiceTitle(pages: readonly PageLayout[]): boolean {
+function hasNonInvoiceTitle(pages: readonly PageLayout[], isPurchaseLikely: boolean): boolean {
   const titles = listTitleCells(pages);
   // An invoice may have a field such as "Quote no." or "Price list:".
   const isField = (cell: TextCell): boolean =>
@@ -74,7 +74,10 @@ function hasNonInvoiceTitle(pages: readonly PageLayout[]): boolean {
   );
   const purchaseTitles = titles.filter(cell => hasAny(cell, ...PURCHASE_CONCEPTS) && cell.unknownCount <= 1);
   const [largestTitle] = otherTitles.toSorted((first, second) => getHeight(second) - getHeight(first));
-  if (!largestTitle) return false;
+  if (!largestTitle || !pages[0]) return false;
+  // In ordinary type, "Purchase order" is the heading of a field.
+  const isLarge = getHeight(largestTitle) >= LARGER_TEXT_RATIO * getBodyTextHeight(pages[0]);
+  if (!isLarge && (isPurchaseLikely || hasAny(largestTitle, 'order'))) return false;
   // A statement lists invoices below its title, in the same or smaller type.
   return purchaseTitles.every(
     cell =>
@@ -109,14 +112,17 @@ export function isInvoice(
   // A receipt may sell a "menu", and an invoice may quote a "purchase order"; both still add up to a total.
   const hasSaleArithmetic = hasVerifiedTotal && (header.tax !== null || table.verifiedLineCount > 0);
   const isSale = hasSaleArithmetic && hasLabel(...PURCHASE_CONCEPTS, 'payment');
-  if (!isSale && (hasNonInvoiceTitle(pages) || isLedger(pages, table, labels))) return false;
+  const isPurchaseLikely = table.verifiedLineCount > 1 && hasLabel(...PURCHASE_CONCEPTS);
+  if (!isSale && (hasNonInvoiceTitle(pages, isPurchaseLikely) || isLedger(pages, table, labels)))
+    return false;
 
   const hasTableHeadings = hasLabel('quantity') && hasLabel('amount', 'total') && hasLabel('price');
-  const hasTotal = header.fieldConfidence.total > CONFIDENCE.guessed;
-  if (!hasTotal && table.lineCount === 0 && !hasTableHeadings) return false;
+  const hasSum = header.fieldConfidence.total > CONFIDENCE.guessed || header.subtotal !== null;
+  if (!hasSum && table.lineCount === 0 && !hasTableHeadings) return false;
   const score = sumEvidence([
     [hasLabel(...PURCHASE_CONCEPTS), 1.5],
-    [hasTotal, 2],
+    [hasSum, 2],
+    [header.subtotal !== null, 0.5],
     [hasVerifiedTotal, 1],
     [table.verifiedLineCount > 0, 1],
     [table.verifiedLineCount > 1, 1],

@@ -24,7 +24,7 @@ export function extractHeader(
     getDocumentText(pages),
     hints,
   );
-  const currency = findCurrency(pages, hints);
+  const currency = findCurrency(pages, table.rows, hints);
   const {total, ...totals} = readTotals(pages, table);
   const locations = Object.entries({supplier, number, date, currency, total}).flatMap(([field, reading]) =>
     reading?.location ? [[field, reading.location] as const] : [],

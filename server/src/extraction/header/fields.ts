@@ -50,7 +50,7 @@ export function sumEvidence(evidence: [isPresent: boolean, weight: number][]): n
 /** 0 at the first row of page and 1 at its last, so that the margins of a photo do not count. */
 export function getRelativeY(page: PageLayout, y: number): number {
   const top = page.rows[0]?.top ?? 0;
-  const bottom = Math.max(page.rows.at(-1)?.bottom ?? 0, top + page.height / 2);
+  const bottom = Math.max(page.rows.at(-1)?.bottom ?? 0, top + Math.min(page.height / 2, page.width));
   return (y - top) / (bottom - top);
 }
 

@@ -9,6 +9,7 @@ import {
   CONFIDENCE,
   createReading,
   getBodyTextHeight,
+  getRelativeY,
   isReadReliably,
   scoreReadingOrder,
   selectBest,
@@ -24,6 +25,7 @@ const MIN_CLEAR_SCORE = 3;
 const MIN_CLEAR_MARGIN = 0.7;
 const MIN_SCORE = 0.7;
 const TITLE_SIZE_RATIO = 1.25;
+const MAX_SERIAL_NUMBER_Y = 0.25;
 const MAX_LENGTH = 32;
 /** In text heights. */
 const MAX_SERIES_GAP = 1.5;
@@ -36,6 +38,8 @@ function scoreLabel(label: Meaning): number {
   const isInvoice = hasAny(label, 'invoice', 'creditNote');
   const numberScore = hasAny(label, 'number', 'reference') ? 1.5 : 0;
   const unknownPenalty = Math.min(3, 0.6 * label.unknownCount);
+  // "Original invoice" is the credited invoice on a credit note, and the title of an invoice's first copy.
+  if (isInvoice && hasAny(label, 'original') && !hasAny(label, 'date')) return 3;
   if (hasAny(label, 'taxId', 'due', 'total', 'amount', 'previous', 'original', 'quantity', 'item', 'price'))
     return -2;
   if (hasAny(label, 'date') && !hasAny(label, 'number')) return -2;
@@ -62,7 +66,7 @@ function findSeries({cell, cellsBefore: [cellBefore]}: LabelledCell): Word[] {
 }
 
 /** The rest of a number that is printed with spaces: "2026 / 14", "No. 26 00417". */
-function findContinuation({cell, cellsAfter, isInline}: LabelledCell): Word[] {
+function findContinuation({cell, cellsAfter, isInline, upperLabel}: LabelledCell): Word[] {
   const wordsAfter = cell.row.words.filter(word => getCenterX(word) > cell.right);
   const [run = []] = splitRuns(
     [...cell.words, ...wordsAfter],
@@ -76,7 +80,7 @@ function findContinuation({cell, cellsAfter, isInline}: LabelledCell): Word[] {
   const words = followers.slice(0, endIndex < 0 ? undefined : endIndex);
   const text = joinWords([...cell.words, ...words]);
   const hasSeparators = /^\S+( ?[-/] ?\d\S*)+$/.test(text);
-  const isGroupedDigits = isInline && endIndex < 0 && /^\S+( \d{2,})+$/.test(text);
+  const isGroupedDigits = (isInline || !upperLabel) && endIndex < 0 && /^\S+( \d{2,})+$/.test(text);
   return hasSeparators || isGroupedDigits ? words : [];
 }
 
@@ -89,7 +93,8 @@ function canBeNumber(labelled: LabelledCell): boolean {
 }
 
 function cleanNumber(text: string, labels: Meaning[]): string {
-  const number = text.replace(/^[^\p{L}\d]+|[^\p{L}0-9]+$/gu, '');
+  const [firstValue = ''] = text.split('//');
+  const number = firstValue.replace(/^[^\p{L}\d]+|[^\p{L}0-9]+$/gu, '');
   // The recogniser drops the degree sign of "N°4471".
   const lacksNumberSign = labels.length > 0 && !labels.some(label => hasAny(label, 'number'));
   return lacksNumberSign ? number.replace(/^[Nn][o°]?(?=\d)/, '') : number;
@@ -97,7 +102,7 @@ function cleanNumber(text: string, labels: Meaning[]): string {
 
 /** Penalises times, page counts, amounts, very short values and parts of an address. */
 function scoreShape(value: string): number {
-  if (value.length > MAX_LENGTH || /@|^\d\d?:\d\d|^\d\d?\/\d\d?$|^\d+[.,]\d{1,2}$/.test(value)) return -5;
+  if (value.length > MAX_LENGTH || /@|^\d\d?:\d\d|^\d\d?\/\d\d?$|^\d+[.,]\w{1,2}$/.test(value)) return -5;
   if (value.length <= 2 || /,|\p{L}{9}/u.test(value)) return -1.5;
   return /\p{Ll}{4}/u.test(value) ? -0.5 : 0;
 }
@@ -108,12 +113,25 @@ function scoreLabels(labels: Meaning[]): number {
   return scores.length > 0 ? Math.max(...scores) + Math.min(0, ...scores) / 4 : 0;
 }
 
+/** Without a label, a number is recognised by its series, or as the large serial number at the top of a printed form. */
+function scoreUnlabelled(value: string, {cell, page}: LabelledCell, isLarge: boolean): number {
+  if (INVOICE_SERIES_PATTERN.test(value)) return 2.5;
+  const isAlone = cell.row.phrases.some(phrase => phrase.text === cell.text);
+  const isSerialNumber =
+    isLarge && isAlone && /^\d{4,8}$/.test(value) && getRelativeY(page, cell.top) < MAX_SERIAL_NUMBER_Y;
+  return isSerialNumber ? 1.5 : -Infinity;
+}
+
 function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
   const {cell, page, cellsAfter} = labelled;
   const labels = getLabels(labelled);
   const words = [...findSeries(labelled), ...cell.words, ...findContinuation(labelled)];
   const value = cleanNumber(joinWords(words), labels);
-  const labelScore = scoreLabels(labels);
+  const isLarge = getHeight(cell) > TITLE_SIZE_RATIO * getBodyTextHeight(page);
+  const labelScore = Math.max(
+    scoreLabels(labels),
+    labelled.isInline ? -Infinity : scoreUnlabelled(value, labelled, isLarge),
+  );
   const repeats = codes.filter(
     other => other !== labelled && other.cell.text === cell.text && value.length > 3,
   );
@@ -123,11 +141,10 @@ function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
   const isFollowedByDate = cellsAfter
     .slice(0, 2)
     .some(other => other.kind === 'date' && other.left - cell.right < MAX_DATE_GAP * getHeight(cell));
-  const hasInvoiceSeries = INVOICE_SERIES_PATTERN.test(value);
+
   const evidence = sumEvidence([
-    [hasInvoiceSeries, 0.5],
-    [hasInvoiceSeries && labelScore === 0, 2.5],
-    [labelScore > 2 && getHeight(cell) > TITLE_SIZE_RATIO * getBodyTextHeight(page), 1],
+    [INVOICE_SERIES_PATTERN.test(value), 0.5],
+    [labelScore > 2 && isLarge, 1],
     [isFollowedByDate, 0.5],
     [repeats.length > 0, 0.3],
     [isAccountElsewhere, -1.3],

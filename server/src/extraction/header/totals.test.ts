@@ -93,6 +93,23 @@ describe('totals', () => {
     expect(header).toMatchObject({subtotal: '-40.00', tax: '-2.80', total: '-42.80'});
   });
 
+  it('is positive when the payment term is "credito"', () => {
+    expect(readHeader('Factura 12\nCredito\nTotal   42,80', {source: 'ocr'}).total).toBe('42.80');
+  });
+
+  it('is not the total of one tax rate', () => {
+    const header = readHeader(
+      `
+      TOTAL A PAGAR     14,35
+      Taxa     Base     IVA     Total
+      6%       8,49     0,51     9,00
+      23%      4,35     1,00     5,35`,
+      {lineSum: '14.35'},
+    );
+
+    expect(header).toMatchObject({total: '14.35', tax: '1.51', pricesIncludeTax: true});
+  });
+
   it('is null on a page that only carries a sum forward', () => {
     expect(readHeader('Carried forward   310.00', {lineSum: '310'}).total).toBeNull();
   });
@@ -121,6 +138,7 @@ describe('currency', () => {
     ['Dayton, OH 45402\nTotal  $12.00', 'USD'],
     ['ABN 00 187 550 921\nTotal  $12.00', 'AUD'],
     ['Total  $12.00', null],
+    ['Frozen CHF crab cakes  12.00', null],
     ['Factura\nTotal  12,00', null],
     ['Total  £12.00  €14.00', null],
   ])('of "%s" is %s', (text, expected) => {

@@ -7,7 +7,7 @@
  */
 export const LABEL_TERMS = {
   // Document types.
-  invoice: `invoice, tax invoice, sales invoice, vat invoice, cash invoice, cash inv, gst invoice, inv, bill, proforma,
+  invoice: `invoice, tax invoice, sales invoice, vat invoice, cash invoice, cash inv, gst invoice, invoiced, original invoice, inv, bill, proforma,
     factura, fra, fact, fac, facture, facturation, rechnung, rechnungs, rechn, rg, re nr, faktura, fattura, fatt,
     fatura, factuur, verkoopfactuur, nota fiscal, nf-e, danfe, nota, fatura-recibo, factura-recibo`,
   creditNote: `credit note, credit memo, credit invoice, credit advice, credit no, credit number, rectificativa,
@@ -104,12 +104,12 @@ export const LABEL_TERMS = {
 
   /** Headings and field names that are never a business's name. */
   heading: `address, office, head office, dept, department, information, info, notes, remarks, comments, summary,
-    currency, time, contact, salesperson, received by, driver, unit, size, pack, code, status, method, datos, direccion, domicilio,
+    currency, time, contact, salesperson, received by, driver, unit, size, pack, code, status, method, serie, series, datos, direccion, domicilio,
     observaciones, moneda, hora, codigo, forma, adresse, siege social, heure, mode, conditions, anschrift, wahrung,
     uhrzeit, empfangsschein, zahlteil, indirizzo, sede, sede legale, valuta, ora, codice, dados, morada, moeda, adres`,
 
   /** Words that add no meaning to a label. */
-  filler: `of, the, to, and, for, in, is, now, our, sales, sale, copy, duplicate, adjustment, adj, plus, less, de, la,
+  filler: `of, the, to, and, for, in, is, now, our, sales, sale, copy, original, duplicate, adjustment, adj, plus, less, de, la,
     y, a, venta, des, d, l, et, der, zzgl, di, e, da, do, dos, vendita, accompagnatoria, immediata, differita, venda, en,
     kopie, eur, euro, euros, gbp, usd, chf, cad, aud, nzd, rm, myr`,
 } as const;

@@ -3,7 +3,7 @@ import {createPrefixPattern, createTermPattern, createTermSource} from './termPa
 // Every pattern applies to text that normalizeText has returned.
 
 const LEGAL_FORMS = `ltd., limited, plc, llp, l.l.c., inc., incorporated, corp., corporation, company, & co., co., pty ltd.,
-  pte ltd., sdn. bhd., s/b, bhd., s.l., s.l.u., s.l.l., s.a., s.a.u., s.a. de c.v., c.b., s.c., s. coop., s.a.r.l.,
+  pte ltd., pvt. ltd., pvt. limited, private limited, sdn. bhd., s/b, bhd., s.l., s.l.u., s.l.l., s.a., s.a.u., s.a. de c.v., c.b., s.c., s. coop., s.a.r.l.,
   s.a.s., s.a.s.u., e.u.r.l., s.n.c., earl, gaec, scea, gmbh, gmbh & co. kg, mbh, ag, kg, ohg, gbr, ug, e.k., e.g.,
   s.r.l., s.r.l.s., s.p.a., soc. coop., lda., ltda., unipessoal lda., b.v., n.v., v.o.f., bvba, sprl`;
 
@@ -53,7 +53,7 @@ export const NAME_LABEL =
 /** Stems of the trades that supply restaurants. */
 export const SUPPLIER_TRADE = new RegExp(
   createTermSource(`food, wholesale, suppl, distrib, produce, farm, dairy, creamer, meats, butcher, fisher, baker, brew,
-    roaster, wines, beverage, trading, import, market, merchant, & sons, brothers, enterprise, fruta, carnic, pescado,
+    roaster, wines, beverage, trading, import, market, merchant, depot, warehouse, cash & carry, & sons, brothers, enterprise, fruta, carnic, pescado,
     bodega, vinos, vins, bebida, comercial, aliment, mayorista, hermanos, hijos, suministro, boucherie, primeur, maree, domaine,
     fromage, grossiste, & fils, freres, handel, bedarf, getranke, metzgerei, backerei, brauerei, molkerei, weingut, ingrosso,
     caseificio, salumi, cantin, fratelli, f.lli, & figl, torrefaz, comercio, irmaos, & filhos, slagerij, bakkerij`),

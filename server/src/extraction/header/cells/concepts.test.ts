@@ -28,6 +28,10 @@ describe('readMeaning', () => {
     expect(listConcepts('Rechnumg', false)).toEqual([]);
   });
 
+  it('reads a term whose start is outside the photo', () => {
+    expect(listConcepts('CTURA', true)).toEqual(['invoice']);
+  });
+
   it('reads the known end of a compound', () => {
     expect(readMeaning('Sammelrechnung')).toMatchObject({concepts: new Set(['invoice']), unknownCount: 1});
   });

@@ -10,8 +10,8 @@ export interface Meaning {
 }
 
 const MAX_TERM_LENGTH = 24;
-const MIN_MISSPELLED_LENGTH = 6;
-const MIN_MISSPELLED_CREDIT_LENGTH = 10;
+const MIN_VARIANT_LENGTH = 4;
+const MIN_CLIPPED_TERM_LENGTH = 7;
 /** Shorter words are never read as compounds, which would turn "and" into a + n + d. */
 const MIN_COMPOUND_LENGTH = 6;
 const MIN_PREFIX_LENGTH = 4;
@@ -35,24 +35,28 @@ for (const [concept, terms] of Object.entries(LABEL_TERMS) as [Concept, string][
 const replaceLetter = (text: string, index: number, letter: string): string =>
   text.slice(0, index) + letter + text.slice(index + 1);
 
-/** A false credit note would invert every amount, and "credito" is one letter away from "credit no". */
-const getMinMisspelledLength = (concepts: Concept[]): number =>
-  concepts.includes('creditNote') ? MIN_MISSPELLED_CREDIT_LENGTH : MIN_MISSPELLED_LENGTH;
+function getMinMisspelledLength(concepts: Concept[]): number {
+  // A false credit note would invert every amount, and "credito" is one letter away from "credit no".
+  if (concepts.includes('creditNote')) return 10;
+  // "Total" and "fecha" are too important to lose.
+  return concepts.includes('total') || concepts.includes('date') ? 5 : 6;
+}
 
-/** Each long term with one letter replaced by "?", and with one letter missing. */
+/** term with one letter replaced by "?", with one letter missing, and cut off at the edge of a photo. */
+function listVariants(term: string): string[] {
+  const edits = [...term].flatMap((_, index) => ['?', ''].map(letter => replaceLetter(term, index, letter)));
+  return term.length >= MIN_CLIPPED_TERM_LENGTH ? [...edits, term.slice(2)] : edits;
+}
+
 const conceptsByVariant = new Map(
   [...conceptsByTerm]
     .filter(([term, concepts]) => term.length >= getMinMisspelledLength(concepts))
-    .flatMap(([term, concepts]) =>
-      [...term].flatMap((_, index) =>
-        ['?', ''].map(letter => [replaceLetter(term, index, letter), concepts] as const),
-      ),
-    ),
+    .flatMap(([term, concepts]) => listVariants(term).map(variant => [variant, concepts] as const)),
 );
 
 /** The concepts of the term from which text differs by one wrong or missing letter. */
 function findMisspelledTerm(text: string): Concept[] | undefined {
-  if (text.length < MIN_MISSPELLED_LENGTH || text.length > MAX_TERM_LENGTH) return undefined;
+  if (text.length < MIN_VARIANT_LENGTH || text.length > MAX_TERM_LENGTH) return undefined;
   const variants = [text, ...[...text].map((_, index) => replaceLetter(text, index, '?'))];
   return variants.map(variant => conceptsByVariant.get(variant)).find(Boolean);
 }
@@ -102,7 +106,10 @@ export function readMeaning(text: string, allowsMisspelling = false): Meaning {
         if (concepts && !isShortPart && !isInnerLetter) extend(start, end, 1, concepts);
       }
       const similarConcepts =
-        allowsMisspelling && best[start] && findMisspelledTerm(letters.slice(start, tokenEnd));
+        allowsMisspelling &&
+        best[start] &&
+        (start === tokenStart || tokenEnd - start >= MIN_COMPOUND_LENGTH) &&
+        findMisspelledTerm(letters.slice(start, tokenEnd));
       if (similarConcepts) extend(start, tokenEnd, MISSPELLING_COST, similarConcepts);
     }
     extend(tokenStart, tokenEnd, UNKNOWN_WORD_COST);

@@ -4,7 +4,14 @@ import {getRelativeY, sumEvidence} from '../fields.ts';
 import {areRelatedKeys, getNameKey, isBusinessName} from './nameKeys.ts';
 import type {PrintedName} from './names.ts';
 import type {LabelledParties} from './partyLabels.ts';
-import {FOOTER_START_Y, scoreDetails, scorePosition, scoreWording} from './scoreName.ts';
+import {
+  ADDRESS_SCORE,
+  FOOTER_START_Y,
+  LEGAL_FORM_SCORE,
+  scoreDetails,
+  scorePosition,
+  scoreWording,
+} from './scoreName.ts';
 import {
   createSegment,
   findSegmentAbove,
@@ -19,6 +26,8 @@ export interface NameCandidate extends PrintedName {
   /** The details that follow the name. */
   block: Segment[];
   isLabelledCustomer: boolean;
+  /** False for a bare name and address, which the customer has too. */
+  hasSupplierTraits: boolean;
   score: number;
 }
 
@@ -80,9 +89,16 @@ function createCandidate(
   const imprint = isInFooter ? listSegmentsBeside(firstRow, segments) : [];
   const remainder = [printedName.remainder, ...imprint.map(({text}) => text)].join(' ');
   const {party, isName = false} = parties.get(firstRow) ?? {};
+  const wordingScore = scoreWording(printedName, domainKeys);
+  const detailsScore = scoreDetails(remainder, rowsBelow);
+  const hasSupplierTraits =
+    party === 'supplier' ||
+    sizeRatio > LARGE_TEXT_RATIO ||
+    detailsScore > ADDRESS_SCORE ||
+    wordingScore > LEGAL_FORM_SCORE;
   const score =
-    scoreWording(printedName, domainKeys) +
-    scoreDetails(remainder, rowsBelow) +
+    wordingScore +
+    detailsScore +
     scorePosition(firstRow, sizeRatio) +
     (isInsideBlock(firstRow, segments) ? -1.5 : 0.5) +
     sumEvidence([
@@ -91,7 +107,15 @@ function createCandidate(
     ]);
   const isLabelledCustomer = party === 'customer' && isName;
   const block = [...imprint, ...rowsBelow];
-  return {...printedName, key: getNameKey(printedName.name), segment, block, isLabelledCustomer, score};
+  return {
+    ...printedName,
+    key: getNameKey(printedName.name),
+    segment,
+    block,
+    isLabelledCustomer,
+    hasSupplierTraits,
+    score,
+  };
 }
 
 /** Evidence from the other occurrences of a name. */

@@ -56,6 +56,26 @@ describe('supplier', () => {
     expect(header.fieldConfidence.supplier).toBeLessThan(0.7);
   });
 
+  it('is flagged when it is only a name and an address', () => {
+    expect(readHeader('Penrose Ltd\n8 Mill Street').fieldConfidence.supplier).toBeLessThan(0.7);
+  });
+
+  it('is read from a legal notice', () => {
+    const header = readHeader(
+      `Factura${PAGE_BODY}Sus datos son tratados por Almacenes Quintana, S.L. para la facturación`,
+    );
+
+    expect(header.supplierName).toBe('Almacenes Quintana, S.L.');
+  });
+
+  it('is the shop at the top of a receipt, not the account below it', () => {
+    const header = readHeader(
+      'FARROW DEPOT #412\n12 Harbor Ave\nTacoma, WA 98411\nBLUE PENROSE INC\nTOTAL   12.00',
+    );
+
+    expect(header.supplierName).toBe('FARROW DEPOT');
+  });
+
   it("does not take the customer's tax id", () => {
     const header = readHeader(`
       Almacenes Quintana S.L.             Cliente:

@@ -1,4 +1,3 @@
-import {distance} from 'fastest-levenshtein';
 import type {PageLayout, Row} from '../../layout/types.ts';
 import type {ExtractionHints} from '../../types.ts';
 import {
@@ -10,7 +9,7 @@ import {
   type FieldReading,
 } from '../fields.ts';
 import {listDomainKeys, listNameCandidates, type NameCandidate} from './candidates.ts';
-import {areRelatedKeys, getNameKey, listDistinctiveWords} from './nameKeys.ts';
+import {areRelatedKeys, getNameKey, isMisreadKey, listDistinctiveWords} from './nameKeys.ts';
 import {findLabelledParties} from './partyLabels.ts';
 import {FOOTER_START_Y} from './scoreName.ts';
 import {splitSegments, type Segment} from './segments.ts';
@@ -24,7 +23,7 @@ export interface Supplier {
 type KnownSupplier = NonNullable<ExtractionHints['knownSuppliers']>[number] & {key: string};
 
 const KNOWN_NAME_SCORE = 4;
-const LETTERS_PER_MISREADING = 12;
+
 const MAX_DOUBTFUL_CONFIDENCE = 0.65;
 const MIN_SCORE = 1.2;
 const MIN_CLEAR_SCORE = 3.5;
@@ -37,11 +36,9 @@ function findByName(
   {key, segment}: NameCandidate,
   knownSuppliers: KnownSupplier[],
 ): KnownSupplier | undefined {
-  const maxDistance = segment.page.source === 'ocr' ? Math.floor(key.length / LETTERS_PER_MISREADING) : 0;
-  const [nearest] = knownSuppliers
-    .map(supplier => ({supplier, distance: distance(key, supplier.key)}))
-    .sort((first, second) => first.distance - second.distance);
-  return nearest && nearest.distance <= maxDistance ? nearest.supplier : undefined;
+  const exactMatch = knownSuppliers.find(supplier => supplier.key === key);
+  if (exactMatch || segment.page.source !== 'ocr') return exactMatch;
+  return knownSuppliers.find(supplier => isMisreadKey(key, supplier.key));
 }
 
 /** A trade name and a legal name share a word; a slogan or a town is in the name's own block. */
@@ -65,7 +62,12 @@ function guessFromDomain(domainKeys: string[], businessName = ''): FieldReading 
 function findFullestName(best: NameCandidate, candidates: NameCandidate[]): NameCandidate {
   if (best.hasLegalForm) return best;
   return (
-    candidates.find(other => other.hasLegalForm && other.score > 0 && other.key.startsWith(best.key)) ?? best
+    candidates.find(
+      other =>
+        other.hasLegalForm &&
+        other.score > 0 &&
+        (other.key.includes(best.key) || isMisreadKey(best.key, other.key)),
+    ) ?? best
   );
 }
 
@@ -98,7 +100,7 @@ function createNameReading(
   const {name, segment} = isKnown ? best : findFullestName(best, candidates);
   const isClear =
     best.score + Math.min(1, best.margin / 3) >= MIN_CLEAR_SCORE && best.margin >= MIN_CLEAR_MARGIN;
-  const isReliable = isKnown || isReadReliably(segment.words);
+  const isReliable = isKnown || (best.hasSupplierTraits && isReadReliably(segment.words));
   // Graded, so that two doubtful readings of one document can be compared.
   const doubtfulConfidence = Math.min(MAX_DOUBTFUL_CONFIDENCE, CONFIDENCE.guessed + best.score / 25);
   return createReading(

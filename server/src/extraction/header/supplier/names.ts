@@ -31,6 +31,10 @@ const MIN_NAME_LENGTH = 3;
 /** Ends the name in an imprint. A dash or a comma does so only when an address with a number follows. */
 const PART_SEPARATOR = /\s*[·•●▪|]\s*|\s[-–—]\s(?=.*[\d@])|,\s*(?=\d)|\s?#\s?(?=\d+$)|\s?\((?=[\d\s-]{4})/u;
 
+/** What follows a street or a town: ", 12" or ", FL 32607". */
+const END_OF_ADDRESS = /^, ?(\p{L}+[.,]? ?)?[\d-]+$/u;
+const NAME_AFTER_SENTENCE = /(?<=\p{Ll}{2}[:.]? )(?:(?:\p{Lu}[\p{L}.,'’-]*|&) ){1,5}\p{Lu}[\p{L}.]*$/u;
+
 export function isLegalForm(text: string): boolean {
   return normalizeText(`name ${text}`).replace(LEGAL_FORM_SUFFIX, '') === 'name ';
 }
@@ -111,8 +115,7 @@ function isAddressOrContact(name: string): boolean {
   );
 }
 
-/** Returns the business name with which text starts, or null when text cannot be one. */
-export function parseName(printedText: string): PrintedName | null {
+function parseLeadingName(printedText: string): PrintedName | null {
   const text = removeLabel(printedText.normalize('NFC')).replace(/^[^\p{L}0-9]+/u, '');
   const legalFormEnd = findLegalFormEnd(text);
   const [firstPart = ''] = text.slice(0, findAddressStart(text)).split(PART_SEPARATOR);
@@ -122,12 +125,27 @@ export function parseName(printedText: string): PrintedName | null {
   const name = removeTitle(nameText)
     .replace(/[\s,;*–—-]+$/, '')
     .replace(/,(?=\S)/g, ', ');
+  const remainder = text.slice(nameText.length);
   const hasLegalForm = hasSuffix || LEGAL_FORM_PREFIX.test(normalizeText(name));
   const isRejected =
     name.replace(/\P{L}/gu, '').length < MIN_NAME_LENGTH ||
     isLegalForm(name) ||
-    (!hasSuffix && isAddressOrContact(name)) ||
+    (!hasSuffix && (isAddressOrContact(name) || END_OF_ADDRESS.test(remainder))) ||
     (BANK_NAME.test(normalizeText(name)) && !SUPPLIER_TRADE.test(normalizeText(name))) ||
     isLabelOrSentence(name, hasLegalForm);
-  return isRejected ? null : {name, hasLegalForm, remainder: text.slice(nameText.length)};
+  return isRejected ? null : {name, hasLegalForm, remainder};
+}
+
+/** Finds a name with a legal form inside a sentence: "... are held by Quintana Hermanos, S.L. for ...". */
+function parseNameInSentence(text: string): PrintedName | null {
+  const legalFormEnd = findLegalFormEnd(text);
+  const nameText =
+    legalFormEnd === null ? undefined : NAME_AFTER_SENTENCE.exec(text.slice(0, legalFormEnd))?.[0];
+  const printedName = nameText && !COURTESY.test(normalizeText(text)) ? parseLeadingName(nameText) : null;
+  return printedName?.hasLegalForm ? printedName : null;
+}
+
+/** Returns the business name in text, or null when it has none. */
+export function parseName(text: string): PrintedName | null {
+  return parseLeadingName(text) ?? parseNameInSentence(text);
 }

@@ -1,3 +1,5 @@
+import {getWidth, mergeExtents} from '../../layout/geometry.ts';
+import type {PageLayout} from '../../layout/types.ts';
 import {normalizeText} from '../../layout/normalizeText.ts';
 import {
   CONTACT,
@@ -7,7 +9,7 @@ import {
   STREET,
   SUPPLIER_TRADE,
 } from '../../vocabulary/parties.ts';
-import {getRelativeY, sumEvidence} from '../fields.ts';
+import {getBodyTextHeight, getRelativeY, sumEvidence} from '../fields.ts';
 import {areRelatedKeys, getNameKey, listDistinctiveWords} from './nameKeys.ts';
 import type {PrintedName} from './names.ts';
 import type {Segment} from './segments.ts';
@@ -16,7 +18,11 @@ import {parseTaxId} from './taxIds.ts';
 /** In relative y: the line table lies between the header and the footer. */
 const HEADER_END_Y = 0.35;
 export const FOOTER_START_Y = 0.8;
+/** In text heights. */
+const MAX_RECEIPT_WIDTH = 26;
 const MAX_SIZE_SCORE = 3.5;
+export const LEGAL_FORM_SCORE = 2;
+export const ADDRESS_SCORE = 1;
 
 /** Evidence from the name itself. */
 export function scoreWording({name, hasLegalForm}: PrintedName, domainKeys: string[]): number {
@@ -26,7 +32,7 @@ export function scoreWording({name, hasLegalForm}: PrintedName, domainKeys: stri
   const isSupplierTrade = SUPPLIER_TRADE.test(normalizedName);
   const isSingleWord = !hasLegalForm && /^\p{L}{1,9}$/u.test(name);
   return sumEvidence([
-    [hasLegalForm, 2],
+    [hasLegalForm, LEGAL_FORM_SCORE],
     [
       domainKeys.some(domain => areRelatedKeys(key, domain) || words.some(word => domain.includes(word))),
       2.2,
@@ -36,7 +42,7 @@ export function scoreWording({name, hasLegalForm}: PrintedName, domainKeys: stri
     [isSingleWord, -0.5],
     // One word of a logo, such as "Seafood".
     [isSingleWord && isSupplierTrade, -2.5],
-    [CUSTOMER_TRADE.test(normalizedName) && !isSupplierTrade, -1.5],
+    [CUSTOMER_TRADE.test(normalizedName) && !isSupplierTrade, -2.5],
     [STREET.test(normalizedName) && !hasLegalForm && !isSupplierTrade, -1.5],
     [/^\p{Ll}/u.test(name), -1],
     [key.length < 5, -1],
@@ -50,7 +56,7 @@ export function scoreDetails(remainder: string, block: Segment[]): number {
   const hasAddress = (text: string): boolean => STREET.test(text) || POSTCODE.test(text);
   const hasRegistration = REGISTRATION.test(normalizedDetails);
   return sumEvidence([
-    [hasAddress(normalizedDetails), 1],
+    [hasAddress(normalizedDetails), ADDRESS_SCORE],
     [hasAddress(normalizedRemainder), 1.2],
     [CONTACT.test(normalizedDetails), 1.2],
     [hasRegistration || parseTaxId(details) !== null, 0.6],
@@ -59,10 +65,15 @@ export function scoreDetails(remainder: string, block: Segment[]): number {
   ]);
 }
 
+/** A receipt is narrow, and starts with the name of the shop. */
+function isReceipt(page: PageLayout): boolean {
+  return getWidth(mergeExtents(page.rows)) < MAX_RECEIPT_WIDTH * getBodyTextHeight(page);
+}
+
 /** Evidence from the type size, as a multiple of the body text's, and the position: large, high and left is best. */
 export function scorePosition({page, top, left}: Segment, sizeRatio: number): number {
   const y = getRelativeY(page, top);
-  const topScore = page.pageIndex === 0 ? Math.max(0, 2 - 10 * y) : 0;
+  const topScore = page.pageIndex === 0 ? Math.max(0, 2 - 10 * y) * (isReceipt(page) ? 2 : 1) : 0;
   const leftScore = 0.5 * (0.5 - left / page.width);
   const sizeScore =
     Math.min(MAX_SIZE_SCORE, Math.max(0, 4 * (sizeRatio - 1.1))) * (y < HEADER_END_Y ? 1 : 0.3);

@@ -10,7 +10,7 @@ import {isLegalForm, parseName, type PrintedName} from './names.ts';
 export interface Segment extends Extent {
   text: string;
   normalizedText: string;
-  /** The business name with which the text starts, if it can be one. */
+  /** The business name in the text, if it has one. */
   printedName: PrintedName | null;
   words: Word[];
   textHeight: number;

@@ -9,9 +9,9 @@ import type {SelectedTotal} from './selectTotal.ts';
 const MIN_LABEL_STRENGTH = 4;
 const MIN_DIGIT_COUNT = 4;
 
-/** True when printedDigits is expectedDigits with at most one digit wrong, missing or added, or without its zero cents. */
+/** True when printedDigits is expectedDigits with at most one digit wrong, missing or added, or without its cents. */
 function isMisreading(printedDigits: string, expectedDigits: string): boolean {
-  if (`${printedDigits}00` === expectedDigits) return true;
+  if (printedDigits !== '' && printedDigits === expectedDigits.slice(0, -2)) return true;
   return expectedDigits.length >= MIN_DIGIT_COUNT && distance(printedDigits, expectedDigits) <= 1;
 }
 
