@@ -9,6 +9,7 @@ import {
   getDate,
   getLineCard,
   openInvoice,
+  openManualEntry,
   scanPdf,
   waitForReviewForm,
 } from './support/invoiceFlows';
@@ -144,6 +145,68 @@ test('a page that was seen once opens offline after a restart', async ({page, de
   await getButton(page, 'Open page 1 of 1').click();
 
   await expect(page.getByRole('img', {name: 'Invoice page'}).first()).toBeVisible();
+});
+
+test('an invoice typed offline creates its supplier and product on reconnecting', async ({
+  page,
+  api,
+  device,
+  signIn,
+}) => {
+  await signIn();
+  await openManualEntry(page);
+  await device.goOffline();
+  await getButton(page, /^Supplier,/).click();
+  await page.getByRole('searchbox', {name: 'Search or add a supplier'}).fill('Moor Farm');
+  await getButton(page, 'Add “Moor Farm”').click();
+  await getButton(page, 'Today').click();
+  await getButton(page, 'Add line').click();
+  await page.getByLabel('On the invoice').fill('BUTTER 250G');
+  await page.getByLabel('Quantity').fill('4');
+  await page.getByLabel('Unit price').fill('2');
+  await closeLineEditor(page);
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+
+  await device.goOnline();
+
+  await expect(page.getByText('Invoice confirmed')).toBeVisible();
+  expect((await api.get('/products')).items).toMatchObject([
+    {name: 'Butter', baseUnit: 'kg', lastPrice: {supplierName: 'Moor Farm'}},
+  ]);
+});
+
+test('Save for later stores an unfinished review on the server', async ({page, api, signIn}) => {
+  const {id} = await api.post('/invoices', buildInvoice());
+  await signIn();
+  await openInvoice(page, /Hartley/);
+  await setTomatoField(page, 'Quantity', '0');
+
+  await getButton(page, 'More actions').click();
+  await page.getByText('Save for later').click();
+
+  await expect(page.getByText('Invoice saved')).toBeVisible();
+  const {status, lines} = await api.get(`/invoices/${id}`);
+  expect([status, Number(lines[0].quantity)]).toEqual(['review', 0]);
+});
+
+test('edits to an invoice that a colleague deleted can be confirmed as a new one', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const {id} = await api.post('/invoices', buildInvoice());
+  await signIn();
+  await openInvoice(page, /Hartley/);
+  await setTomatoField(page, 'Quantity', '12');
+  await api.delete(`/invoices/${id}`);
+  await getButton(page, 'Confirm').click();
+
+  await getButton(page, 'Keep as new').click();
+  await getButton(page, 'Confirm').click();
+
+  await expect(page.getByText('Invoice confirmed')).toBeVisible();
+  await expect(getLineCard(page, 'Tomatoes')).toContainText('12 kg');
 });
 
 test.describe('after a colleague changed the invoice', () => {

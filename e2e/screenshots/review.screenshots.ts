@@ -11,6 +11,7 @@ import {
   openManualEntry,
   openScan,
   SAMPLE_PHOTOS,
+  scanPdf,
   scanPhoto,
   waitForReviewForm,
 } from '../support/invoiceFlows';
@@ -76,6 +77,33 @@ test('flags', async ({page, api, device, signIn, captureScreen}) => {
 
   await getButton(page, 'More actions').click();
   await captureScreen('menu');
+});
+
+test('another currency and a future date', async ({page, api, device, signIn, captureScreen}) => {
+  await api.post('/suppliers', {name: 'Dale Dairy'});
+  await signIn();
+  await scanPdf(
+    page,
+    device,
+    await renderInvoicePdf({...createWholesaleInvoice(getDate(40)), currency: 'EUR'}),
+  );
+  await waitForReviewForm(page);
+  await captureScreen('header-flags');
+  await getButton(page, /^Supplier,/).click();
+  await captureScreen('supplier-picker');
+});
+
+test('detail loading and failing', async ({page, api, signIn, captureScreen}) => {
+  const {invoice} = await api.createConfirmedInvoice(buildInvoice());
+  await signIn();
+  let failRequests = () => {};
+  const failure = new Promise<void>(resolve => (failRequests = resolve));
+  await page.route(`**/invoices/${invoice.id}`, route => failure.then(() => route.abort()));
+  await openInvoice(page, /Hartley/);
+  await captureScreen('detail-loading');
+  failRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen('detail-error');
 });
 
 test('manual entry', async ({page, signIn, captureScreen}) => {

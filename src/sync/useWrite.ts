@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useRef} from 'react';
 import {useBusiness} from '../features/auth/useBusiness';
+import {useIsMountedRef} from '../hooks/useIsMountedRef';
 import {useRuntime} from '../runtime/RuntimeContext';
 import {createClientError} from '../services/apiError';
 import {useAppSelector} from '../store/hooks';
@@ -33,13 +34,7 @@ export type SubmitWrite = <Name extends WriteOperation>(
 export function useWrite(): SubmitWrite {
   const {writeQueue, store} = useRuntime();
   const businessId = useBusiness().id;
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMountedRef();
 
   return useCallback(
     async <Name extends WriteOperation>(
@@ -65,7 +60,7 @@ export function useWrite(): SubmitWrite {
         return {status: 'rejected', error: createClientError('storage_failed')};
       }
     },
-    [writeQueue, store, businessId],
+    [writeQueue, store, businessId, isMounted],
   );
 }
 

@@ -45,33 +45,18 @@ export function createBlankDraft(id: string, currency: string): InvoiceDraft {
 }
 
 function createDraftLine(line: InvoiceLine, isConfirmed: boolean): DraftLine {
-  const {
-    id,
-    rawDescription,
-    kind,
-    quantity,
-    unit,
-    unitPrice,
-    product,
-    newProduct,
-    suggestedProducts,
-    proposedPack,
-    pageNumber,
-    boundingBox,
-  } = line;
+  const {kind, pageNumber, boundingBox} = line;
   return {
-    ...createBlankLine(id),
-    ...{
-      rawDescription,
-      kind,
-      quantity,
-      unit,
-      unitPrice,
-      product,
-      newProduct,
-      suggestedProducts,
-      proposedPack,
-    },
+    ...createBlankLine(line.id),
+    rawDescription: line.rawDescription,
+    kind,
+    quantity: line.quantity,
+    unit: line.unit,
+    unitPrice: line.unitPrice,
+    product: line.product,
+    newProduct: line.newProduct,
+    suggestedProducts: line.suggestedProducts,
+    proposedPack: line.proposedPack,
     discountPct: line.discountPct ?? '',
     lineTotal: new Decimal(line.lineTotal).times(kind === 'credit' ? -1 : 1).toFixed(),
     matchSource: isConfirmed ? 'user' : 'server',
@@ -94,22 +79,17 @@ function getEditableTotal(invoice: Invoice): string {
 }
 
 export function createDraft(invoice: Invoice): InvoiceDraft {
-  const {
-    id,
-    status,
-    version,
-    supplier,
-    newSupplier,
-    orderId,
-    date,
-    currency,
-    printedCurrency,
-    subtotal,
-    pricesIncludeTax,
-  } = invoice;
+  const {id, status, version} = invoice;
   const isConfirmed = status === 'confirmed';
   const header: DraftHeader = {
-    ...{supplier, newSupplier, orderId, date, currency, printedCurrency, subtotal, pricesIncludeTax},
+    supplier: invoice.supplier,
+    newSupplier: invoice.newSupplier,
+    orderId: invoice.orderId,
+    date: invoice.date,
+    currency: invoice.currency,
+    printedCurrency: invoice.printedCurrency,
+    subtotal: invoice.subtotal,
+    pricesIncludeTax: invoice.pricesIncludeTax,
     number: invoice.number ?? '',
     tax: invoice.tax ?? '',
     total: getEditableTotal(invoice),

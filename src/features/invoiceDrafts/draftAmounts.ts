@@ -28,7 +28,7 @@ export function toPricedLine(line: DraftLine): Required<PricedLine> {
     quantity: quantity ?? '0',
     unit: line.unit,
     unitPrice: unitPrice ?? '0',
-    discountPct,
+    discountPct: discountPct ?? null,
     lineTotal: lineTotal ?? '0',
     packQuantity: line.pack?.quantity ?? null,
     packUnit: line.pack?.unit ?? null,

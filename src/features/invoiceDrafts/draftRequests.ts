@@ -6,7 +6,12 @@ import type {DraftHeader, DraftLine, InvoiceDraft} from './invoiceDraft';
 function toHeaderFields(header: DraftHeader): Omit<InvoiceUpdate, 'version' | 'lines'> {
   const {newSupplier, orderId, date, currency, subtotal, pricesIncludeTax} = header;
   return {
-    ...{newSupplier, orderId, date, currency, subtotal, pricesIncludeTax},
+    newSupplier,
+    orderId,
+    date,
+    currency,
+    subtotal,
+    pricesIncludeTax,
     supplierId: header.supplier?.id ?? null,
     number: header.number.trim() || null,
     tax: parseTypedDecimal(header.tax),

@@ -1,4 +1,5 @@
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {useIsMountedRef} from '../../hooks/useIsMountedRef';
 import {useDraftStore} from '../drafts/useDrafts';
 import type {DraftEdit} from './draftEdits';
 import {getDraftKey, INVOICE_DRAFT_TYPE, type InvoiceDraft} from './invoiceDraft';
@@ -28,17 +29,20 @@ export function useInvoiceDraft(
     latestDraft.current = draft;
   }, [draft]);
 
+  // The Undo of a toast outlives the screen, and must not store a draft that was just confirmed.
+  const isMounted = useIsMountedRef();
+
   const editDraft = useCallback(
     (edit: DraftEdit) => {
       const previous = latestDraft.current;
-      if (previous === undefined) return;
+      if (previous === undefined || !isMounted.current) return;
       const next = edit(previous);
       latestDraft.current = next;
       setEditedDraft(next);
       saveDraft(getDraftKey(next), next);
       if (getDraftKey(previous) !== getDraftKey(next)) deleteDraft(getDraftKey(previous));
     },
-    [saveDraft, deleteDraft],
+    [saveDraft, deleteDraft, isMounted],
   );
 
   function deleteStoredDraft(): void {

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FullScreenHeader} from '../../components/FullScreenHeader';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {useInvoiceWrites} from '../../features/invoiceDrafts/useInvoiceWrites';
@@ -31,18 +32,10 @@ export function PageViewerScreen({navigation, route}: ScreenProps<'PageViewer'>)
 
   return (
     <View className="flex-1 bg-camera" style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
-      <View className="h-14 flex-row items-center pl-1.5 pr-[50px]">
-        <IconButton icon="close" label="Close" tone="on-fill" size={26} onPress={navigation.goBack} />
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="title"
-          tone="on-fill"
-          numberOfLines={1}
-          className="flex-1 text-center">
-          {sources.length > 1 ? `Page ${pageNumber} of ${sources.length}` : 'Invoice page'}
-        </Text>
-      </View>
+      <FullScreenHeader
+        title={sources.length > 1 ? `Page ${pageNumber} of ${sources.length}` : 'Invoice page'}
+        onClose={navigation.goBack}
+      />
       {renderPage()}
       <View className="min-h-14 flex-row items-center justify-center gap-2 px-3">
         {sources.length > 1 && (

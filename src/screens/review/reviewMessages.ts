@@ -28,7 +28,7 @@ const HEADER_FIELD_NAMES: Record<string, string> = {
 const FAILURE_MESSAGES: Record<NonNullable<Invoice['failureReason']>, {message: string; detail: string}> = {
   no_invoice_found: {
     message: 'No invoice found',
-    detail: 'Check that the whole page is in the photo, or enter it below.',
+    detail: 'Scan the whole page again, or enter it below.',
   },
   unreadable_file: {message: 'The file is damaged', detail: 'Scan the invoice again, or enter it below.'},
   encrypted_pdf: {

@@ -24,15 +24,13 @@ function createExtractingServer() {
     .on('getInvoice', ({id}) => createInvoice({id}))
     .on('listInvoices', () => ({
       nextCursor: null,
-      items: server
-        .getRequests('createInvoice')
-        .map(({body}) =>
-          createFixture<InvoiceSummary>('InvoiceSummary', {
-            id: body.id,
-            status: 'review',
-            supplierName: 'Dale Dairy',
-          }),
-        ),
+      items: server.getRequests('createInvoice').map(({body}) =>
+        createFixture<InvoiceSummary>('InvoiceSummary', {
+          id: body.id,
+          status: 'review',
+          supplierName: 'Dale Dairy',
+        }),
+      ),
     }));
   return server;
 }

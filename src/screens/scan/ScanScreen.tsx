@@ -4,11 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {IconButton} from '../../components/IconButton';
-import {Text} from '../../components/Text';
 import type {CameraHandle} from '../../device/Device';
 import {useDevice} from '../../device/DeviceContext';
-import {MAX_PAGE_COUNT} from '../../domain';
 import type {LocalPageSource} from '../../features/invoicePages/pageSources';
 import {useIsAppActive} from '../../hooks/useIsAppActive';
 import type {ScreenProps} from '../../navigation/routes';
@@ -18,6 +15,7 @@ import {formatCount} from '../../utils/formatCount';
 import {CameraNotice} from './components/CameraNotice';
 import {CaptureBar} from './components/CaptureBar';
 import {PageThumbnails} from './components/PageThumbnails';
+import {ScanHeader} from './components/ScanHeader';
 import {Viewfinder} from './components/Viewfinder';
 import {describeCameraAccess} from './describeCameraAccess';
 import {useCameraAccess} from './useCameraAccess';
@@ -74,13 +72,14 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
     },
   });
   const hasCamera = access === 'granted';
-  const title =
-    pages.length < MAX_PAGE_COUNT
-      ? `Page ${pages.length + 1} of up to ${MAX_PAGE_COUNT}`
-      : `${MAX_PAGE_COUNT} of ${MAX_PAGE_COUNT} pages`;
 
   return (
-    <View className="flex-1 bg-camera">
+    <View className="flex-1 bg-camera" style={{paddingTop: insets.top}}>
+      <ScanHeader
+        pageCount={pages.length}
+        torch={hasCamera ? {isOn: isTorchOn, onChange: setIsTorchOn} : undefined}
+        onClose={navigation.goBack}
+      />
       <View className="flex-1 overflow-hidden">
         {hasCamera && (
           <camera.View
@@ -91,32 +90,9 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
             onError={reportFailure}
           />
         )}
-        <View className={hasCamera ? 'bg-scrim' : ''} style={{paddingTop: insets.top}}>
-          <View className="h-14 flex-row items-center px-1.5">
-            <IconButton icon="close" label="Close" tone="on-fill" size={26} onPress={navigation.goBack} />
-            <Text
-              role="heading"
-              variant="title"
-              tone="on-fill"
-              numberOfLines={1}
-              className="flex-1 text-center">
-              {title}
-            </Text>
-            <View className="w-11">
-              {hasCamera && (
-                <IconButton
-                  icon={isTorchOn ? 'flash' : 'flash-outline'}
-                  label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-                  tone={isTorchOn ? 'warning-line' : 'on-fill'}
-                  onPress={() => setIsTorchOn(!isTorchOn)}
-                />
-              )}
-            </View>
-          </View>
-        </View>
         {notice ? <CameraNotice {...notice} /> : <Viewfinder />}
       </View>
-      <View className="gap-3 px-5 pt-2" style={{paddingBottom: insets.bottom + 16}}>
+      <View className="gap-3 px-4 pt-2" style={{paddingBottom: insets.bottom + 16}}>
         {problem && <Banner tone="danger" {...problem} />}
         {(!notice || pages.length > 0) && (
           <PageThumbnails

@@ -5,6 +5,7 @@ import {Card} from '../../../components/Card';
 import {FieldMessage} from '../../../components/form/FieldFrame';
 import {PriceChangeBadge} from '../../../components/PriceChangeBadge';
 import {Text} from '../../../components/Text';
+import {normalizeText} from '../../../domain';
 import {toPricedLine} from '../../../features/invoiceDrafts/draftAmounts';
 import {getDraftLineWarnings} from '../../../features/invoiceDrafts/draftChecks';
 import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
@@ -84,7 +85,7 @@ export const LineCard = memo(function LineCardView({
               </MarkedValue>
               {formatLineDiscount(amounts, formatters)}
             </Text>
-            {line.rawDescription !== '' && line.rawDescription !== title && (
+            {line.rawDescription !== '' && normalizeText(line.rawDescription) !== normalizeText(title) && (
               <Text variant="caption" tone="muted" numberOfLines={1}>
                 {line.rawDescription}
               </Text>

@@ -118,7 +118,7 @@ export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsP
         />
         <DecimalField isMoney label="Line total" returnKeyType="done" {...getAmountProps('lineTotal')} />
       </FieldRow>
-      <View className="-my-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
         <NetPriceNote line={line} priceIncreasePct={priceIncreasePct} />
         {!hasLineTerms && !isTermsRequested && (
           <Button

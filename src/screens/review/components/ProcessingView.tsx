@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -14,15 +15,16 @@ import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {useDeleteInvoice} from '../../../features/invoiceDrafts/useDeleteInvoice';
 import type {InvoiceUpload} from '../../../features/invoiceDrafts/useInvoiceWrites';
 import {PagePicture} from '../../../features/invoicePages/PagePicture';
 import {getPageSources} from '../../../features/invoicePages/pageSources';
 import {ScreenHeader} from '../../../navigation/ScreenHeader';
 import type {Invoice} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store/hooks';
+import {useDeleteScan} from '../useDeleteScan';
 
 const SWEEP_TIMING = {duration: 1600, easing: Easing.inOut(Easing.quad)};
+const RESTING_PROGRESS = 0.4;
 
 const STAGES = {
   waitingToUpload: {
@@ -47,12 +49,12 @@ const STAGES = {
   },
 } satisfies Record<string, {icon: IconName; title: string; detail: string}>;
 
-/** Reanimated skips the sweep when reduced motion is on. */
 function ScanLine(): ReactElement {
-  const progress = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
+  const progress = useSharedValue(isMotionReduced ? RESTING_PROGRESS : 0);
   useEffect(() => {
-    progress.set(withRepeat(withTiming(1, SWEEP_TIMING), -1, true));
-  }, [progress]);
+    if (!isMotionReduced) progress.set(withRepeat(withTiming(1, SWEEP_TIMING), -1, true));
+  }, [progress, isMotionReduced]);
   const sweepStyle = useAnimatedStyle(() => ({transform: [{translateY: `${progress.get() * 100}%`}]}));
   return (
     <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, sweepStyle]}>
@@ -73,7 +75,7 @@ interface ProcessingViewProps {
 
 export function ProcessingView({invoice, upload, onEnterManually}: ProcessingViewProps): ReactElement {
   const navigation = useNavigation();
-  const deleteInvoice = useDeleteInvoice(invoice.id);
+  const deleteScan = useDeleteScan(invoice.id);
   const isWaiting = useAppSelector(
     ({sync}) => !sync.isConnected || (upload !== undefined && sync.transientError !== null),
   );
@@ -81,10 +83,6 @@ export function ProcessingView({invoice, upload, onEnterManually}: ProcessingVie
   const activeStage = upload ? STAGES.uploading : STAGES.reading;
   const {icon, title, detail} = isWaiting ? waitingStage : activeStage;
   const [source] = getPageSources(invoice, upload?.args.pages);
-
-  async function deleteScan(): Promise<void> {
-    if (await deleteInvoice({name: 'this scan', isConfirmed: false})) navigation.goBack();
-  }
 
   return (
     <Screen
@@ -108,10 +106,10 @@ export function ProcessingView({invoice, upload, onEnterManually}: ProcessingVie
             <Button
               variant="secondary"
               label="Enter it myself"
-              className="flex-1"
+              className="shrink grow"
               onPress={onEnterManually}
             />
-            {isWaiting && <Button label="Done" className="flex-1" onPress={navigation.goBack} />}
+            {isWaiting && <Button label="Done" className="w-[40%]" onPress={navigation.goBack} />}
           </View>
         </>
       }>

@@ -3,19 +3,15 @@ import type {ReactElement} from 'react';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
-import {useDeleteInvoice} from '../../../features/invoiceDrafts/useDeleteInvoice';
 import type {InvoiceUpload} from '../../../features/invoiceDrafts/useInvoiceWrites';
 import {ScreenHeader} from '../../../navigation/ScreenHeader';
 import type {ApiError} from '../../../services/apiError';
 import {getErrorMessage} from '../../../services/errorMessages';
+import {useDeleteScan} from '../useDeleteScan';
 
 export function RejectedUploadView({upload, error}: {upload: InvoiceUpload; error: ApiError}): ReactElement {
   const navigation = useNavigation();
-  const deleteInvoice = useDeleteInvoice(upload.args.body.id);
-
-  async function deleteScan(): Promise<void> {
-    if (await deleteInvoice({name: 'this scan', isConfirmed: false})) navigation.goBack();
-  }
+  const deleteScan = useDeleteScan(upload.args.body.id);
 
   return (
     <Screen header={<ScreenHeader title="Review invoice" hasSyncBanner={false} />}>

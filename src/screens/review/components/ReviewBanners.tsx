@@ -1,6 +1,8 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/overlay/ConfirmContext';
 import {useToast} from '../../../components/overlay/ToastContext';
 import type {InvoiceDraft} from '../../../features/invoiceDrafts/invoiceDraft';
@@ -8,12 +10,15 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {getErrorMessage} from '../../../services/errorMessages';
 import {useWrite} from '../../../sync/useWrite';
 import {describeFailure, describeRejectedFields} from '../reviewMessages';
+import {useDeleteScan} from '../useDeleteScan';
 import type {LoadedReview} from '../useReview';
 import type {ReviewSubmission} from '../useReviewSubmission';
 
 /** The outcome of an extraction that the form did not start from. */
 export function ExtractionBanner({review}: {review: LoadedReview}): ReactElement | null {
   const {invoice, draft, discardEdits} = review;
+  const navigation = useNavigation();
+  const scanAgain = useDeleteScan(draft.id, () => navigation.dispatch(StackActions.replace('Scan')));
   const submitWrite = useWrite();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
@@ -34,11 +39,27 @@ export function ExtractionBanner({review}: {review: LoadedReview}): ReactElement
 
   if (invoice?.status === 'failed') {
     return (
-      <Banner
-        tone="danger"
-        {...describeFailure(invoice.failureReason)}
-        action={{label: 'Retry', onPress: retryExtraction}}
-      />
+      <>
+        <Banner tone="danger" {...describeFailure(invoice.failureReason)} />
+        <View className="flex-row gap-2.5">
+          <Button
+            variant="secondary"
+            size="small"
+            icon="refresh"
+            label="Retry"
+            className="flex-1"
+            onPress={retryExtraction}
+          />
+          <Button
+            variant="secondary"
+            size="small"
+            icon="camera-outline"
+            label="Scan again"
+            className="flex-1"
+            onPress={scanAgain}
+          />
+        </View>
+      </>
     );
   }
   const isTypedOverScan = draft.baseStatus === 'processing' || draft.baseStatus === 'failed';

@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {HeaderAction} from '../../../components/AppHeader';
 import {DataList} from '../../../components/DataList';
 import {Screen} from '../../../components/Screen';
 import {useBusiness} from '../../../features/auth/useBusiness';
@@ -11,15 +9,12 @@ import {editHeader} from '../../../features/invoiceDrafts/draftEdits';
 import {
   getSupplierName,
   type DraftLine,
-  type HeaderField,
   type InvoiceDraft,
 } from '../../../features/invoiceDrafts/invoiceDraft';
 import {useDraftPreview} from '../../../features/invoiceDrafts/useDraftPreview';
-import {getPageSources} from '../../../features/invoicePages/pageSources';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
-import {ScreenHeader} from '../../../navigation/ScreenHeader';
-import {getPageFocus} from '../getPageFocus';
 import {useLineEditor} from '../useLineEditor';
+import {usePageFocus} from '../usePageFocus';
 import type {LoadedReview} from '../useReview';
 import {useReviewSubmission} from '../useReviewSubmission';
 import {useReviewValidation} from '../useReviewValidation';
@@ -29,16 +24,11 @@ import {LineCard} from './LineCard';
 import {LineEditorSheet} from './LineEditorSheet';
 import {LineFilterBar} from './LineFilterBar';
 import {NoLinesState} from './NoLinesState';
-import {PageStrip} from './PageStrip';
 import {DuplicateBanner, ExtractionBanner, SubmissionBanner} from './ReviewBanners';
+import {ReviewHeader} from './ReviewHeader';
 import {ReviewOrderCard} from './ReviewOrderCard';
-import {ConflictSheet, ReviewMenu} from './ReviewSheets';
+import {ConflictSheet} from './ReviewSheets';
 import {TotalsFooter} from './TotalsFooter';
-
-const TITLES: Partial<Record<InvoiceDraft['baseStatus'], string>> = {
-  new: 'New invoice',
-  confirmed: 'Edit invoice',
-};
 
 function isHeaderUncertain({header, baseStatus}: InvoiceDraft): boolean {
   if (baseStatus === 'confirmed') return false;
@@ -53,9 +43,8 @@ function getLineKey(line: DraftLine): string {
 }
 
 export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
-  const {draft, invoice, upload, isEdited, editDraft} = review;
-  const {id: invoiceId, header, lines, baseStatus} = draft;
-  const navigation = useNavigation();
+  const {draft, isEdited, editDraft} = review;
+  const {header, lines, baseStatus} = draft;
   const {alertThresholdPct} = useBusiness();
   const isKeyboardVisible = useIsKeyboardVisible();
   const submission = useReviewSubmission(review);
@@ -66,25 +55,13 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
     isHeaderUncertain(draft) || 'date' in headerErrors,
   );
   const [isFlaggedOnly, setIsFlaggedOnly] = useState(false);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [focusedField, setFocusedField] = useState<HeaderField>();
   const [pageBottom, setPageBottom] = useState<number>();
   const lineEditor = useLineEditor(review, isFlaggedOnly);
 
-  const sources = useMemo(
-    () => (invoice ? getPageSources(invoice, upload?.args.pages) : []),
-    [invoice, upload],
+  const {pageFocus, setFocusedField, followViewableLines} = usePageFocus(
+    review,
+    lineEditor.isOpen ? lineEditor.line : undefined,
   );
-  const openPage = useCallback(
-    (pageNumber: number) => navigation.navigate('PageViewer', {invoiceId, pageNumber}),
-    [navigation, invoiceId],
-  );
-  const selectedField = isHeaderExpanded ? focusedField : undefined;
-  const selectedLine = lineEditor.isOpen || !selectedField ? lineEditor.line : undefined;
-  const pageFocus = getPageFocus(draft, invoice?.fieldLocations ?? {}, {
-    field: selectedField,
-    line: selectedLine,
-  });
   const totalCheck = checkDraftTotal(draft);
   const flaggedLines = lines.filter(isLineFlagged);
   const getIncreasePct = (line: DraftLine): string | null =>
@@ -107,27 +84,12 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
     <View className="flex-1" pointerEvents={submission.isSubmitting ? 'none' : 'auto'}>
       <Screen
         header={
-          <>
-            <ScreenHeader
-              title={TITLES[baseStatus] ?? 'Review invoice'}
-              caption={baseStatus === 'new' && isEdited ? 'Draft saved' : undefined}>
-              <HeaderAction
-                icon="ellipsis-vertical"
-                label="More actions"
-
-                onPress={() => setIsMenuOpen(true)}
-              />
-            </ScreenHeader>
-            {invoice && (
-              <PageStrip
-                sources={sources}
-                pages={invoice.pages}
-                {...pageFocus}
-                onOpen={openPage}
-                onBottomChange={setPageBottom}
-              />
-            )}
-          </>
+          <ReviewHeader
+            review={review}
+            submission={submission}
+            pageFocus={pageFocus}
+            onPageBottomChange={setPageBottom}
+          />
         }
         footer={
           !isKeyboardVisible && (
@@ -138,6 +100,7 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
           ref={listRef}
           data={isFlaggedOnly ? flaggedLines : lines}
           keyExtractor={getLineKey}
+          onViewableItemsChanged={followViewableLines}
           renderItem={({item}) => (
             <LineCard
               line={item}
@@ -157,7 +120,10 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
                 today={today}
                 expectedTotal={totalCheck.expectedTotal}
                 isExpanded={isHeaderExpanded}
-                onExpandedChange={setIsHeaderExpanded}
+                onExpandedChange={isExpanded => {
+                  setIsHeaderExpanded(isExpanded);
+                  setFocusedField(undefined);
+                }}
                 onChange={changes => editDraft(current => editHeader(current, changes))}
                 onFieldFocus={setFocusedField}
               />
@@ -187,12 +153,6 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
           editor={lineEditor}
           priceIncreasePct={lineEditor.line ? getIncreasePct(lineEditor.line) : null}
           pageBottom={pageBottom}
-        />
-        <ReviewMenu
-          review={review}
-          submission={submission}
-          visible={isMenuOpen}
-          onClose={() => setIsMenuOpen(false)}
         />
         <ConflictSheet review={review} submission={submission} />
       </Screen>

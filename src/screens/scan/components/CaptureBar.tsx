@@ -15,7 +15,7 @@ interface CaptureBarProps extends Pick<ScanPages, 'task'> {
 
 export function CaptureBar({task, pageCount, onCapture, onPickFiles, onDone}: CaptureBarProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-1">
       <View className="flex-1 items-start">
         <Pressable
           role="button"
@@ -37,7 +37,7 @@ export function CaptureBar({task, pageCount, onCapture, onPickFiles, onDone}: Ca
         aria-label="Take photo"
         disabled={task !== null}
         onPress={() => onCapture()}
-        className="h-20 w-20 rounded-full border-[3px] border-on-fill p-1 active:opacity-60">
+        className="h-[74px] w-[74px] rounded-full border-[3px] border-on-fill p-1 active:opacity-60">
         <View className="flex-1 items-center justify-center rounded-full bg-on-fill">
           {task === 'capturing' && <Spinner tone="accent" />}
         </View>

@@ -8,12 +8,12 @@ const CORNER_CLASS_NAMES = [
   'bottom-0 right-0 rounded-br-xl border-b-4 border-r-4',
 ];
 
-/** The four corners that frame the page. Touches pass through to the camera's tap to focus. */
+/** The four corners that frame the page, in a colour that shows on paper. Touches pass through to the camera's tap to focus. */
 export function Viewfinder(): ReactElement {
   return (
-    <View aria-hidden pointerEvents="none" className="m-6 flex-1">
+    <View aria-hidden pointerEvents="none" className="m-3 flex-1">
       {CORNER_CLASS_NAMES.map(className => (
-        <View key={className} className={`absolute h-10 w-10 border-on-fill ${className}`} />
+        <View key={className} className={`absolute h-10 w-10 border-accent ${className}`} />
       ))}
     </View>
   );
