@@ -1,6 +1,6 @@
 import type {Point} from '../pages/types.ts';
 import type {FieldLocation} from '../types.ts';
-import type {Extent, PageLayout, Word} from './types.ts';
+import type {Extent, PageLayout, Span, Word} from './types.ts';
 
 export const getCenterX = (extent: Extent): number => (extent.left + extent.right) / 2;
 export const getCenterY = (extent: Extent): number => (extent.top + extent.bottom) / 2;
@@ -16,10 +16,7 @@ export function interpolatePoint(start: Point, end: Point, fraction: number): Po
 }
 
 /** The length of the shared x range; negative by the size of the gap when there is none. */
-export function getHorizontalOverlap(
-  first: Pick<Extent, 'left' | 'right'>,
-  second: Pick<Extent, 'left' | 'right'>,
-): number {
+export function getHorizontalOverlap(first: Span, second: Span): number {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
 }
 

@@ -20,7 +20,10 @@ export function classifyHeading(text: string): ColumnRole | null {
 
 /** The roles that `row` names; none when it has amounts or is mostly other words. */
 function getHeadingRoles(row: Row): Set<ColumnRole> {
-  if (/\d[.,]\d\d|\d{4}/.test(row.text)) return new Set();
+  const hasValue =
+    /\d[.,]\d\d|\d{4}/.test(row.text.replace(/1[.,]?000/, '')) ||
+    (row.phrases.length < 5 && row.phrases.some(({text}) => /^\d+$/.test(text)));
+  if (hasValue) return new Set();
   const wordRoles = row.words.filter(word => word.text.length > 2).map(word => classifyHeading(word.text));
   const phraseRoles = row.phrases
     .filter(phrase => phrase.text.length <= 30 && !phrase.text.endsWith(':'))
@@ -59,5 +62,11 @@ export function findHeadingBlocks(rows: Row[]): Row[][] {
       blocks.push({rows: [row], roles});
     }
   });
-  return blocks.filter(block => isItemHeading(block.roles)).map(block => block.rows);
+  return blocks
+    .filter(
+      block =>
+        isItemHeading(block.roles) &&
+        block.rows.some(row => row.phrases.length > 1 || getHeadingRoles(row).size > 2),
+    )
+    .map(block => block.rows);
 }

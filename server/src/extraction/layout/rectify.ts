@@ -1,7 +1,7 @@
 import type {PageText, Point, TextBox} from '../pages/types.ts';
 import {createColumnRectifier} from './rectifyColumns.ts';
 import {createRowRectifier, type Baseline} from './rectifyRows.ts';
-import {getDistance, getMedian, interpolatePoint} from './geometry.ts';
+import {getDistance, getMedian, interpolatePoint, mergeExtents} from './geometry.ts';
 import type {Rectifier} from './types.ts';
 
 const MIN_ASPECT_RATIO = 2.5;
@@ -26,6 +26,11 @@ function mapBaselines(baselines: Baseline[], rectify: Rectifier): Baseline[] {
   return baselines.map(({start, end, height}) => ({start: rectify(start), end: rectify(end), height}));
 }
 
+const translate = ({x, y}: Point, xOffset: number, yOffset: number): Point => ({
+  x: x + xOffset,
+  y: y + yOffset,
+});
+
 function createRotation(center: Point, angle: number): Rectifier {
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
   return ({x, y}) => ({
@@ -47,13 +52,26 @@ export function selectAlignedBoxes(page: PageText): TextBox[] {
 /** Removes the rotation of a photographed page, then the bending of its rows and the slant of its columns. */
 export function createRectifier(page: PageText): Rectifier {
   if (page.source === 'textLayer') return point => point;
-  const center = {x: page.width / 2, y: page.height / 2};
-  const baselines = selectAlignedBoxes(page).map(getBaseline);
-  const rotate = createRotation(center, getPageAngle(baselines));
-  const rotatedBaselines = mapBaselines(baselines, rotate);
-  const rectifyRows = createRowRectifier(rotatedBaselines, page);
-  const rectifyColumns = createColumnRectifier(mapBaselines(rotatedBaselines, rectifyRows), center);
-  return point => rectifyColumns(rectifyRows(rotate(point)));
+  const pageBaselines = selectAlignedBoxes(page).map(getBaseline);
+  if (pageBaselines.length === 0) return point => point;
+  const rotate = createRotation({x: page.width / 2, y: page.height / 2}, getPageAngle(pageBaselines));
+  // The models cover the text and not the image, most of which can be background.
+  const points = mapBaselines(pageBaselines, rotate).flatMap(({start, end}) => [start, end]);
+  const {left, top, right, bottom} = mergeExtents(
+    points.map(({x, y}) => ({left: x, right: x, top: y, bottom: y})),
+  );
+  const size = {
+    width: Math.max(right - left, page.width / 3),
+    height: Math.max(bottom - top, page.width / 3),
+  };
+  const moveToOrigin: Rectifier = point => translate(rotate(point), -left, -top);
+  const baselines = mapBaselines(pageBaselines, moveToOrigin);
+  const rectifyRows = createRowRectifier(baselines, size);
+  const rectifyColumns = createColumnRectifier(mapBaselines(baselines, rectifyRows), {
+    x: size.width / 2,
+    y: size.height / 2,
+  });
+  return point => translate(rectifyColumns(rectifyRows(moveToOrigin(point))), left, top);
 }
 
 /** The point of the page image that `rectify` maps to `target`, by fixed-point iteration. */

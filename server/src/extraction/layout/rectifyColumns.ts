@@ -16,7 +16,11 @@ const BIN_WIDTH = 0.5;
 const SLANT_PENALTY = 0.5;
 
 function removeSlant({x, y}: Point, center: Point, {shear, convergence}: Slant): number {
-  return center.x + (x - center.x - shear * (y - center.y)) / (1 + (convergence * (y - center.y)) / center.x);
+  return (
+    center.x +
+    (x - center.x - shear * (y - center.y)) /
+      (1 + (convergence * (y - center.y)) / Math.max(center.x, center.y / 3))
+  );
 }
 
 /** The sum of squares of the histogram of x values: highest when the edges of boxes line up in columns. */

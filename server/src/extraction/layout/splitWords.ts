@@ -1,4 +1,5 @@
 import type {TextBox} from '../pages/types.ts';
+import {sumBy} from './collections.ts';
 import {getDistance, getMedian, interpolatePoint} from './geometry.ts';
 import type {Rectifier, Word} from './types.ts';
 
@@ -25,11 +26,16 @@ export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
       interpolatePoint(bottomLeft, bottomRight, end),
       interpolatePoint(bottomLeft, bottomRight, start),
     ];
+    // A low score on a separator only means doubt between a point and a comma.
+    const scores = characterScores
+      .slice(match.index, endIndex)
+      .filter((_, index) => !'.,'.includes(match[0].charAt(index)));
     const center = rectify(interpolatePoint(corners[0], corners[2], 0.5));
     const width = getDistance(corners[0], corners[1]);
     return {
       text: match[0],
-      score: Math.min(1, ...characterScores.slice(match.index, endIndex)),
+      score: Math.min(1, ...scores),
+      meanScore: scores.length > 0 ? sumBy(scores, score => score) / scores.length : 1,
       corners,
       left: center.x - width / 2,
       right: center.x + width / 2,

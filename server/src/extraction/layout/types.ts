@@ -11,11 +11,15 @@ export interface Extent {
   bottom: number;
 }
 
+export type Span = Pick<Extent, 'left' | 'right'>;
+
 /** A run of characters without a space. */
 export interface Word extends Extent {
   text: string;
-  /** The minimum of the recogniser's character probabilities; 1 in a text layer. */
+  /** The minimum of the recogniser's probabilities for the letters and digits; 1 in a text layer. */
   score: number;
+  /** Their mean. */
+  meanScore: number;
   /** The word's quadrilateral in pixels of the upright page image. */
   corners: TextBox['corners'];
 }

@@ -3,6 +3,7 @@ import {findColumns, type Column} from '../layout/columns.ts';
 import type {PageLayout} from '../layout/types.ts';
 import type {ColumnRole} from '../vocabulary/columnHeadings.ts';
 import type {TableRegion} from './findTableRegions.ts';
+import {inferPackRole} from './itemPack.ts';
 import {assignColumns, isAmountOperand, restoreDecimalSeparators} from './operands.ts';
 import {
   createEquationSelector,
@@ -10,8 +11,9 @@ import {
   MAX_EQUATION_COST,
   type RankedEquation,
 } from './rankEquations.ts';
-import type {NumberFormat, Operand, Table, TableRow} from './types.ts';
+import type {NumberFormat, Operand, SumTargets, Table, TableRow} from './types.ts';
 import {findUnitColumns} from './unitCells.ts';
+import {findAdjacentUnit} from './units.ts';
 
 const TOTAL_ROLE_SCORES: Partial<Record<ColumnRole, number>> = {total: 0.5, price: -0.1};
 const WRONG_ROLE_SCORE = -0.6;
@@ -39,7 +41,7 @@ function scoreTotalColumn(
   column: Column,
   rows: TableRow[],
   equationsByRow: RankedEquation[][],
-  subtotals: number[],
+  {subtotals, totals}: SumTargets,
 ): number {
   const cells = rows.map(row => findCellOperand(row, column)).filter(operand => operand !== undefined);
   const equationScore = sumBy(equationsByRow, candidates =>
@@ -47,12 +49,18 @@ function scoreTotalColumn(
   );
   if (equationScore === 0 && !cells.some(isAmountOperand)) return -Infinity;
   const sum = sumBy(cells, cell => (cell.token.isNegative ? -cell.value : cell.value));
-  const isSubtotal = sum !== 0 && subtotals.some(subtotal => Math.abs(subtotal - Math.abs(sum)) < 0.015);
+  const isSumIn = (amounts: number[]): boolean =>
+    sum !== 0 && amounts.some(amount => Math.abs(amount - Math.abs(sum)) < 0.015);
+  const isPlainAmount = (cell: Operand): boolean =>
+    cell.value > 0 &&
+    cell.cost <= 1 &&
+    isAmountOperand(cell) &&
+    !['kg', 'lb'].includes(findAdjacentUnit(cell) ?? '');
   return (
     (1.5 * equationScore) / rows.length +
-    cells.filter(cell => cell.value > 0 && isAmountOperand(cell)).length / rows.length +
+    cells.filter(isPlainAmount).length / rows.length +
     (column.role ? (TOTAL_ROLE_SCORES[column.role] ?? WRONG_ROLE_SCORE) : 0) +
-    (isSubtotal ? 0.4 : 0)
+    (isSumIn(subtotals) ? 0.6 : isSumIn(totals) ? 0.4 : 0)
   );
 }
 
@@ -80,11 +88,11 @@ export function analyzeTable(
   page: PageLayout,
   numberFormat: NumberFormat,
   region: TableRegion,
-  subtotals: number[],
+  targets: SumTargets,
 ): Table | null {
-  const columns = findColumns(
-    region.itemRows.map(({row}) => row),
-    region.headingRows,
+  const printedRows = region.itemRows.map(({row}) => row);
+  const columns = findColumns(printedRows, region.headingRows).map(column =>
+    inferPackRole(column, printedRows),
   );
   const itemOperands = assignColumns(
     region.itemRows.flatMap(row => row.operands),
@@ -104,7 +112,7 @@ export function analyzeTable(
   });
   // Of equal columns the rightmost wins, because it has any discount applied.
   const totalColumn = findMaximum(columns.toReversed(), column =>
-    scoreTotalColumn(column, itemRows, equationsByRow, subtotals),
+    scoreTotalColumn(column, itemRows, equationsByRow, targets),
   );
   if (!totalColumn) return null;
   const candidatesByRow = equationsByRow.map(candidates =>

@@ -1,7 +1,8 @@
 import {findMaximum, getFraction, sumBy} from '../layout/collections.ts';
-import {findColumn, selectWordsInSpan, type Column, type Span} from '../layout/columns.ts';
+import {findColumn, selectWordsInSpan, type Column} from '../layout/columns.ts';
 import {getHorizontalOverlap, getWidth} from '../layout/geometry.ts';
-import type {Phrase, Row, Word} from '../layout/types.ts';
+import type {Phrase, Row, Span, Word} from '../layout/types.ts';
+import type {ColumnRole} from '../vocabulary/columnHeadings.ts';
 import {isPricingWord} from '../vocabulary/rowLabels.ts';
 import {parseUnit} from './units.ts';
 import type {Table} from './types.ts';
@@ -15,6 +16,9 @@ export interface DescriptionZone {
   /** Most descriptions start with an item code that no gutter separates from them. */
   hasLeadingCode: boolean;
 }
+
+/** Over a column of text, `Goods` or `Net` heads descriptions and not totals. */
+const ROLE_WEIGHTS: Partial<Record<ColumnRole, number>> = {description: 3, total: 1.5, other: 0.3};
 
 export const isCode = (text: string): boolean =>
   /^[A-Z#]{0,4}[-./]?\d[\d./-]{2,}[A-Z]?$/i.test(text) && !/^\d+([./]\d+)?[GLK]$/i.test(text);
@@ -47,7 +51,7 @@ function findDescriptionColumns(table: Table, rows: Row[]): Column[] {
   );
   const mainColumn = findMaximum(
     textColumns,
-    column => countLetters(column) * (column.role === 'description' ? 3 : column.role ? 0.5 : 1),
+    column => countLetters(column) * (column.role ? (ROLE_WEIGHTS[column.role] ?? 0.5) : 1),
   );
   if (!mainColumn) return [];
   // Some layouts print a product's name and its details in two adjacent columns.

@@ -1,8 +1,9 @@
 import {joinWords} from '../layout/buildRows.ts';
 import {getCenterY, getHorizontalOverlap, getMedian} from '../layout/geometry.ts';
-import {classifyHeading} from '../layout/headings.ts';
+
+import {parseNumber} from '../layout/parseNumber.ts';
 import type {Row, Word} from '../layout/types.ts';
-import {isNoteText, isReferenceText} from '../vocabulary/rowLabels.ts';
+import {isNoteText, isPricingWord, isReferenceText} from '../vocabulary/rowLabels.ts';
 import {countNameLetters, readDescriptionCell, type DescriptionZone} from './descriptionCells.ts';
 import {listVariantOperands} from './equations.ts';
 import {isAmountOperand} from './operands.ts';
@@ -34,8 +35,8 @@ const NOTE_PATTERN = /^\W*\p{L}[\p{L} .]{0,15}:|\d{1,2}[./-]\d{1,2}[./-]\d{2}|\d
 
 /** `2 cases`, `Units 1`. */
 const isCountText = (words: Word[]): boolean =>
-  words.some(word => /^\d+$/.test(word.text)) &&
-  words.every(word => /^\d+$/.test(word.text) || parseUnit(word.text));
+  words.some(word => parseNumber(word.text)) &&
+  words.every(({text}) => parseNumber(text)?.suffix === '' || parseUnit(text) || isPricingWord(text));
 
 export const hasName = ({words}: Fragment): boolean =>
   countNameLetters(words) > 0 && !isReferenceText(joinWords(words)) && !isCountText(words);
@@ -86,7 +87,7 @@ function readNumberRowFragment({amounts, tableRow}: AmountRow, row: Row, zone: D
   return createFragment(row, countNameLetters(words) < minNameLength ? [] : nameWords);
 }
 
-/** True for a row that no description crosses: a summary, the rest of the heading, or an item with nothing shipped. */
+/** True for a row that no description crosses: a summary, a row of labels, or an item with nothing shipped. */
 function isBoundaryRow({row, operands}: TableRow, table: Table, zone: DescriptionZone): boolean {
   const amountColumns = zone.otherColumns.filter(
     column => column === table.priceColumn || column === table.totalColumn,
@@ -103,7 +104,7 @@ function isBoundaryRow({row, operands}: TableRow, table: Table, zone: Descriptio
       amountColumns
         .concat(table.quantityColumn ?? [])
         .some(column => getHorizontalOverlap(column, phrase) > 0) &&
-      classifyHeading(phrase.text) !== null &&
+      countNameLetters(phrase.words) > 0 &&
       !/\d/.test(phrase.text) &&
       !parseUnit(phrase.text),
   );

@@ -143,3 +143,24 @@ it('keeps the description of an unshipped item from its neighbours', async () =>
     'Mop head | 4 unit x 2.00 = 8.00',
   ]);
 });
+
+it('takes text under Goods for the description, and not the reason for a credit', async () => {
+  const lines = await readLineSummaries(`
+    Goods      Reason            Qty   Price   Credit
+    Burrata    Short dated         2   17.60    35.20
+    Lemonade   Picking error       1   21.36    21.36`);
+
+  expect(lines).toEqual(['Burrata | 2 unit x 17.60 = 35.20', 'Lemonade | 1 unit x 21.36 = 21.36']);
+});
+
+it('separates a size that touches the description', async () => {
+  const lines = await readLineSummaries(`
+    QTY     SIZE        DESCRIPTION     PRICE   AMOUNT
+      2    24 OZ DRINK MIX LEMONADE     35.95    71.90
+      1    20 LB OKRA BREADED           31.95    31.95`);
+
+  expect(lines).toEqual([
+    'DRINK MIX LEMONADE | 2 unit x 35.95 = 71.90',
+    'OKRA BREADED | 1 unit x 31.95 = 31.95',
+  ]);
+});

@@ -153,7 +153,7 @@ function appendTrailingFragments(parts: Fragment[], below: Fragment[], style: De
         isWrapped(upper, fragment, style) && getPitch(upper, fragment) < MAX_PITCH_RATIO * style.itemPitch;
       if (isNote(fragment) || !(isDetail || isContinuation)) break;
     }
-    if (!isNote(fragment) || !below.some(isName)) selected.push(fragment);
+    if (!isNote(fragment) || (hasName(fragment) && !below.some(isName))) selected.push(fragment);
   }
   return selected;
 }

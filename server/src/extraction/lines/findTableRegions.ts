@@ -1,4 +1,4 @@
-import {findMaximum} from '../layout/collections.ts';
+import {findMaximum, sumBy} from '../layout/collections.ts';
 import {getCenterY, getHorizontalOverlap} from '../layout/geometry.ts';
 import {findHeadingBlocks} from '../layout/headings.ts';
 import type {PageLayout, Row} from '../layout/types.ts';
@@ -7,7 +7,7 @@ import {getEquationCost} from './equationCost.ts';
 import {findEquations} from './equations.ts';
 import {isAmountOperand, readOperands} from './operands.ts';
 import {listPackMultipliers} from './packSize.ts';
-import {isSummaryRow} from './summaryRows.ts';
+import {isAfterGap, isSummaryRow, MAX_ITEM_PITCH} from './summaryRows.ts';
 import type {Equation, NumberFormat, TableRow} from './types.ts';
 
 export interface TableRegion {
@@ -26,8 +26,6 @@ interface CandidateRow extends Pick<TableRow, 'row' | 'operands'> {
 }
 
 const MAX_SEED_COST = 3.5;
-/** In text heights. A table without a heading starts after a larger gap between amounts. */
-const MAX_ITEM_PITCH = 7;
 
 function readCandidateRow(row: Row, format: NumberFormat, hasHeading: boolean): CandidateRow {
   const operands = readOperands(row.words, row, format);
@@ -92,26 +90,50 @@ function splitAmountBlocks(rows: CandidateRow[], seedRows: CandidateRow[]): Cand
   return blocks.filter(block => block.length > 0);
 }
 
-function isAfterGap(row: Row, previousRow: Row | undefined): boolean {
-  return previousRow !== undefined && row.top - previousRow.bottom > MAX_ITEM_PITCH * previousRow.textHeight;
-}
-
-/** True when blank space or the totals follow the heading, as on a last page that the items did not reach. */
-function isTableEmpty(rows: CandidateRow[], headingRows: Row[]): boolean {
+/** True when the totals, or blank space and no equation, follow the heading: a last page that no item reached. */
+function isTableEmpty(rows: CandidateRow[], headingRows: Row[], seedCount: number): boolean {
   const leadingRows = rows.slice(0, rows.findIndex(row => row.hasAmount && !row.isSummary) + 1);
   return leadingRows.some(({row, isSummary}, index) => {
-    const previousRow = leadingRows[index - 1]?.row ?? headingRows.at(-1);
-    return (isSummary && !isCarriedForwardLabel(row.text)) || isAfterGap(row, previousRow);
+    const isAfterBlank = isAfterGap(row, leadingRows[index - 1]?.row ?? headingRows.at(-1));
+    return (
+      (seedCount < 2 && isSummary && !isCarriedForwardLabel(row.text)) || (seedCount === 0 && isAfterBlank)
+    );
   });
+}
+
+/** True when the last amounts of the block's rows add up to an amount in the next summary row. */
+function isSummedBlock(block: CandidateRow[], rows: CandidateRow[]): boolean {
+  const sum = sumBy(block, ({operands}) => {
+    const amount = findMaximum(
+      operands.filter(isAmountOperand),
+      operand => operand.token.right - operand.cost,
+    );
+    return (amount?.value ?? 0) * (amount?.token.isNegative ? -1 : 1);
+  });
+  const summary = rows.find(
+    row => row.isSummary && row.hasAmount && block.every(member => member.row.top < row.row.top),
+  );
+  return sum !== 0 && (summary?.operands.some(({value}) => Math.abs(value - sum) < 0.005) ?? false);
+}
+
+/** Without a heading, the items start at the first block that arithmetic proves, or else at the largest. */
+function findStartBlock(
+  blocks: CandidateRow[][],
+  rows: CandidateRow[],
+  seedRows: CandidateRow[],
+): CandidateRow[] | undefined {
+  const isProven = (block: CandidateRow[]): boolean =>
+    block.some(row => seedRows.includes(row)) ||
+    ((block.length > 1 || seedRows.length === 0) && isSummedBlock(block, rows));
+  return blocks.find(isProven) ?? findMaximum(blocks, block => block.length);
 }
 
 function findRegion(rows: CandidateRow[], headingRows: Row[]): TableRegion[] {
   const seedRows = findSeedRows(rows);
   const blocks = splitAmountBlocks(rows, seedRows);
-  if (headingRows.length > 0 && seedRows.length < 2 && isTableEmpty(rows, headingRows)) return [];
-  const firstBlock = headingRows.length > 0 ? blocks[0] : undefined;
+  if (headingRows.length > 0 && isTableEmpty(rows, headingRows, seedRows.length)) return [];
   const seedBlocks = blocks.filter(block => block.some(row => seedRows.includes(row)));
-  const startBlock = firstBlock ?? seedBlocks[0] ?? findMaximum(blocks, block => block.length);
+  const startBlock = headingRows.length > 0 ? blocks[0] : findStartBlock(blocks, rows, seedRows);
   const [firstRow] = startBlock ?? [];
   if (!startBlock || !firstRow) return [];
   const lastSeedIndex = rows.indexOf(seedRows.at(-1) ?? firstRow);
@@ -123,11 +145,18 @@ function findRegion(rows: CandidateRow[], headingRows: Row[]): TableRegion[] {
   const startIndex = headingRows.length > 0 ? 0 : Math.max(0, rows.indexOf(firstRow) - 2);
   const tableRows = rows.map(({row, operands}, index) => ({
     row,
-    operands,
+    // Above a receipt's first amount, `14:39` is a time and not a misread amount.
+    operands:
+      headingRows.length === 0 && index < rows.indexOf(firstRow)
+        ? operands.filter(operand => operand.cost <= 1)
+        : operands,
     isAfterEnd: index >= endIndex,
     rereadUnits: [],
   }));
-  const itemCandidates = (seedBlocks.length > 0 ? seedBlocks : [startBlock]).flat();
+  const itemCandidates = [
+    ...seedBlocks,
+    ...(seedBlocks.length === 0 || headingRows.length === 0 ? [startBlock] : []),
+  ].flat();
   const itemRows = tableRows.filter(({row}) => itemCandidates.some(candidate => candidate.row === row));
   return [{headingRows, rows: tableRows.slice(startIndex), itemRows, equationCount: seedRows.length}];
 }
@@ -146,7 +175,7 @@ export function findTableRegions(page: PageLayout, format: NumberFormat): TableR
       rows.map(row => readCandidateRow(row, format, headingRows.length > 0)),
       headingRows,
     );
-    const isAboveHeading = index === 0 && headingBlocks.length > 1;
+    const isAboveHeading = index === 0 && (headingBlocks[1] ?? []).some(row => row.phrases.length >= 4);
     return regions.filter(region => !isAboveHeading || region.equationCount > 0);
   });
 }

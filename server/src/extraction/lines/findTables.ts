@@ -3,7 +3,7 @@ import type {PageLayout} from '../layout/types.ts';
 import {analyzeTable} from './analyzeTable.ts';
 import {findTableRegions, type TableRegion} from './findTableRegions.ts';
 import {detectNumberFormat} from './operands.ts';
-import type {Table} from './types.ts';
+import type {SumTargets, Table} from './types.ts';
 
 interface PageRegion {
   page: PageLayout;
@@ -32,8 +32,8 @@ function isItemRegion(candidate: PageRegion, main: PageRegion): boolean {
   );
 }
 
-/** The item tables of an invoice, in reading order. `subtotals` are the candidates for the sum of the lines. */
-export function findTables(pages: PageLayout[], subtotals: number[]): Table[] {
+/** The item tables of an invoice, in reading order.  */
+export function findTables(pages: PageLayout[], targets: SumTargets): Table[] {
   const candidates = pages.flatMap(page =>
     findTableRegions(page, detectNumberFormat(page, pages)).map(region => ({page, region})),
   );
@@ -41,7 +41,5 @@ export function findTables(pages: PageLayout[], subtotals: number[]): Table[] {
   if (!main) return [];
   return candidates
     .filter(candidate => isItemRegion(candidate, main))
-    .flatMap(
-      ({page, region}) => analyzeTable(page, detectNumberFormat(page, pages), region, subtotals) ?? [],
-    );
+    .flatMap(({page, region}) => analyzeTable(page, detectNumberFormat(page, pages), region, targets) ?? []);
 }

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {readLineSummaries} from '../../../test/support/textPages.ts';
+import {createTextPage, readLineSummaries} from '../../../test/support/textPages.ts';
 
 it('takes the billed weight and its unit, not the count of cases', async () => {
   const lines = await readLineSummaries(`
@@ -85,4 +85,27 @@ it('bills a weighed pack by its weight when the row also prints the price of the
     Rinderhüfte    KG     14,990    2,346        35,17       1    35,17`);
 
   expect(lines).toEqual(['Milch | 2 case x 11.88 = 23.76', 'Rinderhüfte | 2.346 kg x 14.99 = 35.17']);
+});
+
+it('applies the unit column to the billed weight when it follows the count of crates', async () => {
+  const lines = await readLineSummaries(`
+    Merce      Colli  UM    Netto   Prezzo   Totale
+    Cipolla        1  KG    10,00    1,750    17,50
+    Basilico       1  PZ       10    0,700     7,00`);
+
+  expect(lines).toEqual(['Cipolla | 10 kg x 1.75 = 17.50', 'Basilico | 10 unit x 0.70 = 7.00']);
+});
+
+it('does not bill a few grams when OCR reads a case sign as g', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    Descripción   Cantidad   U.M.   Precio   Importe
+    Tomate               2   g       21,00     42,00
+    Arroz                4   UD      19,00     76,00`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual(['Tomate | 2 case x 21.00 = 42.00', 'Arroz | 4 unit x 19.00 = 76.00']);
 });

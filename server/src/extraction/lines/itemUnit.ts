@@ -1,11 +1,8 @@
 import {getDisplayUnit, type Unit} from '../../domain/units.ts';
-import {joinWords} from '../layout/buildRows.ts';
-import {findColumn} from '../layout/columns.ts';
-
-import type {Word} from '../layout/types.ts';
-import {getPiece, getPricedContent, readPack, type PrintedPack} from './packSize.ts';
+import {readItemPack} from './itemPack.ts';
+import {getPiece, getPricedContent, type PrintedPack} from './packSize.ts';
 import type {Equation, Item, Operand} from './types.ts';
-import {isUnitUnread, listCellUnits} from './unitCells.ts';
+import {findUsualUnit, isUnitUnread, listCellUnits} from './unitCells.ts';
 import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume} from './units.ts';
 
 export interface ItemUnit {
@@ -15,6 +12,8 @@ export interface ItemUnit {
   pack: PrintedPack | null;
 }
 
+const MIN_GRAM_QUANTITY = 50;
+
 /** For a weight without a unit: the one that the page mentions most. */
 function inferWeightUnit({table, amounts}: Item): ItemUnit {
   const text = table.page.rows.map(row => row.text).join(' ');
@@ -23,27 +22,6 @@ function inferWeightUnit({table, amounts}: Item): ItemUnit {
   );
   const isCertain = poundCount !== kilogramCount || amounts.operands.quantity?.scale === 3;
   return {unit: poundCount > kilogramCount ? 'lb' : 'kg', isCertain, pack: null};
-}
-
-function readItemPack({table, tableRow: {row}, descriptionWords, amounts}: Item): PrintedPack | null {
-  const isFactor = (word: Word): boolean =>
-    Object.values(amounts.operands).some(operand => operand?.token.words.includes(word));
-  const isInPackColumn = (word: Word): boolean =>
-    ['pack', 'unit'].includes(findColumn(table.columns, word)?.role ?? '');
-  const packWords = row.phrases
-    .flatMap(({words}) =>
-      words.slice(words.some(isInPackColumn) ? words.findIndex(isInPackColumn) : words.length),
-    )
-    .filter(word => !descriptionWords.includes(word) && !isFactor(word));
-  // Separate pack and size columns print `12` and `142G`.
-  const packText = joinWords(packWords)
-    .replace(/^(?:\D+ )+/, '')
-    .replace(/^(\d+) (?=\d)/, '$1x');
-  // OCR reads `5 l` as 51, and packs of 51 do not occur.
-  const repairedText = table.numberFormat.isOcr
-    ? packText.replace(/^((?:\d+[x×])?\d+(?:[.,]\d+)?)1$/, '$1l')
-    : packText;
-  return readPack(repairedText) ?? readPack(joinWords(descriptionWords));
 }
 
 const findOperandHeadingUnit = (operand: Operand | null | undefined): Unit | null =>
@@ -84,6 +62,14 @@ function findPrintedUnit(item: Item): Unit | null {
     findHeadingUnit(quantityColumn?.heading ?? ''),
     findOperandHeadingUnit(price),
   ].filter(unit => unit !== null);
+  // The recogniser reads `CJ` (caja) as `g`. Nobody is billed for a few grams at several euros each.
+  if (
+    units[0] === 'g' &&
+    table.numberFormat.isOcr &&
+    amounts.quantity < MIN_GRAM_QUANTITY &&
+    amounts.unitPrice > 1
+  )
+    return 'case';
   const isFractional = !Number.isInteger(amounts.quantity);
   // Beside a catch weight, the row also prints the unit in which the goods were ordered.
   const isCatchWeight =
@@ -127,9 +113,12 @@ export function findItemUnit(item: Item): ItemUnit {
   if (!unit && !Number.isInteger(quantity)) return inferWeightUnit(item);
   if (pack && unit !== 'case' && isPieceQuantity(item, pack))
     return {unit: 'unit', isCertain: true, pack: getPiece(pack)};
+  if (unit) return {unit, isCertain: true, pack};
+  const usualUnit = item.amounts.operands.price ? findUsualUnit(item.table) : null;
+  const inferredUnit = usualUnit ?? (pack && pack.pieceCount > 1 ? 'case' : 'unit');
   return {
-    unit: unit ?? (pack && pack.pieceCount > 1 ? 'case' : 'unit'),
-    isCertain: unit !== null || !isUnitUnread(item),
-    pack,
+    unit: inferredUnit,
+    isCertain: !isUnitUnread(item),
+    pack: isMassOrVolume(inferredUnit) ? null : pack,
   };
 }

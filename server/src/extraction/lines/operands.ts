@@ -74,7 +74,7 @@ function repairNumber(word: Word, nextWord: Word | undefined): NumberToken[] {
   const text = [...word.text]
     .map(character => LOOKALIKE_DIGITS[character] ?? character)
     .join('')
-    .replace(/(?<=\d)(?:[:;·-]|[.,]{2})(?=\d{2,4}$)/, '.')
+    .replace(/(?<=\d)(?:[:;·/-]|[.,]{2})(?=\d{2,4}$)/, '.')
     .replace(/^[^\d(.,-]+|[^\d)%-]+$/g, '');
   return text === word.text || /^\d+\p{L}+$/u.test(word.text) ? [] : createToken(text, [word]);
 }

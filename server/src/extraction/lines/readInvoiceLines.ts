@@ -18,12 +18,12 @@ export async function readInvoiceLines(
   const targets = {subtotals: subtotals.map(Number), totals: totals.map(Number)};
   const reconcileTables = (tables: Table[]): Reconciliation =>
     reconcileItems(tables, tables.flatMap(readItems), targets);
-  const tables = findTables(pages, targets.subtotals);
+  const tables = findTables(pages, targets);
   const firstReading = reconcileTables(tables);
   const rereadTables = readRegions && (await rereadCells(tables, firstReading, readRegions));
-  const {items, isSumConfirmed} = rereadTables ? reconcileTables(rereadTables) : firstReading;
+  const {items, confirmedItems} = rereadTables ? reconcileTables(rereadTables) : firstReading;
   const sign = isCreditNote && sumItems(items) > 0 ? -1 : 1;
-  const lines = items.map(item => createLine(item, sign, isSumConfirmed));
+  const lines = items.map(item => createLine(item, sign, confirmedItems.has(item)));
   const summary = {
     lineSum: sumDecimals(lines.map(line => line.lineTotal)),
     lineCount: lines.length,

@@ -199,3 +199,51 @@ it('takes a labelled count from the row under the total', async () => {
 
   expect(lines).toEqual(['CHICKEN WINGS | 2 unit x 89.20 = 178.40', 'SOY OIL | 1 unit x 31.50 = 31.50']);
 });
+
+it('does not take a column of weights for the totals', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    3,334 kg x 2,91
+    Tomaten                     9,70
+    1 kg x 12,51
+    Garnelen                   12,51
+    Gesamtbetrag               22,21`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual(['Tomaten | 3.334 kg x 2.91 = 9.70', 'Garnelen | 1 kg x 12.51 = 12.51']);
+});
+
+it('does not take a time above the items for a misread amount', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    Till 11   26-01-26     14:39
+    PARING KNIFE            7.03
+    SCOURER                 7.54`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual(['PARING KNIFE | 1 unit x 7.03 = 7.03', 'SCOURER | 1 unit x 7.54 = 7.54']);
+});
+
+it('does not take item counters for a heading, and reads on when no total is visible', async () => {
+  const lines = await readLineSummaries(`
+    PARING KNIFE            7.03
+    SCOURER                 7.54
+    UNITS ENTERED     2
+    ITEMS RUNG UP     2
+    SUBTOTAL               14.57
+    CORNMEAL               22.10
+    FOAM TRAYS             21.42`);
+
+  expect(lines).toEqual([
+    'PARING KNIFE | 1 unit x 7.03 = 7.03',
+    'SCOURER | 1 unit x 7.54 = 7.54',
+    'CORNMEAL | 1 unit x 22.10 = 22.10',
+    'FOAM TRAYS | 1 unit x 21.42 = 21.42',
+  ]);
+});

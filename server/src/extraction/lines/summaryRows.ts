@@ -12,3 +12,10 @@ export function isSummaryRow(row: Row): boolean {
       (isSummaryLabel(text) || isCarriedForwardLabel(text)),
   );
 }
+
+/** In text heights. A larger gap separates two parts of a page. */
+export const MAX_ITEM_PITCH = 7;
+
+export function isAfterGap(row: Row, previousRow: Row | undefined): boolean {
+  return previousRow !== undefined && row.top - previousRow.bottom > MAX_ITEM_PITCH * previousRow.textHeight;
+}

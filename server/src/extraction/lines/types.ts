@@ -10,6 +10,12 @@ export interface NumberFormat {
   decimalSeparator: string | undefined;
 }
 
+/** The unsigned amounts that the header stage takes for the invoice's subtotal and total. */
+export interface SumTargets {
+  subtotals: number[];
+  totals: number[];
+}
+
 /** One reading of a printed number. Costs rank hypotheses: lower is more plausible, and 0 is neutral. */
 export interface Operand extends NumberReading {
   token: NumberToken;

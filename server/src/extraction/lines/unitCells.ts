@@ -1,5 +1,5 @@
 import type {Unit} from '../../domain/units.ts';
-import {getFraction} from '../layout/collections.ts';
+import {findMode, getFraction} from '../layout/collections.ts';
 import {findColumn, selectWordsInSpan, type Column} from '../layout/columns.ts';
 import {getHeight} from '../layout/geometry.ts';
 import {parseNumber} from '../layout/parseNumber.ts';
@@ -86,7 +86,15 @@ export function listCellUnits(item: Item): Unit[] {
         return isInUnitColumn || column === table.quantityColumn ? (readJoinedUnit(item, word) ?? []) : [];
       }
       const isCandidate = isInUnitColumn || column?.role === 'unit' || word.text.length > 1;
-      if (!isCandidate || belongsToOtherNumber(item, word, words[index - 1])) return [];
+      const isRowUnit =
+        column?.role === 'unit' &&
+        isInUnitColumn &&
+        ['kg', 'lb'].includes(parseUnit(word.text) ?? '') &&
+        !findColumn(
+          table.columns.filter(other => other.role === 'pack'),
+          words[index - 1] ?? word,
+        );
+      if (!isCandidate || (!isRowUnit && belongsToOtherNumber(item, word, words[index - 1]))) return [];
       return (isInUnitColumn ? parseUnitCell(word.text) : parseUnit(word.text)) ?? [];
     })
     .reverse()
@@ -107,4 +115,15 @@ export function isUnitUnread({table}: Item): boolean {
       return units.length > 0.7 * rows.length && units.some(isMassOrVolume);
     })
   );
+}
+
+/** The unit that nearly all rows of the table print, which stands in for a cell that OCR did not read. */
+export function findUsualUnit({rows, unitColumns, numberFormat}: Table): Unit | null {
+  const units = unitColumns.flatMap(column =>
+    rows.flatMap(({row}) => selectWordsInSpan(row, column).flatMap(word => parseUnit(word.text) ?? [])),
+  );
+  const usualUnit = findMode(units);
+  return numberFormat.isOcr && usualUnit && getFraction(units, unit => unit === usualUnit) >= 0.8
+    ? usualUnit
+    : null;
 }

@@ -18,9 +18,10 @@ const CHECK_CONFIDENCE: Record<AmountCheck, {alone: number; withSum: number}> = 
 function getDescriptionConfidence({descriptionWords}: Item): number {
   if (countNameLetters(descriptionWords) === 0) return 0.3;
   const score =
-    sumBy(descriptionWords, word => word.score * word.text.length) /
+    sumBy(descriptionWords, word => word.meanScore * word.text.length) /
     sumBy(descriptionWords, word => word.text.length);
-  return Math.min(0.99, 0.4 + 0.7 * score);
+  // Legible print scores above 0.95, and text that lost letters about 0.7. The threshold lies at 0.88.
+  return Math.max(0.1, 0.99 - 2.4 * (1 - score));
 }
 
 export function getFieldConfidence(

@@ -1,19 +1,14 @@
 import {sumBy} from '../layout/collections.ts';
 import {joinWords} from '../layout/buildRows.ts';
 import {countNameLetters} from '../lines/descriptionCells.ts';
-import type {Item, Table} from '../lines/types.ts';
+import {isAfterGap, isSummaryRow} from '../lines/summaryRows.ts';
+import type {Item, SumTargets, Table} from '../lines/types.ts';
 import {isChargeText, isReferenceText} from '../vocabulary/rowLabels.ts';
-
-/** The unsigned amounts that the header stage takes for the invoice's subtotal and total. */
-export interface SumTargets {
-  subtotals: number[];
-  totals: number[];
-}
 
 export interface Reconciliation {
   items: Item[];
-  /** The line totals add up to an amount that the invoice prints. */
-  isSumConfirmed: boolean;
+  /** The items whose totals add up to an amount that the invoice prints. */
+  confirmedItems: Set<Item>;
 }
 
 /** An invoice can round the sum of its lines differently from the lines. */
@@ -89,17 +84,13 @@ function isLikelyLine(item: Item): boolean {
   return hasPriceAndTotal(item) || (hasName(item) && !isReferenceText(description));
 }
 
-/** The items after the apparent end whose descriptions line up with the table's, unlike labels of a totals block. */
-function listLaterItems(items: Item[], likelyItems: Item[]): Item[] {
-  const isAligned = ({table, descriptionWords: [word], tableRow}: Item): boolean =>
-    word !== undefined &&
-    tableRow.row.words.includes(word) &&
-    likelyItems.some(
-      other =>
-        other.table === table &&
-        Math.abs((other.descriptionWords[0]?.left ?? Infinity) - word.left) < tableRow.row.textHeight,
-    );
-  return items.filter(item => item.tableRow.isAfterEnd && hasName(item) && isAligned(item));
+/** The named items that follow the apparent end of a table without a gap. */
+function listLaterItems(items: Item[]): Item[] {
+  const isContiguous = ({table, tableRow}: Item): boolean =>
+    table.rows
+      .slice(0, table.rows.indexOf(tableRow) + 1)
+      .every(({row, isAfterEnd}, index) => !isAfterEnd || !isAfterGap(row, table.rows[index - 1]?.row));
+  return items.filter(item => item.tableRow.isAfterEnd && hasName(item) && isContiguous(item));
 }
 
 /** Variations of `likelyItems` to test against the printed sums, the most plausible first. */
@@ -130,6 +121,27 @@ function listOtherAmounts(tables: Table[], items: Item[]): number[] {
     .flatMap(({operands}) => operands.filter(({scale}) => scale === 2).map(({value}) => value));
 }
 
+/** The runs of items that add up to an amount on one of the next rows: a group total, or a page total. */
+function findSummedItems(items: Item[]): Item[] {
+  const summedItems: Item[] = [];
+  let run: Item[] = [];
+  items.forEach((item, index) => {
+    const {table, tableRow} = item;
+    const next = items[index + 1];
+    const followingRows = table.rows.slice(
+      table.rows.indexOf(tableRow) + 1,
+      next?.table === table ? table.rows.indexOf(next.tableRow) : undefined,
+    );
+    const amounts = followingRows
+      .filter(({row}) => isSummaryRow(row))
+      .flatMap(({operands}) => operands.filter(({scale}) => scale === 2).map(({value}) => value));
+    run.push(item);
+    if (matchesAny(run, amounts)) summedItems.push(...run);
+    if (amounts.length > 0) run = [];
+  });
+  return summedItems;
+}
+
 /** Chooses the candidate lines that make up the invoice, preferring a selection whose sum the invoice prints. */
 export function reconcileItems(
   tables: Table[],
@@ -142,7 +154,7 @@ export function reconcileItems(
   const items = dropGroupSubtotals(dropCarriedAmounts(distinctItems));
   const likelyItems = items.filter(isLikelyLine);
   const alternatives = listAlternatives(items, likelyItems);
-  const laterItems = listLaterItems(items, likelyItems);
+  const laterItems = listLaterItems(items);
   const extensions = laterItems.map((_, index) =>
     items.filter(item => likelyItems.includes(item) || laterItems.slice(0, index + 1).includes(item)),
   );
@@ -161,5 +173,11 @@ export function reconcileItems(
   const [selection] = attempts.flatMap(({selections, targets}) =>
     selections.filter(candidate => matchesAny(candidate, targets)),
   );
-  return {items: selection ?? likelyItems, isSumConfirmed: selection !== undefined};
+  // With no total in sight, as on a folded receipt, only the subtotal's label suggests that the goods have ended.
+  const isUnfinished = totals.length === 0 && tables.every(table => !table.hasHeading);
+  const chosenItems = (isUnfinished ? extensionsWithGoods.at(-1) : undefined) ?? selection ?? likelyItems;
+  return {
+    items: chosenItems,
+    confirmedItems: new Set([...(selection ?? []), ...findSummedItems(chosenItems)]),
+  };
 }

@@ -10,7 +10,8 @@ import {isSummaryRow} from '../lines/summaryRows.ts';
 import type {Item, Operand, Table, TableRow} from '../lines/types.ts';
 import {isUnitUnread, listCellUnits, parseUnitCell} from '../lines/unitCells.ts';
 import type {PageRegion, TextBox} from '../pages/types.ts';
-import {isNoteText} from '../vocabulary/rowLabels.ts';
+import {isNoteText, isReferenceText} from '../vocabulary/rowLabels.ts';
+import type {Reconciliation} from './reconcileItems.ts';
 
 /** Recognises each region as one line of text. */
 export type RegionReader = (regions: PageRegion[]) => Promise<TextBox[][]>;
@@ -76,13 +77,16 @@ function isUnreadRow({row, isAfterEnd}: TableRow, table: Table, items: Item[]): 
     ) &&
     !isSummaryRow(row) &&
     !isNoteText(row.text) &&
+    !isReferenceText(row.text) &&
     items.every(({tableRow}) => Math.abs(getCenterY(tableRow.row) - getCenterY(row)) > 0.6 * row.textHeight)
   );
 }
 
-function listRequests(table: Table, items: Item[], isSumConfirmed: boolean): CellRequest[] {
-  const isSettled = ({amounts: {check}}: Item): boolean =>
-    check === 'equation' || (isSumConfirmed && check !== 'mismatch' && check !== 'repairedFactor');
+function listRequests(table: Table, items: Item[], confirmedItems: Set<Item>): CellRequest[] {
+  const isSumConfirmed = items.length > 0 && items.every(item => confirmedItems.has(item));
+  const isSettled = (item: Item): boolean =>
+    item.amounts.check === 'equation' ||
+    (confirmedItems.has(item) && !['mismatch', 'repairedFactor'].includes(item.amounts.check));
   const doubtfulRows = table.rows.filter(tableRow => {
     const item = items.find(candidate => candidate.tableRow === tableRow);
     return item ? !isSettled(item) : !isSumConfirmed && isUnreadRow(tableRow, table, items);
@@ -123,7 +127,7 @@ function readCellOperands({table, tableRow, column}: CellRequest, boxes: TextBox
 /** Adds a second reading of the number cells in the rows that fail their checks. Arithmetic then chooses. */
 export async function rereadCells(
   tables: Table[],
-  {items, isSumConfirmed}: {items: Item[]; isSumConfirmed: boolean},
+  {items, confirmedItems}: Reconciliation,
   readRegions: RegionReader,
 ): Promise<Table[] | null> {
   const requests = tables
@@ -132,7 +136,7 @@ export async function rereadCells(
       listRequests(
         table,
         items.filter(item => item.table === table),
-        isSumConfirmed,
+        confirmedItems,
       ),
     )
     .slice(0, MAX_REGION_COUNT);

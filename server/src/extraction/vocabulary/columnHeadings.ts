@@ -24,6 +24,7 @@ export const COLUMN_HEADINGS: {role: ColumnRole; terms: string}[] = [
     terms: `rsp, rrp, msrp, srp, uvp, retail, por, margin, back order*, b o, to follow, outstanding, short, pendiente,
       reliquat, tara, tare, lot, lote, lotto, batch, mhd, dlc, dluo, tht, origin*, origen, herk*, brand, marca,
       marque, label, date, fecha, datum, data, pos, position, ^ln$, ^line$, ^linea$, ^ligne$, ^riga$, abv, loc,
+      reason, motif, motivo, grund, reden, remark*, comment*, bemerkung*, observa*, provenance, provenienza, country,
       gross weight, poids brut, peso bruto, peso lordo, bruttogewicht, ^retour$, ^returned$, ^returns$`,
   },
   {
@@ -61,7 +62,7 @@ export const COLUMN_HEADINGS: {role: ColumnRole; terms: string}[] = [
   },
   {
     role: 'pack',
-    terms: `pack*, size, inhalt, inhoud, colisage, cont, contenu, conditionnement, cond, pcb, formato, format, envase,
+    terms: `pack*, size, inhalt, inhoud, colisage, cont, contenu, conditionnement, cond, condt, cdt, pcb, formato, format, envase,
       gebinde, verpakking, vpe, confezione, embalagem, uds caja, u c, per case, pz ct, pz conf, pz x ct`,
   },
   {
@@ -83,7 +84,7 @@ export const COLUMN_HEADINGS: {role: ColumnRole; terms: string}[] = [
   {
     role: 'total',
     terms: `*total*, totaal*, amount, amt, value, net, nett, netto, neto, goods, *betrag, summe, gesamt*, *wert, importe,
-      importo, imp, imponibile, montant, mt, valor, valore, *bedrag, suma, base`,
+      importo, imp, imponibile, montant, mt, valor, valore, *bedrag, suma, base, credit`,
   },
   {
     role: 'unit',

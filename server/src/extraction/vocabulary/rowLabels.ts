@@ -7,7 +7,7 @@ export const isSummaryLabel = createTermMatcher(`
   ^base, imponib*, imponible, incidencia, grondslag, montant h t, montant ttc, montant hors, net a payer, net ht,
   a payer, a pagar, da pagare, te betalen, zu zahlen, zahlbetrag, amount due, amount payable, net amount, net value,
   goods value, importe neto, importe bruto, netto merce, valor liquido, valor iliquido, to pay, balance, ^saldo,
-  this invoice, ^vat, ^tax, ^taxes, ^taxable, sales tax, ^gst, ^hst, ^pst, ^qst, ^iva, ^igic, ^tva, taux tva, ^mwst,
+  this invoice, net credit, ^vat, ^tax, ^taxes, ^taxable, sales tax, ^gst, ^hst, ^pst, ^qst, ^iva, ^igic, ^tva, taux tva, ^mwst,
   ^ust, *mehrwertsteuer, umsatzsteuer, ^btw, ^zzgl, ^plus vat, ^imposta, ^impuesto*, ^cash, ^card, ^change, ^visa,
   ^mastercard, credit card, debit card, ^tender*, ^paid, ^payment*, ^efectivo, ^tarjeta, ^cambio, ^especes,
   carte bancaire, ^contant*, ^resto, ^bar$, ^gegeben, ^ruckgeld, ^troco, ^rounding, ^dont, ^davon, ^of which`);
@@ -45,4 +45,4 @@ export const isFreeOfChargeText = createTermMatcher(`
 
 /** A word of `2 each for 1.49` or `1.99 EUR/kg`. */
 export const isPricingWord = createTermMatcher(`
-  ^for$, ^per$, ^each$, ^eur$, ^euro$, ^gbp$, ^usd$, ^chf$, ^eur kg$, ^chf kg$, ^eur stk$, ^net kg$`);
+  ^for$, ^per$, ^each$, ^size$, ^price$, ^qty$, ^eur$, ^euro$, ^gbp$, ^usd$, ^chf$, ^eur kg$, ^chf kg$, ^eur stk$, ^net kg$`);
