@@ -8,7 +8,7 @@ const DECIMAL_PATTERN = new RegExp(`^-?\\d{1,${MAX_INTEGER_DIGITS}}(\\.\\d{1,20}
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({id: idSchema});
-export const versionSchema = z.int32().min(1);
+export const versionSchema = z.int().min(1);
 export const unitSchema = z.enum(UNITS).meta({id: 'Unit'});
 export const timestampSchema = z.string().meta({format: 'date-time'});
 export const dateSchema = z.iso
