@@ -102,8 +102,9 @@ test('a supplier that is added and edited offline syncs after a restart', async 
   await getButton(page, 'Save supplier').click();
   await expect(getButton(page, 'Call')).toBeVisible();
 
-  await page.reload();
+  await page.goto('/samples.json');
   await device.goOnline();
+  await page.goto('/');
 
   await expect
     .poll(async () => (await api.get('/suppliers')).items)

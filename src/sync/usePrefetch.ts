@@ -27,6 +27,8 @@ function listPrefetchQueries(businessId: string, today: string): CachedQuery[] {
     describeListQuery('fullList', 'listSuppliers', businessId, {}),
     describeListQuery('fullList', 'listCategories', businessId, {}),
     describeListQuery('fullList', 'listProducts', businessId, {}),
+    describeListQuery('fullList', 'listSuppliers', businessId, {archived: 'true'}),
+    describeListQuery('fullList', 'listProducts', businessId, {archived: 'true'}),
   ];
 }
 

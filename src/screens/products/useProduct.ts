@@ -1,5 +1,4 @@
-import {useCategories} from '../../features/catalog/useCatalog';
-import {useAllProducts} from '../../features/catalog/useFullCatalog';
+import {useAllProducts, useCategories} from '../../features/catalog/useCatalog';
 import type {Unit} from '../../domain';
 import type {Product, ProductDetail} from '../../services/generatedApi';
 import {useApiQuery} from '../../services/useApiQuery';

@@ -6,7 +6,7 @@ import {FloatingActionButton} from '../../components/FloatingActionButton';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
 import {NoMatchesState} from '../../features/catalog/NoMatchesState';
-import {useAllSuppliers} from '../../features/catalog/useFullCatalog';
+import {useAllSuppliers} from '../../features/catalog/useCatalog';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
 import {getErrorProps} from '../../services/errorMessages';

@@ -1,4 +1,4 @@
-import {useAllSuppliers} from '../../features/catalog/useFullCatalog';
+import {useAllSuppliers} from '../../features/catalog/useCatalog';
 import type {Supplier, SupplierDetail} from '../../services/generatedApi';
 import {useApiQuery} from '../../services/useApiQuery';
 import type {QueryState} from '../../services/useCachedQuery';
