@@ -31,6 +31,11 @@ const DEFAULT_DISTORTION: PhotoDistortion = {
   backgroundColor: '#6b5a48',
 };
 
+/** Canvas.data() points into memory that is freed with the canvas, so the pixels are copied. */
+function copyPixels(canvas: Canvas): Uint8Array {
+  return new Uint8Array(canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data);
+}
+
 function createSharp(pixels: Uint8Array, {width, height}: Canvas): Sharp {
   return sharp(pixels, {raw: {width, height, channels: CHANNEL_COUNT}});
 }
@@ -38,7 +43,7 @@ function createSharp(pixels: Uint8Array, {width, height}: Canvas): Sharp {
 /** Shifts and shortens each pixel column of page, and darkens it. Pixels outside the page are transparent. */
 function warpPage(page: Canvas, {perspective, curvature, shadowOpacity}: PhotoDistortion): Uint8Array {
   const {width, height} = page;
-  const source = page.data();
+  const source = copyPixels(page);
   const target = new Uint8Array(source.length);
   const sags = Array.from({length: width}, (_, x) => Math.sin((x / width) * Math.PI) * curvature * width);
   for (let y = 0; y < height; y++) {
@@ -63,7 +68,7 @@ function warpPage(page: Canvas, {perspective, curvature, shadowOpacity}: PhotoDi
 /** Returns one flat, upright JPEG per page of pdf, at 108 dpi. */
 export async function renderScans(pdf: Uint8Array): Promise<Buffer[]> {
   const pages = await rasterizePdf(pdf, SCAN_SCALE);
-  return Promise.all(pages.map(page => createSharp(page.data(), page).jpeg({quality: 80}).toBuffer()));
+  return Promise.all(pages.map(page => createSharp(copyPixels(page), page).jpeg({quality: 80}).toBuffer()));
 }
 
 /** Returns one JPEG per page of pdf, as photographed on a table. The default distortion is slight. */

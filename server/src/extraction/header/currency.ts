@@ -1,6 +1,6 @@
 import type {PageLayout, Row} from '../layout/types.ts';
 import type {ExtractionHints} from '../types.ts';
-import {CURRENCY_MARKS, REGION_MARKS} from '../vocabulary/regions.ts';
+import {CURRENCY_AREA_MARKS, CURRENCY_MARKS, REGION_MARKS} from '../vocabulary/regions.ts';
 import {findLabelledCells, findTextCells} from './cells/findLabels.ts';
 import {CONFIDENCE, createReading, getDocumentText, type FieldReading} from './fields.ts';
 
@@ -18,7 +18,22 @@ function identifyDollar(documentText: string, {businessCurrency}: ExtractionHint
   return REGION_MARKS.unitedStates.test(documentText) ? 'USD' : null;
 }
 
-/** Returns the currency that the pages name by a code or a symbol, or null. It is never inferred from the language. */
+/**
+ * OCR cannot read € or £, so a foreign invoice would silently take businessCurrency. When the registrations on the
+ * page belong to one other currency's area, that currency is returned for the user to confirm.
+ */
+function inferForeignCurrency(
+  documentText: string,
+  {businessCurrency}: ExtractionHints,
+): FieldReading | null {
+  const [area, ...otherAreas] = Object.entries(CURRENCY_AREA_MARKS).filter(([, pattern]) =>
+    pattern.test(documentText),
+  );
+  if (!businessCurrency || !area || otherAreas.length > 0 || area[0] === businessCurrency) return null;
+  return {value: area[0], confidence: CONFIDENCE.uncertain, location: undefined};
+}
+
+/** Returns the currency that the pages name by a code or a symbol, a flagged foreign one, or null. */
 export function findCurrency(
   pages: readonly PageLayout[],
   tableRows: ReadonlySet<Row>,
@@ -44,7 +59,8 @@ export function findCurrency(
   const dollar = namedDollar ? null : identifyDollar(documentText, hints);
   const marks = dollar ? [...namedMarks, countMarks([dollar, DOLLAR_PATTERN])] : namedMarks;
   const [best, second] = marks.sort((first, other) => other.count - first.count);
-  if (!best || best.count < Math.max(1, MIN_DOMINANCE * (second?.count ?? 0))) return null;
+  if (!best || best.count < Math.max(1, MIN_DOMINANCE * (second?.count ?? 0)))
+    return inferForeignCurrency(documentText, hints);
 
   const occurrences = pages.flatMap(page =>
     page.rows.flatMap(row =>

@@ -94,7 +94,7 @@ function canBeNumber(labelled: LabelledCell): boolean {
 
 function cleanNumber(text: string, labels: Meaning[]): string {
   const [firstValue = ''] = text.split('//');
-  const number = firstValue.replace(/^[^\p{L}\d]+|[^\p{L}0-9]+$/gu, '');
+  const number = firstValue.replace(/^[nor]{1,2}\.(?=\d)|^[^\p{L}\d]+|[^\p{L}0-9]+$/gu, '');
   // The recogniser drops the degree sign of "N°4471".
   const lacksNumberSign = labels.length > 0 && !labels.some(label => hasAny(label, 'number'));
   return lacksNumberSign ? number.replace(/^[Nn][o°]?(?=\d)/, '') : number;

@@ -145,6 +145,19 @@ describe('currency', () => {
     expect(readHeader(text).currency).toBe(expected);
   });
 
+  it('is flagged when a page without a symbol is from another currency area', () => {
+    const header = readHeader('SIRET 000 418 227 00031\nTotal  12,00', {businessCurrency: 'GBP'});
+
+    expect(header.currency).toBe('EUR');
+    expect(header.fieldConfidence.currency).toBeLessThan(0.7);
+  });
+
+  it("is not flagged when a page without a symbol is from the business's currency area", () => {
+    const header = readHeader('SIRET 000 418 227 00031\nTotal  12,00', {businessCurrency: 'EUR'});
+
+    expect(header.fieldConfidence.currency).toBeGreaterThanOrEqual(0.7);
+  });
+
   it("reads $ as the business's own dollar", () => {
     expect(readHeader('Total  $12.00', {businessCurrency: 'NZD'}).currency).toBe('NZD');
   });

@@ -1,4 +1,4 @@
-import {createPrefixPattern, createTermPattern, createTermSource} from './termPattern.ts';
+import {createPrefixPattern, createTermPattern, createTermSource, splitTerms} from './termPattern.ts';
 
 // Every pattern applies to text that normalizeText has returned.
 
@@ -19,8 +19,7 @@ export const LEGAL_FORM_PREFIX = createPrefixPattern(
   'sarl, sas, sasu, eurl, earl, gaec, scea, ets, etablissements',
 );
 
-export const CUSTOMER_LABEL =
-  createPrefixPattern(`bill to, billed to, billing address, invoice to, invoiced to,
+const CUSTOMER_TERMS = `bill to, billed to, billing address, invoice to, invoiced to,
   invoice address, sold to, ship to, shipped to, shipping address, deliver to, delivered to, delivery to,
   delivery address, issued to, customer, client, buyer, consignee, recipient, attn, attention, cliente, facturar a,
   facturado a, datos del cliente, datos cliente, datos de facturacion, direccion de entrega, direccion de envio,
@@ -30,16 +29,19 @@ export const CUSTOMER_LABEL =
   warenempfanger, zahlbar durch, herrn, herr, frau, z.hd., spett.le, spettabile, spett., intestatario, destinazione,
   cessionario, luogo di consegna, exmo, exmos, adquirente, morada de entrega, factuuradres, afleveradres, factuur aan,
   klant, debiteur, t.a.v., messrs, committente, leistungsempfanger, adresse a, mr., mrs., mme, monsieur, madame, sr., sra., sres.,
-  dhr., mevr.`);
+  dhr., mevr.`;
+export const CUSTOMER_LABEL = createPrefixPattern(CUSTOMER_TERMS);
 /** Labels that are too common as words to count as a prefix. */
 export const SHORT_CUSTOMER_LABEL = /^(to|for|bill|ship|sold|name|aan|an|para|firma|livre|doit)\s*(:|$)/;
 
-export const SUPPLIER_LABEL =
-  createPrefixPattern(`from, bill from, sold by, issued by, supplier, vendor, seller,
+const SUPPLIER_TERMS = `from, bill from, sold by, issued by, supplier, vendor, seller,
   remit to, remit, please remit to, remit payment to, pay to, payable to, make checks payable to,
   make all checks payable to, cheques payable to, account name, proveedor, emisor, datos del emisor, fournisseur,
   emetteur, vendeur, vendu par, lieferant, verkaufer, rechnungssteller, konto / zahlbar an, zahlbar an, kontoinhaber,
-  fornitore, mittente, cedente, prestatore, service provider, fornecedor, emitente, leverancier, afzender, t.n.v., ten name van`);
+  fornitore, mittente, cedente, prestatore, service provider, fornecedor, emitente, leverancier, afzender, t.n.v., ten name van`;
+export const SUPPLIER_LABEL = createPrefixPattern(SUPPLIER_TERMS);
+
+export const PARTY_LABELS = [CUSTOMER_TERMS, SUPPLIER_TERMS].flatMap(splitTerms);
 
 /** Turns a party's label into another field: "Customer code", "Customer signature". */
 export const OTHER_PARTY_FIELD = createTermPattern(

@@ -1,10 +1,13 @@
+export function splitTerms(terms: string): string[] {
+  return terms.split(',').map(term => term.trim());
+}
+
 /**
  * Returns a pattern source that matches any of the comma-separated terms in normalised text.
  * A space or a full stop inside a term is optional, because OCR drops both.
  */
 export function createTermSource(terms: string): string {
-  const sources = terms.split(',').map(term => term.trim());
-  const longestFirst = sources.toSorted((first, second) => second.length - first.length);
+  const longestFirst = splitTerms(terms).sort((first, second) => second.length - first.length);
   return `(?:${longestFirst.map(term => term.replace(/[. ]+/g, '[. ]{0,2}')).join('|')})`;
 }
 

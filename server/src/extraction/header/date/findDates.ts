@@ -1,3 +1,4 @@
+import {distance} from 'fastest-levenshtein';
 import {normalizeText} from '../../layout/normalizeText.ts';
 import {MONTH_NAMES} from '../../vocabulary/months.ts';
 
@@ -14,6 +15,7 @@ export interface DateMatch extends PrintedDate {
   end: number;
 }
 
+const MIN_MISSPELLED_LENGTH = 5;
 const MIN_YEAR = 1990;
 const MAX_YEAR = 2099;
 const ORDINAL = '(?:st|nd|rd|th|er|o|°)?';
@@ -46,13 +48,14 @@ function findMonthIndexes(matches: (name: string) => boolean): number[] {
   return MONTH_NAMES.flatMap((names, index) => (names.some(matches) ? [index] : []));
 }
 
-/** Returns 1 to 12, or NaN. A long name may lack one letter, or carry the Spanish "de" without a space. */
+/** Returns 1 to 12, or NaN. A long name may have one misread letter, or carry the Spanish "de" without a space. */
 function parseMonth(text: string): number {
   if (/^\d+$/.test(text)) return Number(text);
   const stem = text.replace(/(?<=.{4})del?$/, '');
-  const lacksOneLetter = (name: string): boolean =>
-    stem.length >= 5 && [...name].some((_, index) => name.slice(0, index) + name.slice(index + 1) === stem);
-  const indexes = findMonthIndexes(name => name.startsWith(stem) || lacksOneLetter(name));
+  const exactIndexes = findMonthIndexes(name => name.startsWith(stem));
+  const isMisspelled = (name: string): boolean =>
+    stem.length >= MIN_MISSPELLED_LENGTH && distance(name, stem) <= 1;
+  const indexes = exactIndexes.length > 0 ? exactIndexes : findMonthIndexes(isMisspelled);
   return indexes.length === 1 ? Number(indexes[0]) + 1 : NaN;
 }
 

@@ -62,6 +62,10 @@ describe('ambiguous date 03/04/2026', () => {
     expect(readHeader('Date: 03/04/2026', {today: '2026-03-10'}).date).toBe('2026-03-04');
   });
 
+  it('does not take a customer ID for an address in Idaho', () => {
+    expect(readHeader('Customer ID 30418\nDate: 03/04/2026').fieldConfidence.date).toBeLessThan(0.7);
+  });
+
   it('is flagged without evidence', () => {
     expect(readHeader('Date: 03/04/2026').fieldConfidence.date).toBeLessThan(0.7);
   });

@@ -115,8 +115,8 @@ export function findInvoiceDate(
     best.page.source === 'textLayer' ||
     parseInt(hints.today) - parseInt(best.date) <= MAX_PLAUSIBLE_AGE_YEARS;
   const isReliable = isRepeated || (isPlausible && !best.isRepaired && isReadReliably(best.cell.words));
-  const isClear =
-    best.isCertain && isReliable && best.score >= MIN_CLEAR_SCORE && best.margin >= MIN_CLEAR_MARGIN;
+  const isIssueDate = scoreCell(best) >= MIN_CLEAR_SCORE;
+  const isClear = isIssueDate && best.isCertain && isReliable && best.margin >= MIN_CLEAR_MARGIN;
   return createReading(
     best.date,
     isClear ? CONFIDENCE.clear : CONFIDENCE.uncertain,

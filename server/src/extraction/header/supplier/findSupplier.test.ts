@@ -60,6 +60,13 @@ describe('supplier', () => {
     expect(readHeader('Penrose Ltd\n8 Mill Street').fieldConfidence.supplier).toBeLessThan(0.7);
   });
 
+  it('is neither a misread title nor the customer below a misread label', () => {
+    const text =
+      'Fattuna\n\n\nDestinatrio\nLocanda Tosatto S.r.l.\n\n\n\n\nDispensa Lanzetti\nVia dei Mulini, 4';
+
+    expect(readHeader(text, {source: 'ocr'}).supplierName).toBe('Dispensa Lanzetti');
+  });
+
   it('is read from a legal notice', () => {
     const header = readHeader(
       `Factura${PAGE_BODY}Sus datos son tratados por Almacenes Quintana, S.L. para la facturación`,

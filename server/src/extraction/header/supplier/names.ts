@@ -92,7 +92,11 @@ function isLabelOrSentence(name: string, hasLegalForm: boolean): boolean {
   if (lowerCaseCount > 2 || /[:@%=#]/.test(name)) return true;
   if (hasLegalForm) return false;
   if (words.filter(word => word.length > 1).length > MAX_PLAIN_WORD_COUNT) return true;
-  const meaning = readMeaning(name, words.length === 1 && name.length > 7);
+  const looseMeaning = readMeaning(name, true);
+  const isMisreadTitle =
+    looseMeaning.unknownCount === 0 && hasAny(looseMeaning, 'invoice', 'receipt', 'deliveryNote');
+  if (isMisreadTitle) return true;
+  const meaning = words.length === 1 && name.length > 7 ? looseMeaning : readMeaning(name);
   const isMostlyTerms =
     meaning.unknownCount < [...meaning.concepts].filter(concept => concept !== 'on').length;
   const isField =

@@ -1,8 +1,9 @@
+import {distance} from 'fastest-levenshtein';
 import {joinWords} from '../../layout/buildRows.ts';
 import {getCenterX, getHeight, getHorizontalOverlap, getMedian, mergeExtents} from '../../layout/geometry.ts';
 import {normalizeText} from '../../layout/normalizeText.ts';
 import type {Extent, PageLayout, Row, Word} from '../../layout/types.ts';
-import {NAME_LABEL} from '../../vocabulary/parties.ts';
+import {NAME_LABEL, PARTY_LABELS} from '../../vocabulary/parties.ts';
 import {areAdjacent, splitRuns} from '../cells/buildCells.ts';
 import {isLegalForm, parseName, type PrintedName} from './names.ts';
 
@@ -27,6 +28,7 @@ const MAX_ALIGNMENT_OFFSET = 2;
 const MAX_LEGAL_FORM_GAP = 4;
 
 const MAX_PITCH_RATIO = 1.6;
+const MIN_MISSPELLED_LENGTH = 7;
 const MAX_NEIGHBOUR_COUNT = 40;
 
 /** A gap does not separate a name from its legal form, nor "Name:" from the name. */
@@ -40,8 +42,15 @@ function areJoined(first: Word, second: Word): boolean {
   return second.left - first.right < MAX_LEGAL_FORM_GAP * getHeight(first) && isLegalForm(second.text);
 }
 
+/** Replaces a text that is one letter away from a label such as "Destinatario" by that label. */
+function correctLabel(text: string): string {
+  const normalizedText = normalizeText(text).replace(/:$/, '');
+  if (normalizedText.length < MIN_MISSPELLED_LENGTH) return text;
+  return PARTY_LABELS.find(label => distance(label, normalizedText) === 1) ?? text;
+}
+
 export function createSegment(words: Word[], row: Row, page: PageLayout): Segment {
-  const text = joinWords(words);
+  const text = page.source === 'ocr' ? correctLabel(joinWords(words)) : joinWords(words);
   const textHeight = getMedian(words.map(getHeight));
   return {
     ...mergeExtents(words),
