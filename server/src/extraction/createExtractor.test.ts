@@ -42,6 +42,14 @@ describe('images', () => {
     expect(await extractLines(...photos)).toEqual(EXPECTED_LINES);
   });
 
+  it('reads a page that fills a small part of the photo', async () => {
+    const photo = await sharp(SCAN)
+      .extend({top: 900, bottom: 900, left: 700, right: 700, background: 'grey'})
+      .toBuffer();
+
+    expect(await extractLines(photo)).toEqual(EXPECTED_LINES);
+  });
+
   it('returns an upright page image for a sideways photo', async () => {
     const {pageImages} = await extractFiles(await sharp(SCAN).rotate(90).toBuffer());
 

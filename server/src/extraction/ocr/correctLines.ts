@@ -1,6 +1,6 @@
 import {getLocalAngle} from './fitTextLines.ts';
 import {containsPoint, fitRectangle, getCorners, getOffsets, getPoint, type Rectangle} from './rectangle.ts';
-import {getMean, getQuantile} from './statistics.ts';
+import {getMean, getMedian} from '../statistics.ts';
 
 // Sizes in multiples of the line height.
 const MAX_GLYPH_GAP = 0.7;
@@ -19,10 +19,8 @@ const MAX_MISSED_WORD_COUNT = 80;
 
 /** Returns undefined when `lines` has no horizontal text. */
 export function getLineHeight(lines: Rectangle[]): number | undefined {
-  return getQuantile(
-    lines.filter(({width, height}) => width > 1.5 * height).map(({height}) => height),
-    0.5,
-  );
+  const heights = lines.filter(({width, height}) => width > 1.5 * height).map(({height}) => height);
+  return heights.length > 0 ? getMedian(heights) : undefined;
 }
 
 export function isTallLine(line: Rectangle, lineHeight: number): boolean {

@@ -11,7 +11,7 @@ import {loadModel, type RunModel} from './loadModel.ts';
 import {optimizeModel} from './optimizeModel.ts';
 import {recognizePage} from './recognizePage.ts';
 import {containsPoint, fitQuadrilateral, getCorners, getPoint, type Rectangle} from './rectangle.ts';
-import {getMean} from './statistics.ts';
+import {getMean} from '../statistics.ts';
 
 /** Calls must not overlap. */
 export interface OcrEngine {

@@ -1,7 +1,7 @@
 import {createSharpPipeline, type RasterImage} from '../pages/rasterImage.ts';
 import {findComponents, type FloatMap} from './findComponents.ts';
 import {fitRectangle, type Rectangle} from './rectangle.ts';
-import {getQuantile} from './statistics.ts';
+import {getMedian} from '../statistics.ts';
 
 /** The page is scaled so that a line of text is this many pixels high. */
 const WORKING_LINE_HEIGHT = 20;
@@ -17,8 +17,8 @@ const MAX_GLYPH_HEIGHT = 0.95;
 const MAX_GLYPH_WIDTH = 3;
 
 /**
- * Returns how much darker (0 to 1) each pixel of a one-channel image is than the paper to its left and right. This horizontal
- * morphological closing leaves out shadows, shaded rows and horizontal rules.
+ * Returns how much darker (0 to 1) each pixel of a one-channel image is than the paper to its left and right.
+ * This horizontal morphological closing leaves out shadows, shaded rows and horizontal rules.
  */
 function computeContrast(data: Uint8Array, width: number, height: number): FloatMap {
   const contrast = new Float32Array(width * height);
@@ -53,7 +53,7 @@ function measureTextContrast({data, width}: FloatMap, lines: Rectangle[], scale:
       ...data.subarray(Math.max(0, index - WORKING_LINE_HEIGHT), index + WORKING_LINE_HEIGHT),
     );
   });
-  return getQuantile(peaks, 0.5) ?? 1;
+  return getMedian(peaks);
 }
 
 /** Returns the upright bounds of each patch of ink that has the size of a character of `lines`. */

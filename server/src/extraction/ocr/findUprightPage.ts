@@ -1,7 +1,7 @@
 import {createSharpPipeline, readRasterImage, type RasterImage} from '../pages/rasterImage.ts';
 import type {Recognizer} from './createRecognizer.ts';
 import type {Rectangle} from './rectangle.ts';
-import {getMean, getQuantile, sumValues} from './statistics.ts';
+import {getMean, getMedian, sumValues} from '../statistics.ts';
 
 export interface DetectedPage {
   image: RasterImage;
@@ -78,7 +78,7 @@ export async function findUprightPage(
     if (score > CONCLUSIVE_SCORE) break;
   }
   const angles = findHorizontalLines(best.page.rectangles).map(({angle}) => angle);
-  const skewDegrees = ((getQuantile(angles, 0.5) ?? 0) * 180) / Math.PI;
+  const skewDegrees = (getMedian(angles) * 180) / Math.PI;
   if (Math.abs(skewDegrees) >= MIN_DESKEW_DEGREES) return detectRotated(best.degrees - skewDegrees);
   return best.degrees < 180 ? best.page : detectRotated(best.degrees);
 }

@@ -1,6 +1,6 @@
 import type {Point} from '../pages/types.ts';
 import {getOffsets, type Frame, type Rectangle} from './rectangle.ts';
-import {getMean, getQuantile, sumValues} from './statistics.ts';
+import {getMean, getMedian, getQuantile, sumValues} from '../statistics.ts';
 
 /** One pixel column of the core of a text line, in image coordinates. `y` is its middle. */
 export interface CoreColumn extends Point {
@@ -17,19 +17,19 @@ const MIN_SLOPED_ASPECT_RATIO = 8;
 /** The length, in thicknesses, over which the centre line is averaged. */
 const SEGMENT_ASPECT_RATIO = 8;
 const THICKNESS_QUANTILE = 0.8;
-/** In thicknesses. */
+/** The ends of a core are rounded and ragged, so they are left out of its slope. */
+const TRIMMED_END_SHARE = 0.08;
+// In thicknesses.
 const MAX_JOIN_GAP = 1.3;
+const MAX_JOIN_OFFSET = 0.4;
+const MAX_JOIN_THICKNESS_RATIO = 1.5;
 /** The number of columns that give the height of a core's end. */
 const END_COLUMN_COUNT = 20;
 const NEIGHBOR_COUNT = 5;
 
 function getThickness(core: TextCore): number {
-  return (
-    getQuantile(
-      core.map(column => column.thickness),
-      THICKNESS_QUANTILE,
-    ) ?? 0
-  );
+  const thicknesses = core.map(column => column.thickness);
+  return getQuantile(thicknesses, THICKNESS_QUANTILE);
 }
 
 function getLength(core: TextCore): number {
@@ -41,8 +41,7 @@ function getCentroid(core: TextCore): Point {
 }
 
 function fitAngle(wholeCore: TextCore): number {
-  // The ends of a core are rounded and ragged.
-  const trimCount = Math.floor(0.08 * wholeCore.length);
+  const trimCount = Math.floor(TRIMMED_END_SHARE * wholeCore.length);
   const core = wholeCore.slice(trimCount, wholeCore.length - trimCount);
   const centroid = getCentroid(core);
   return Math.atan2(
@@ -77,15 +76,8 @@ function fitTextLine(core: TextCore, angle: number): Rectangle {
 /** Returns the median angle of the lines nearest to `point`. */
 export function getLocalAngle(lines: Frame[], point: Point): number {
   const getDistance = ({center}: Frame): number => Math.hypot(center.x - point.x, center.y - point.y);
-  return (
-    getQuantile(
-      lines
-        .toSorted((a, b) => getDistance(a) - getDistance(b))
-        .slice(0, NEIGHBOR_COUNT)
-        .map(({angle}) => angle),
-      0.5,
-    ) ?? 0
-  );
+  const neighbors = lines.toSorted((a, b) => getDistance(a) - getDistance(b)).slice(0, NEIGHBOR_COUNT);
+  return getMedian(neighbors.map(({angle}) => angle));
 }
 
 /** Joins cores that continue each other so closely that their rectangles would both contain a character. */
@@ -100,8 +92,9 @@ function joinAdjacentCores(cores: TextCore[]): TextCore[] {
       return (
         gap > -minThickness &&
         gap < MAX_JOIN_GAP * minThickness &&
-        Math.max(thickness, candidate.thickness) < 1.5 * minThickness &&
-        Math.abs(start.y - getCentroid(candidate.core.slice(-END_COLUMN_COUNT)).y) < 0.4 * minThickness
+        Math.max(thickness, candidate.thickness) < MAX_JOIN_THICKNESS_RATIO * minThickness &&
+        Math.abs(start.y - getCentroid(candidate.core.slice(-END_COLUMN_COUNT)).y) <
+          MAX_JOIN_OFFSET * minThickness
       );
     });
     if (previous) previous.core = [...previous.core, ...core];

@@ -1,7 +1,7 @@
 import {CHANNEL_COUNT, type RasterImage} from '../pages/rasterImage.ts';
 import {SPACE} from './alphabet.ts';
 import type {DecodedCharacter} from './decodeText.ts';
-import {getMean, getQuantile} from './statistics.ts';
+import {getMean, getQuantile} from '../statistics.ts';
 
 // The recogniser is trained mostly on Chinese and drops many spaces, even the gap between two table columns. The
 // width of the blank paper between two characters restores them.
@@ -49,8 +49,8 @@ function measureColumnContrast({data, width, height}: RasterImage, x: number): n
 /** Returns the runs of blank columns that have ink on both sides, in fractions of the crop's width. */
 function findBlankRuns(crop: RasterImage): BlankRun[] {
   const contrasts = Array.from({length: crop.width}, (_, x) => measureColumnContrast(crop, x));
-  const paperContrast = getQuantile(contrasts, 0.03) ?? 0;
-  const threshold = paperContrast + INK_THRESHOLD * ((getQuantile(contrasts, 0.85) ?? 0) - paperContrast);
+  const paperContrast = getQuantile(contrasts, 0.03);
+  const threshold = paperContrast + INK_THRESHOLD * (getQuantile(contrasts, 0.85) - paperContrast);
   const inkColumns = contrasts.flatMap((contrast, x) => (contrast >= threshold ? x : []));
   return inkColumns.flatMap((end, index) => {
     const start = (inkColumns[index - 1] ?? end) + 1;
@@ -80,7 +80,7 @@ export function insertSpaces(characters: DecodedCharacter[], crop: RasterImage):
   });
   const gaps = boundaries.map(({gap}) => gap);
   // Of two gaps the narrower counts as the median, since the wider may be the space.
-  const medianGap = getQuantile(gaps, 0.49) ?? 0;
+  const medianGap = getQuantile(gaps, 0.49);
   const meanAdvance = getMean(
     boundaries.filter(({isCertainSpace}) => !isCertainSpace).map(({advance}) => advance),
   );

@@ -1,4 +1,4 @@
-import {getQuantile} from '../ocr/statistics.ts';
+import {getQuantile} from '../statistics.ts';
 import {getOffsets, getPoint, type Frame} from '../ocr/rectangle.ts';
 import type {PdfGlyph} from './pdfGlyphs.ts';
 import type {TextBox} from './types.ts';
@@ -122,7 +122,7 @@ function listCharacters({glyphs, fontSize}: Run): {character: string; offset: nu
   const letterGaps = gaps.filter(
     (gap, index) => index > 0 && !glyphs[index]?.followsSpace && gap < MAX_LETTER_SPACING,
   );
-  const letterSpacing = letterGaps.length < 3 ? 0 : Math.max(0, getQuantile(letterGaps, 0.4) ?? 0);
+  const letterSpacing = letterGaps.length < 3 ? 0 : Math.max(0, getQuantile(letterGaps, 0.4));
   return glyphs.flatMap(({text, start, end, followsSpace}, index) => {
     const gap = gaps[index] ?? 0;
     const characters = text.split('').map(character => ({character, offset: (start + end) / 2}));
