@@ -67,7 +67,7 @@ function findWordAlignment(rows: Row[], {left, right}: Span): number | undefined
 /** Descriptions that fill their field touch the pack size or code beside them. Only the headings show the boundary. */
 function splitDescriptionSpan(span: Span, rows: Row[], headingPhrases: Phrase[]): Span[] {
   const phrases = headingPhrases
-    .filter(phrase => getHorizontalOverlap(span, phrase) > getWidth(phrase) / 2)
+    .filter(phrase => getHorizontalOverlap(span, phrase) > getWidth(phrase) / 4)
     .sort((first, second) => first.left - second.left);
   const description = phrases.find(phrase => classifyHeading(phrase.text) === 'description');
   if (!description) return [span];

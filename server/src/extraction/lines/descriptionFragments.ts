@@ -84,7 +84,10 @@ function readNumberRowFragment({amounts, tableRow}: AmountRow, row: Row, zone: D
     : words.filter(word => namePhrases.some(phrase => phrase.words.includes(word)));
   const minNameLength =
     row === tableRow.row ? 0 : amounts.operands.price?.row === row ? MIN_FACTOR_ROW_NAME_LENGTH : 1;
-  return createFragment(row, countNameLetters(words) < minNameLength ? [] : nameWords);
+  return createFragment(
+    row,
+    countNameLetters(words) < minNameLength || (!zone.isMeasured && isCountText(words)) ? [] : nameWords,
+  );
 }
 
 /** True for a row that no description crosses: a summary, a row of labels, or an item with nothing shipped. */

@@ -1,8 +1,10 @@
 import {joinWords} from '../layout/buildRows.ts';
 
+import {findMaximum} from '../layout/collections.ts';
 import {selectWordsInSpan, type Column} from '../layout/columns.ts';
 import {getCenterY, getHeight, getMedian, getWidth, mergeExtents} from '../layout/geometry.ts';
-import {findDescriptionZone, isCode, type DescriptionZone} from './descriptionCells.ts';
+import type {Word} from '../layout/types.ts';
+import {countNameLetters, findDescriptionZone, isCode, type DescriptionZone} from './descriptionCells.ts';
 import {
   collectFragmentGroups,
   getPitch,
@@ -158,6 +160,12 @@ function appendTrailingFragments(parts: Fragment[], below: Fragment[], style: De
   return selected;
 }
 
+/** A row of a second table that has no heading prints its name elsewhere than the first table does. */
+function findNameOutsideZone({amounts, tableRow}: AmountRow, own: Fragment): Word[] {
+  const names = tableRow.row.phrases.filter(({words}) => amounts.equation && hasName({...own, words}));
+  return findMaximum(names, phrase => countNameLetters(phrase.words))?.words ?? own.words;
+}
+
 /** Gives each amount row its description, which can wrap above and below it. */
 export function attachDescriptions(table: Table, amountRows: AmountRow[]): Item[] {
   const isInBody = ({tableRow}: AmountRow): boolean => !tableRow.isAfterEnd;
@@ -189,6 +197,9 @@ export function attachDescriptions(table: Table, amountRows: AmountRow[]): Item[
       part => part !== own || hasName(own) || (leading.length > 0 && !isNote(own)) || parts.length === 1,
     );
     const rows = [...new Set([...amountRow.rows, ...parts.map(part => part.row)])];
-    return {...amountRow, table, rows, descriptionWords: nameParts.flatMap(part => part.words)};
+    const descriptionWords = nameParts.some(hasName)
+      ? nameParts.flatMap(part => part.words)
+      : findNameOutsideZone(amountRow, own);
+    return {...amountRow, table, rows, descriptionWords};
   });
 }

@@ -25,7 +25,7 @@ interface CandidateRow extends Pick<TableRow, 'row' | 'operands'> {
   equations: Equation[];
 }
 
-const MAX_SEED_COST = 3.5;
+const MAX_SEED_COST = 4;
 
 function readCandidateRow(row: Row, format: NumberFormat, hasHeading: boolean): CandidateRow {
   const operands = readOperands(row.words, row, format);

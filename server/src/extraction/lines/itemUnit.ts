@@ -1,4 +1,5 @@
 import {getDisplayUnit, type Unit} from '../../domain/units.ts';
+import {getFraction} from '../layout/collections.ts';
 import {readItemPack} from './itemPack.ts';
 import {getPiece, getPricedContent, type PrintedPack} from './packSize.ts';
 import type {Equation, Item, Operand} from './types.ts';
@@ -95,6 +96,15 @@ function isPieceQuantity({tableRow, amounts, descriptionWords}: Item, pack: Prin
   );
 }
 
+/** True for a round quantity, printed with decimals, in a column that otherwise holds weights. */
+function isInWeightColumn({table, amounts}: Item): boolean {
+  const {quantity} = amounts.operands;
+  const cells = table.rows.flatMap(({operands}) =>
+    operands.filter(({column, cost}) => column === quantity?.column && cost === 0),
+  );
+  return (quantity?.scale ?? 0) > 0 && getFraction(cells, ({value}) => !Number.isInteger(value * 2)) >= 0.5;
+}
+
 export function findItemUnit(item: Item): ItemUnit {
   const {quantity, equation, packCount} = item.amounts;
   const pack = readItemPack(item);
@@ -110,7 +120,7 @@ export function findItemUnit(item: Item): ItemUnit {
   if (equation?.multiplier) return findMultipliedUnit(item, equation, pack);
   const unit = findPrintedUnit(item);
   if (unit && isMassOrVolume(unit)) return {unit, isCertain: true, pack: null};
-  if (!unit && !Number.isInteger(quantity)) return inferWeightUnit(item);
+  if (!unit && (!Number.isInteger(quantity) || isInWeightColumn(item))) return inferWeightUnit(item);
   if (pack && unit !== 'case' && isPieceQuantity(item, pack))
     return {unit: 'unit', isCertain: true, pack: getPiece(pack)};
   if (unit) return {unit, isCertain: true, pack};

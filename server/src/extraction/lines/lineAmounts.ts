@@ -178,7 +178,7 @@ function reconcileQuantity(derived: LineAmounts, quantity: Operand | undefined):
 /** The count in `Qty 2` or `Cases 1 Units 0` on the row under a receipt's item. */
 function findLabelledCount(tableRow: TableRow, table: Table): Operand | undefined {
   const nextRow = table.rows[table.rows.indexOf(tableRow) + 1];
-  const label = nextRow?.row.words[0]?.text ?? '';
+  const [, label = ''] = /^(\S+?)\W* ?\d/.exec(nextRow?.row.text ?? '') ?? [];
   if (!nextRow || classifyHeading(label) !== 'quantity' || nextRow.operands.some(isAmountOperand))
     return undefined;
   return nextRow.operands.find(({value}) => value > 0 && value <= MAX_DERIVED_QUANTITY);
