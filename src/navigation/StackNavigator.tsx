@@ -13,6 +13,12 @@ import {ProductFormScreen} from '../screens/products/ProductFormScreen';
 import {ProductsScreen} from '../screens/products/ProductsScreen';
 import {ReviewScreen} from '../screens/review/ReviewScreen';
 import {ScanScreen} from '../screens/scan/ScanScreen';
+import {BusinessSettingsScreen} from '../screens/settings/BusinessSettingsScreen';
+import {CategoriesScreen} from '../screens/settings/CategoriesScreen';
+import {DeleteAccountScreen} from '../screens/settings/DeleteAccountScreen';
+import {DeleteBusinessScreen} from '../screens/settings/DeleteBusinessScreen';
+import {MembersScreen} from '../screens/settings/MembersScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SupplierDetailScreen} from '../screens/suppliers/SupplierDetailScreen';
 import {SupplierFormScreen} from '../screens/suppliers/SupplierFormScreen';
 import {SupplierProductsScreen} from '../screens/suppliers/SupplierProductsScreen';
@@ -46,6 +52,12 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Orders" component={OrdersScreen} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       <Stack.Screen name="OrderBuilder" component={OrderBuilderScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
+      <Stack.Screen name="Categories" component={CategoriesScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="DeleteBusiness" component={DeleteBusinessScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
       <Stack.Screen name="Invitations" component={InvitationsScreen} />
       <Stack.Screen name="WriteQueue" component={WriteQueueScreen} />

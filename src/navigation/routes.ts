@@ -32,7 +32,7 @@ export type StackParamList = {
     | undefined;
   WriteQueue: undefined;
   Settings: undefined;
-  BusinessSettings: undefined;
+  BusinessSettings: {writeId?: string} | undefined;
   Categories: undefined;
   Members: undefined;
   DeleteBusiness: undefined;

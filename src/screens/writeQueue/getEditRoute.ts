@@ -25,6 +25,10 @@ export function getEditRoute(write: Write): EditRoute | undefined {
     case 'createOrder':
     case 'updateOrder':
       return write.args.body.lines && {name: 'OrderBuilder', params: {orderId: recordId, writeId}};
+    case 'updateBusiness':
+      return 'alertThresholdPct' in write.args.body
+        ? undefined
+        : {name: 'BusinessSettings', params: {writeId}};
     default:
       return undefined;
   }

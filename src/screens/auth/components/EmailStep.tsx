@@ -2,17 +2,13 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
-import {z} from 'zod';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/form/formFields';
 import {Text} from '../../../components/Text';
+import {emailFormSchema} from '../../../features/auth/emailForm';
 import {applyFormErrors} from '../../../services/formErrors';
 import type {SignInFlow} from '../useSignIn';
-
-const emailFormSchema = z.object({
-  email: z.string().trim().toLowerCase().pipe(z.email('Enter an email address, like name@example.com.')),
-});
 
 export function EmailStep({flow}: {flow: SignInFlow}): ReactElement {
   const form = useForm({resolver: zodResolver(emailFormSchema), defaultValues: {email: flow.email}});
