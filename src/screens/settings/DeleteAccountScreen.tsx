@@ -8,14 +8,12 @@ import {useAccount} from '../../features/auth/useAccount';
 import {useEraseAndSignOut} from '../../features/auth/useSignOut';
 import type {ApiError} from '../../services/apiError';
 import {useApiRequest} from '../../services/useApiRequest';
-import {formatCount} from '../../utils/formatCount';
 import {DeletionForm} from './components/DeletionForm';
 
 function describeDeletion(email: string, ownedCount: number): string {
   if (ownedCount === 0)
     return `The account of ${email} is deleted, along with any unsent work on this phone.`;
-  const subject =
-    ownedCount === 1 ? 'the business' : `the ${formatCount(ownedCount, 'business', 'businesses')}`;
+  const subject = ownedCount === 1 ? 'the business' : `the ${ownedCount} businesses`;
   return `The account of ${email} is deleted, along with ${subject} that you own: every invoice, photo, price, supplier and order, for your staff too.`;
 }
 
