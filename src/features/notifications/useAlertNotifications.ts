@@ -39,5 +39,5 @@ export function useAlertNotifications(): void {
 
   useEffect(() => {
     if (isIdle) notifyNewAlerts().catch(error => logError('Showing alert notifications failed', error));
-  }, [isIdle, revision, latestUnreadCreatedAt]);
+  }, [isIdle, revision, latestUnreadCreatedAt, businesses.length]);
 }

@@ -1,6 +1,6 @@
 import {useCallback, useMemo} from 'react';
 import {useToast} from '../../components/overlay/ToastContext';
-import {addDays, Decimal, QUANTITY_WINDOW_DAYS} from '../../domain';
+import {addDays, QUANTITY_WINDOW_DAYS} from '../../domain';
 import {useBusiness} from '../../features/auth/useBusiness';
 import {useToday} from '../../hooks/useToday';
 import {getErrorMessage} from '../../services/errorMessages';
@@ -9,6 +9,7 @@ import {useApiList, type ListState} from '../../services/useApiList';
 import {alertOverlay, overlayUnreadCount} from '../../sync/overlays/alerts';
 import {overlayRecords} from '../../sync/overlays/overlay';
 import {useWrite} from '../../sync/useWrite';
+import {sortByCost} from './sortByCost';
 
 const VIEW_FILTERS = {all: {}, unread: {unread: 'true'}, cost: {sort: 'cost'}} as const;
 
@@ -21,16 +22,6 @@ interface AlertList {
   /** False once the business is known to have no alert in any view. */
   hasAlerts: boolean;
   markAllRead(): Promise<void>;
-}
-
-/** The server's order for sort=cost, for alerts that come from the cache of another view. */
-function sortByCost(alerts: PriceAlert[], businessCurrency: string): PriceAlert[] {
-  const getCurrencyKey = ({currency}: PriceAlert): string => (currency === businessCurrency ? '' : currency);
-  return [...alerts].sort(
-    (a, b) =>
-      getCurrencyKey(a).localeCompare(getCurrencyKey(b)) ||
-      new Decimal(b.monthlyCost ?? 0).comparedTo(a.monthlyCost ?? 0),
-  );
 }
 
 export function useAlertList(view: AlertView): AlertList {

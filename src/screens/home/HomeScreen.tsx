@@ -21,9 +21,8 @@ import {useHome} from './useHome';
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const business = useBusiness();
-  const {query, invoices, unreadAlerts, unreadAlertCount} = useHome();
+  const {query, invoices, isEmpty, unreadAlerts, unreadAlertCount} = useHome();
   const home = query.data;
-  const isEmpty = home !== undefined && invoices.length === 0;
 
   function renderSummary(): ReactElement {
     if (home === undefined) return query.isLoading ? <HomeSkeleton /> : <QueryErrorState query={query} />;

@@ -13,6 +13,8 @@ const RECENT_INVOICE_COUNT = 5;
 interface HomeState {
   query: QueryState & {data: Home | undefined};
   invoices: ListedInvoice[];
+  /** The business has no invoice, on the server or in the queue. */
+  isEmpty: boolean;
   unreadAlerts: PriceAlert[];
   unreadAlertCount: number;
 }
@@ -31,6 +33,7 @@ export function useHome(): HomeState {
   return {
     query,
     invoices: invoices.slice(0, RECENT_INVOICE_COUNT),
+    isEmpty: home !== undefined && home.recentInvoices.length < RECENT_INVOICE_COUNT && invoices.length === 0,
     unreadAlerts,
     unreadAlertCount: home ? overlayUnreadCount(home, writes) : 0,
   };
