@@ -9,7 +9,7 @@ import {applyFormErrors} from '../../services/formErrors';
 import {useCreateCategory} from './useCreateCategory';
 import {shortTextSchema} from './useRecordForm';
 
-const categoryFormSchema = z.object({name: shortTextSchema.min(1, 'Enter a name for the category.')});
+export const categoryFormSchema = z.object({name: shortTextSchema.min(1, 'Enter a name for the category.')});
 
 interface NewCategorySheetProps {
   visible: boolean;

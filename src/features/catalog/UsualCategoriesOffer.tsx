@@ -43,7 +43,7 @@ export function UsualCategoriesOffer(): ReactElement {
           Start with the usual categories
         </Text>
         <Text variant="detail" tone="muted">
-          You can rename or delete them in Settings.
+          You can rename or delete them later.
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-1.5">
