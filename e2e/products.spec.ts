@@ -190,3 +190,23 @@ test('Order opens the builder for the chosen supplier, with the product', async 
   await expect(page.getByLabel('Quantity of Butter')).toBeVisible();
   await expect(getButton(page, /Moor Farm/)).toBeVisible();
 });
+
+test('a product that is archived offline leaves the list, and stays under Archived', async ({
+  page,
+  api,
+  device,
+  signIn,
+}) => {
+  await confirmPurchase(api);
+  await signIn();
+  await openRecord(page, 'Products', 'Butter');
+  await device.goOffline();
+
+  await chooseMenuAction(page, 'Archive');
+  await expect(page.getByText('This product is archived')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'All 0')).toBeVisible();
+  await getButton(page, 'Archived 1').click();
+  await expect(getRow(page, 'Butter')).toContainText('Not synced');
+});

@@ -24,7 +24,7 @@ export function useCombinedList<Item extends CatalogRecord>(
     const activeIds = new Set(activeRecords.map(({id}) => id));
     const archivedItems = archivedList.items.filter(({id}) => !activeIds.has(id));
     // Created records come from the active list alone.
-    const archivedRecords = overlayRecords(
+    const archivedRecords = overlayRecords<Item, Item>(
       {...overlay, create: () => []},
       archivedItems,
       archivedList.writes,

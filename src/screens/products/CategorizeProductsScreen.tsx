@@ -141,7 +141,7 @@ export function CategorizeProductsScreen({navigation}: ScreenProps<'CategorizePr
             <NoMatchesState search={search} noun="products" onClear={() => setSearch('')} />
           ) : (
             <EmptyState
-              illustration="synced"
+              illustration="products"
               title="Every product has a category"
               message="Reports can now show your spend by category."
               action={{label: 'Done', onPress: navigation.goBack}}

@@ -13,6 +13,6 @@ export function describeBaseUnit(
     return {hint: `Past prices and alerts are converted, and shown per ${getDisplayUnit(baseUnit)}.`};
   }
   return {
-    warning: `Prices per ${product.baseUnit} don’t convert to ${baseUnit}. Only invoice lines billed or packed in a unit that does keep their price and alerts. Changing back restores the rest.`,
+    warning: `Past prices that don’t convert to ${baseUnit} are removed, with their alerts. Changing back to ${product.baseUnit} restores them.`,
   };
 }

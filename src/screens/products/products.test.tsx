@@ -90,7 +90,7 @@ it('warns when a new base unit does not convert', async () => {
   await user.press(await screen.findByRole('button', {name: 'Base unit, kg'}));
   await user.press(await screen.findByText('Case, box or tray'));
 
-  expect(await screen.findByText(/^Prices per kg don’t convert to case/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Past prices that don’t convert to case/)).toBeOnTheScreen();
 });
 
 it('disables merging offline', async () => {

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {MAX_TAX_ID_LENGTH} from '../../domain';
+import {emailFormSchema} from '../../features/auth/emailForm';
 import {shortTextSchema} from '../../features/catalog/useRecordForm';
 import type {Channel, SupplierUpdate} from '../../services/generatedApi';
 import {convertToE164, formatPhoneNumber} from './phoneNumbers';
@@ -32,12 +33,7 @@ export function createSupplierFormSchema(regionCode: string): z.ZodType<Supplier
         'Enter the whole number. For another country, start with + and its code.',
       )
       .transform(text => convertToE164(text, regionCode)),
-    email: z
-      .string()
-      .trim()
-      .toLowerCase()
-      .transform(convertEmptyToNull)
-      .pipe(z.email('Enter an email address, like name@example.com.').nullable()),
+    email: z.string().trim().transform(convertEmptyToNull).pipe(emailFormSchema.shape.email.nullable()),
     taxId: z
       .string()
       .trim()

@@ -1,14 +1,15 @@
 import {useState, type ReactElement} from 'react';
-import {ScrollView} from 'react-native';
-import {Chip, ChipRow} from '../../../components/Chip';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {SectionHeader} from '../../../components/SectionHeader';
 import {Text} from '../../../components/Text';
 import {NewCategorySheet} from '../../../features/catalog/NewCategorySheet';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import type {Category} from '../../../services/generatedApi';
 
-/** Three and a half rows of chips, so that a longer list visibly scrolls. */
-const CHIP_AREA_STYLE = {maxHeight: 154};
+/** Of the window's height. The categories scroll beyond it. */
+const MAX_HEIGHT_RATIO = 0.28;
 
 interface CategoryBarProps {
   categories: Category[];
@@ -16,37 +17,43 @@ interface CategoryBarProps {
   onSelect(category: Pick<Category, 'id' | 'name'>): void;
 }
 
-/** One tap puts the selected products in a category. Above the keyboard, the chips take a single row. */
+/** One tap puts the selected products in a category. Above the keyboard, the categories take a single row. */
 export function CategoryBar({categories, selectedCount, onSelect}: CategoryBarProps): ReactElement {
   const {formatCount} = useFormatters();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollStyle = {maxHeight: useWindowDimensions().height * MAX_HEIGHT_RATIO};
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const chips = (
-    <>
-      {categories.map(category => (
-        <Chip key={category.id} label={category.name} onPress={() => onSelect(category)} />
-      ))}
-      <Chip icon="add" label="New category" onPress={() => setIsSheetOpen(true)} />
-    </>
-  );
   return (
     <>
       {selectedCount === 0 ? (
-        <Text variant="detail" tone="muted" className="py-2 text-center">
-          Tick the products that belong together, then choose their category.
+        <Text variant="detail" tone="muted" className="py-1 text-center">
+          Tick products, then choose their category.
         </Text>
       ) : (
         <>
-          <Text variant="section" aria-live="polite">
-            Move {formatCount(selectedCount, 'product')} to
-          </Text>
-          {isKeyboardVisible ? (
-            <ChipRow>{chips}</ChipRow>
-          ) : (
-            <ScrollView style={CHIP_AREA_STYLE}>
-              <ChipRow isWrapping>{chips}</ChipRow>
-            </ScrollView>
-          )}
+          <SectionHeader
+            title={`Move ${formatCount(selectedCount, 'product')} to`}
+            action={{
+              label: 'New',
+              'aria-label': 'New category',
+              icon: 'add',
+              onPress: () => setIsSheetOpen(true),
+            }}
+          />
+          <ScrollView horizontal={isKeyboardVisible} keyboardShouldPersistTaps="handled" style={scrollStyle}>
+            <View className={`flex-row gap-2 pt-1 ${isKeyboardVisible ? 'flex-nowrap' : 'flex-wrap'}`}>
+              {categories.map(category => (
+                <Button
+                  key={category.id}
+                  variant="secondary"
+                  size="small"
+                  label={category.name}
+                  className="max-w-full grow"
+                  onPress={() => onSelect(category)}
+                />
+              ))}
+            </View>
+          </ScrollView>
         </>
       )}
       <NewCategorySheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} onCreate={onSelect} />
