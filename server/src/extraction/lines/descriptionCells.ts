@@ -98,7 +98,11 @@ function selectPhraseWords({words}: Phrase, zone: DescriptionZone): Word[] {
     const isName = /^\P{N}+$/u.test(word.text) && countNameLetters([word]) > 0 && !parseUnit(word.text);
     return isInZone(word) || !column || (isName && (column.role === null || word.left > zone.span.left));
   };
-  return words.slice(words.findIndex(isIncluded), words.findLastIndex(isIncluded) + 1);
+  const zoneIndex = words.findIndex(isInZone);
+  const candidates = words.slice(
+    words.findLastIndex((word, index) => index < zoneIndex && findColumn(zone.otherColumns, word)?.role) + 1,
+  );
+  return candidates.slice(candidates.findIndex(isIncluded), candidates.findLastIndex(isIncluded) + 1);
 }
 
 /** The row's words in the description zone, with the rest of their phrases, less codes and `usedSpans`. */

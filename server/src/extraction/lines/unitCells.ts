@@ -89,7 +89,7 @@ export function listCellUnits(item: Item): Unit[] {
       const isRowUnit =
         column?.role === 'unit' &&
         isInUnitColumn &&
-        ['kg', 'lb'].includes(parseUnit(word.text) ?? '') &&
+        parseUnit(word.text) !== 'case' &&
         !findColumn(
           table.columns.filter(other => other.role === 'pack'),
           words[index - 1] ?? word,
