@@ -56,7 +56,6 @@ export function useOrderDraft({baseDraft, isUnsaved, rejectedWrite}: DraftSource
     (draft: OrderDraft) => {
       latestDraft.current = draft;
       setDetachedDraft(draft);
-
       if (hasEdits.current && !isNewAndEmpty(draft)) draftStore.saveDraft(draft.id, draft);
       else draftStore.deleteDraft(draft.id);
     },
@@ -66,6 +65,8 @@ export function useOrderDraft({baseDraft, isUnsaved, rejectedWrite}: DraftSource
   const editDraft = useCallback<OrderDraftEditor['editDraft']>(
     edit => {
       hasEdits.current = true;
+      // A field error names a line by its index, which the edit can change.
+      setError(current => (current?.errors ? undefined : current));
       replaceDraft(edit(latestDraft.current));
     },
     [replaceDraft],
@@ -78,7 +79,6 @@ export function useOrderDraft({baseDraft, isUnsaved, rejectedWrite}: DraftSource
 
   async function submitDraft(timeoutMs?: number): Promise<SavedDraft | null> {
     const draft = latestDraft.current;
-
     // The stored copy goes first: once queued, a copy that outlived a crash would be submitted twice.
     discardEdits();
 

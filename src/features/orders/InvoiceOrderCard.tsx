@@ -35,11 +35,12 @@ function OrderLinkOffer({
   supplierId: string;
   onLink(orderId: string): void;
 }): ReactElement | null {
-  const {formatCount, formatWeekdayDate} = useFormatters();
+  const {formatCount, formatShortDate, formatWeekdayDate} = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const options = useOpenOrders(supplierId).map(({id, number, sentAt, createdAt, lineCount}) => ({
     value: id,
     label: number || 'Your order',
+    sentDate: formatShortDate(sentAt ?? createdAt),
     description: `Sent ${formatWeekdayDate(sentAt ?? createdAt)} · ${formatCount(lineCount, 'product')}`,
   }));
   const [firstOption] = options;
@@ -52,7 +53,7 @@ function OrderLinkOffer({
         leading={<IconTile icon="cart-outline" />}
         title="Check against your order"
         subtitle={
-          isSingle ? `${firstOption.label} · ${firstOption.description}` : `${options.length} orders are open`
+          isSingle ? `${firstOption.label} · ${firstOption.sentDate}` : `${options.length} orders are open`
         }
         trailing={
           <Button

@@ -79,6 +79,7 @@ export function LinkedOrderCard({orderId, currency, lines, onUnlink}: LinkedOrde
 
   const differences = listDifferences(order, lines, currency);
   const isMatch = differences.length === 0;
+  const matchTitle = order.currency === currency ? 'Matches your order' : 'Quantities match your order';
   const visibleDifferences = isExpanded ? differences : differences.slice(0, COLLAPSED_DIFFERENCE_COUNT);
   return (
     <DividedCard>
@@ -90,9 +91,7 @@ export function LinkedOrderCard({orderId, currency, lines, onUnlink}: LinkedOrde
             tone={isMatch ? 'success' : 'warning'}
           />
         }
-        title={
-          isMatch ? 'Matches your order' : `${formatCount(differences.length, 'difference')} from your order`
-        }
+        title={isMatch ? matchTitle : `${formatCount(differences.length, 'difference')} from your order`}
         subtitle={order.number || 'No number yet'}
         trailing={order.status !== 'sent' && <OrderStatusBadge order={order} />}
         hasChevron

@@ -12,10 +12,7 @@ export function OrderStatusBadge({order: {id, status}}: {order: OrderSummary}): 
   if (emailWrite === undefined || status !== 'draft') {
     return <Badge label={ORDER_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
   }
-  if (emailWrite.rejection === undefined)
-    return <Badge label="Not sent yet" tone="warning" icon="time-outline" />;
+  if (emailWrite.rejection === undefined) return <Badge label="Not sent yet" tone="warning" />;
   const isOutcomeUnknown = emailWrite.rejection.error.code === 'email_outcome_unknown';
-  return (
-    <Badge label={isOutcomeUnknown ? 'Check email' : 'Email failed'} tone="danger" icon="alert-circle" />
-  );
+  return <Badge label={isOutcomeUnknown ? 'Check email' : 'Email failed'} tone="danger" />;
 }

@@ -10,11 +10,11 @@ interface PriceInquiryInput {
 /** `formatters` must be in the alert's currency. */
 export function composePriceInquiry(
   {alert, contactName, businessName}: PriceInquiryInput,
-  {formatPricePerUnit, formatPercent, formatDate}: Formatters,
+  {formatPricePerUnit, formatPercent, formatShortDate}: Formatters,
 ): string {
   function formatPriceLine(price: string, invoiceNumber: string | null, date: string): string {
     const invoice = invoiceNumber ? `invoice ${invoiceNumber}` : 'the invoice';
-    return `• ${formatPricePerUnit(price, alert.baseUnit)} on ${invoice} of ${formatDate(date)}`;
+    return `• ${formatPricePerUnit(price, alert.baseUnit)} on ${invoice} of ${formatShortDate(date)}`;
   }
 
   const prices = [
@@ -26,6 +26,6 @@ export function composePriceInquiry(
     contactName ? `Hello ${contactName},` : 'Hello,',
     prices.join('\n'),
     'Could you let us know the reason, and whether the earlier price is still possible?',
-    `Thank you,\n${businessName}`,
+    `Thank you, ${businessName}`,
   ].join('\n\n');
 }

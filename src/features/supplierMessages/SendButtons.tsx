@@ -32,9 +32,7 @@ function MissingContactNote({
   onNavigate?(): void;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const missingText = [!supplier.phone && 'phone number', !supplier.email && 'email']
-    .filter(Boolean)
-    .join(' or ');
+  const missingText = [!supplier.phone && 'phone', !supplier.email && 'email'].filter(Boolean).join(' or ');
   if (missingText === '') return null;
 
   function openSupplierForm(): void {
@@ -47,7 +45,7 @@ function MissingContactNote({
 
   return (
     <View className="-mb-3 -mt-2 flex-row items-center gap-1.5">
-      <Text variant="detail" tone="muted" className="shrink">
+      <Text variant="detail" tone="muted" className="shrink py-2">
         This supplier has no {missingText}.
       </Text>
       <Button variant="text" size="small" label="Add one" onPress={openSupplierForm} />

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useToast} from '../../components/overlay/ToastContext';
 import {useDevice} from '../../device/DeviceContext';
 import {composeOrderText, type OrderTextInput} from '../../domain';
@@ -52,6 +52,9 @@ export function useSendOrder({order, saveOrder, onSent}: SendOrderOptions): Orde
   const [error, setError] = useState<ApiError>();
   const [messageSheet, setMessageSheet] = useState({isOpen: false, isWhatsAppMissing: false});
   const closeMessageSheet = (): void => setMessageSheet(current => ({...current, isOpen: false}));
+
+  // A refusal concerned the previous address.
+  useEffect(() => setError(undefined), [supplier?.email]);
 
   /** A queued order gets its number on sync, which `order` shows before the saved draft does. */
   function composeText(content: OrderContent): string {

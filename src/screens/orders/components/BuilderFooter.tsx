@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {Keyboard, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
@@ -8,8 +8,9 @@ import type {OrderDraftEditor} from '../../../features/orderDrafts/useOrderDraft
 import {SendButtons} from '../../../features/supplierMessages/SendButtons';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import type {OrderSender} from '../useSendOrder';
+import {ConflictPrompt, isConflict} from './ConflictPrompt';
 import {EstimateRow} from './EstimateRow';
-import {isConflict, SaveErrorBanner} from './SaveErrorBanner';
+import {SaveErrorBanner} from './SaveErrorBanner';
 import {SendErrorBanner} from './SendErrorBanner';
 
 interface BuilderFooterProps {
@@ -22,6 +23,12 @@ export function BuilderFooter({lines, editor, sender}: BuilderFooterProps): Reac
   const isKeyboardVisible = useIsKeyboardVisible();
   const estimate = <EstimateRow lineCount={lines.length} {...estimateOrder(lines)} />;
 
+  // Android's back button hides the keyboard without a blur, and a stepper reports a typed 0 only on blur.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, []);
+
   // The decimal pad of iOS has no key that closes it.
   if (isKeyboardVisible) {
     return (
@@ -31,11 +38,10 @@ export function BuilderFooter({lines, editor, sender}: BuilderFooterProps): Reac
       </View>
     );
   }
-  if (editor.error && isConflict(editor.error))
-    return <SaveErrorBanner editor={editor} error={editor.error} />;
+  if (editor.error && isConflict(editor.error)) return <ConflictPrompt editor={editor} />;
   return (
     <>
-      {editor.error && <SaveErrorBanner editor={editor} error={editor.error} />}
+      {editor.error && <SaveErrorBanner draft={editor.draft} error={editor.error} />}
       {sender.error && <SendErrorBanner error={sender.error} supplierId={editor.draft.supplierId} />}
       <View className="-mt-1 flex-row items-center gap-3">
         <IconButton

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import {QuantityStepper} from '../../../components/form/QuantityStepper';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
@@ -8,6 +8,9 @@ import type {OrderDraftLine} from '../../../features/orderDrafts/orderDraft';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {ProductEntry} from '../builderEntries';
 import {CardSegment} from './CardSegment';
+
+/** At the default text size. A longer name gets the row's whole width, above the stepper. */
+const MAX_INLINE_NAME_LENGTH = 24;
 
 interface BuilderRowProps {
   entry: ProductEntry;
@@ -24,15 +27,21 @@ export function BuilderRow({entry, onChange, onUnitPress}: BuilderRowProps): Rea
     lastKnownPrice === null ? `No price per ${unit}` : formatPricePerUnit(lastKnownPrice, unit);
   const detail =
     medianQuantity === null ? priceText : `${priceText} · usually\u00A0${formatNumber(medianQuantity)}`;
+  const isNameInline = productName.length * useWindowDimensions().fontScale <= MAX_INLINE_NAME_LENGTH;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
+      {!isNameInline && (
+        <Text variant="title" className="-mb-1.5 pt-3">
+          {productName}
+        </Text>
+      )}
       <View className="flex-row items-center gap-2 py-2.5">
         <Pressable
           role="button"
           aria-label={`${productName}, ${detail}. Change unit`}
           onPress={() => onUnitPress(line)}
           className="min-h-11 flex-1 justify-center gap-0.5 active:opacity-60">
-          <Text variant="title">{productName}</Text>
+          {isNameInline && <Text variant="title">{productName}</Text>}
           <Text variant="detail" tone="muted">
             {isOrdered ? `${detail}\u00A0` : detail}
             {isOrdered && <Icon name="chevron-down" size={12} tone="muted" />}

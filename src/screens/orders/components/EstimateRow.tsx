@@ -18,8 +18,8 @@ export function EstimateRow({
 }: EstimateRowProps): ReactElement {
   const {formatCount, formatMoney} = useFormatters(currency);
   return (
-    <View accessible className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View accessible className="flex-row flex-wrap items-center gap-x-3">
+      <View className="grow basis-24">
         <Text variant="detail" tone="muted">
           {lineCount === 0
             ? 'Add a product to send this order'
@@ -32,7 +32,7 @@ export function EstimateRow({
         )}
       </View>
       {lineCount > unpricedLineCount && (
-        <Text variant="figureSmall" numberOfLines={1} adjustsFontSizeToFit className="max-w-[60%]">
+        <Text variant="figureSmall" numberOfLines={1} adjustsFontSizeToFit className="max-w-full">
           {formatMoney(estimatedTotal)}
         </Text>
       )}

@@ -34,7 +34,7 @@ export function QueuedEmailBanner({write}: {write: Write}): ReactElement {
       detail={
         write.wasAttempted
           ? 'Pricelark will try again, and won’t send it twice.'
-          : 'The email goes out as soon as Pricelark is open with a connection.'
+          : 'It goes out once Pricelark is open and online.'
       }
       action={{label: 'Cancel email', onPress: cancelEmail}}
     />
