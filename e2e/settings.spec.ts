@@ -77,7 +77,7 @@ test('the theme is kept after a restart', async ({page, signIn}) => {
   await openSettings(page);
 
   await page.getByRole('radio', {name: 'Dark'}).click();
-  await expect(page.getByText('Always dark')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('dark');
   await page.reload();
   await openSettings(page);
 

@@ -1,8 +1,9 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Avatar} from '../../components/Avatar';
 import {DividedCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {useConfirm} from '../../components/overlay/ConfirmContext';
+import {useToast} from '../../components/overlay/ToastContext';
 import {GroupHeader} from '../../components/SectionHeader';
 import {useAccount} from '../../features/auth/useAccount';
 import {useEraseAndSignOut} from '../../features/auth/useSignOut';
@@ -11,10 +12,10 @@ import {useApiRequest} from '../../services/useApiRequest';
 import {DeletionForm} from './components/DeletionForm';
 
 function describeDeletion(email: string, ownedCount: number): string {
-  if (ownedCount === 0)
-    return `The account of ${email} is deleted, along with any unsent work on this phone.`;
-  const subject = ownedCount === 1 ? 'the business' : `the ${ownedCount} businesses`;
-  return `The account of ${email} is deleted, along with ${subject} that you own: every invoice, photo, price, supplier and order, for your staff too.`;
+  const introduction = `Your account (${email}) will be deleted`;
+  if (ownedCount === 0) return `${introduction}, along with any unsent work on this phone.`;
+  const businesses = ownedCount === 1 ? 'the business' : `the ${ownedCount} businesses`;
+  return `${introduction}, and so will ${businesses} that you own. You and your staff lose every invoice, photo, price and order.`;
 }
 
 export function DeleteAccountScreen(): ReactElement | null {
@@ -22,11 +23,7 @@ export function DeleteAccountScreen(): ReactElement | null {
   const sendOperation = useApiRequest();
   const eraseAndSignOut = useEraseAndSignOut();
   const requestConfirmation = useConfirm();
-
-  // The cached account can lack a business that was created on another phone.
-  useEffect(() => {
-    refresh();
-  }, [refresh]);
+  const showToast = useToast();
 
   if (account === undefined) return null;
   const {email} = account.user;
@@ -43,6 +40,20 @@ export function DeleteAccountScreen(): ReactElement | null {
         isDestructive: true,
       }));
     if (!isConfirmed) return undefined;
+
+    // The server deletes every owned business, so each must have been named on this screen.
+    const latest = await sendOperation('getAccount', undefined);
+    if (latest.error) return latest.error;
+    const confirmedIds = ownedBusinesses.map(({id}) => id);
+    const unconfirmedBusiness = latest.data.businesses.find(
+      ({id, role}) => role === 'owner' && !confirmedIds.includes(id),
+    );
+    if (unconfirmedBusiness) {
+      await refresh();
+      showToast({tone: 'neutral', message: `You also own ${unconfirmedBusiness.name}. Type its name too.`});
+      return undefined;
+    }
+
     const {error} = await sendOperation('deleteAccount', undefined);
     if (error) return error;
     await eraseAndSignOut();

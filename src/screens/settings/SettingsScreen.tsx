@@ -39,7 +39,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
           <SettingsRow
             icon="storefront-outline"
             title="Business details"
-            subtitle="Name, address and currency"
+            subtitle="Name, address, currency"
             onPress={() => navigation.navigate('BusinessSettings')}
           />
           <SettingsRow
@@ -52,9 +52,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
             icon="pricetags-outline"
             title="Categories"
             subtitle={
-              categoryCount > 0
-                ? formatCount(categoryCount, 'category', 'categories')
-                : 'Group your spend in reports'
+              categoryCount > 0 ? formatCount(categoryCount, 'category', 'categories') : 'Group your products'
             }
             onPress={() => navigation.navigate('Categories')}
           />

@@ -3,6 +3,7 @@ import {createStubDevice} from '../../../dev/device/createStubDevice';
 import {APP_SETTINGS_URL} from '../../../dev/device/stubState';
 import {createAccount, createBusiness, createFixture, createPage} from '../../../jest/fixtures';
 import {renderApp} from '../../../jest/renderApp';
+import {seedWrites} from '../../../jest/seedWrites';
 import {StubProblem, StubServer} from '../../../jest/StubServer';
 import type {Business, Category, Membership} from '../../services/generatedApi';
 
@@ -68,6 +69,23 @@ describe('business details', () => {
 
     await waitFor(() => expect(server.getRequests('updateBusiness')).toHaveLength(1));
     expect(server.getRequests('updateBusiness')[0].body).toEqual({deliveryAddress: '1 Quay Street'});
+  });
+
+  it('loads a queued change that the server refused', async () => {
+    const server = createServer({isCurrencyLocked: true}).on(
+      'updateBusiness',
+      new StubProblem(409, 'currency_locked'),
+    );
+    const device = await seedWrites(server, [
+      {operation: 'updateBusiness', args: {body: {name: 'Harbour Café', currency: 'EUR'}}},
+    ]);
+    const {user, openDrawerItem} = await renderApp({server, device});
+    await openDrawerItem('Waiting to sync');
+
+    await user.press(await screen.findByText('Edit'));
+
+    expect(await screen.findByLabelText('Business name')).toHaveDisplayValue('Harbour Café');
+    expect(getButton(/^Currency, EUR/)).toBeEnabled();
   });
 
   it('disables a locked currency, and says why', async () => {
@@ -142,17 +160,29 @@ describe('deletion', () => {
   });
 
   it('asks for the name of a business that was created on another phone', async () => {
-    const {user, server, openDrawerItem} = await renderApp({server: createServer()});
-    await openDrawerItem('Settings');
+    const {user, server} = await pressSettingsRow('Delete account');
+    await user.paste(await screen.findByLabelText('Type The Copper Pot to confirm'), 'The Copper Pot');
     server.account.businesses.push(createBusiness({name: 'Harbour Café'}));
 
-    await user.press(await screen.findByText('Delete account'));
-    await screen.findByLabelText('Type Harbour Café to confirm');
-    await user.paste(screen.getByLabelText('Type The Copper Pot to confirm'), 'The Copper Pot');
     await user.press(getButton('Delete my account'));
 
-    expect(await screen.findByText('Type “Harbour Café” to confirm.')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Type Harbour Café to confirm')).toBeOnTheScreen();
     expect(server.getRequests('deleteAccount')).toEqual([]);
+  });
+
+  it('discards the unsent writes of a deleted business', async () => {
+    const server = createServer()
+      .on('updateBusiness', new StubProblem(422, 'validation_failed'))
+      .on('deleteBusiness', () => void server.account.businesses.pop());
+    const device = await seedWrites(server, [{operation: 'updateBusiness', args: {body: {timeZone: 'UTC'}}}]);
+    const {user} = await pressSettingsRow('Delete business', server, device);
+
+    await user.paste(await screen.findByLabelText('Type The Copper Pot to confirm'), 'The Copper Pot');
+    await user.press(getButton('Delete this business'));
+    await screen.findByText('The Copper Pot deleted');
+    await user.press(getButton('Sign out'));
+
+    expect(await screen.findByText('Sign in or sign up')).toBeOnTheScreen();
   });
 
   it('deletes a staff account after a confirmation', async () => {

@@ -6,25 +6,24 @@ export function formatTimeZone(name: string): string {
   return name.slice(name.lastIndexOf('/') + 1).replace(/_/g, ' ');
 }
 
+function createOption(name: string): Option<string> {
+  const label = formatTimeZone(name);
+  const zone =
+    timeZones.find(entry => entry.name === name) ?? timeZones.find(({group}) => group.includes(name));
+  if (zone === undefined) return {value: name, label};
+  const otherCities = zone.mainCities.filter(city => city !== label).join(', ');
+  return {value: name, label, description: [zone.countryName, otherCities].filter(Boolean).join(' · ')};
+}
+
 /**
  * `preferredNames` come first. They are listed even when the table lacks them, because a phone can
  * report an alias such as Asia/Calcutta.
  */
 export function createTimeZoneOptions(preferredNames: string[]): Option<string>[] {
-  function createOption(name: string): Option<string> {
-    const zone =
-      timeZones.find(zoneEntry => zoneEntry.name === name) ??
-      timeZones.find(({group}) => group.includes(name));
-    return {
-      value: name,
-      label: formatTimeZone(name),
-      description: zone && [zone.countryName, zone.mainCities.join(', ')].filter(Boolean).join(' · '),
-    };
-  }
-
-  const otherNames = timeZones.map(({name}) => name).filter(name => !preferredNames.includes(name));
-  const otherOptions = otherNames
-    .map(createOption)
+  const preferredOptions = [...new Set(preferredNames)].map(createOption);
+  const otherOptions = timeZones
+    .filter(({name}) => !preferredNames.includes(name))
+    .map(({name}) => createOption(name))
     .sort((a, b) => Number(a.label > b.label) - Number(a.label < b.label));
-  return [...[...new Set(preferredNames)].map(createOption), ...otherOptions];
+  return [...preferredOptions, ...otherOptions];
 }

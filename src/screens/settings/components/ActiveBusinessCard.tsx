@@ -10,6 +10,9 @@ import {useAccount} from '../../../features/auth/useAccount';
 import {useBusiness} from '../../../features/auth/useBusiness';
 import {BusinessSwitcherSheet} from '../../../navigation/BusinessSwitcherSheet';
 
+/** A longer name is set in smaller type. */
+const MAX_HEADING_LENGTH = 28;
+
 export function ActiveBusinessCard(): ReactElement {
   const navigation = useNavigation();
   const {name, role, currency} = useBusiness();
@@ -22,7 +25,7 @@ export function ActiveBusinessCard(): ReactElement {
       <View className="flex-row items-center gap-3.5">
         <Avatar name={name} size="large" />
         <View className="flex-1 gap-0.5">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={name.length > MAX_HEADING_LENGTH ? 'section' : 'heading'}>
             {name}
           </Text>
           <Text variant="detail" tone="muted">

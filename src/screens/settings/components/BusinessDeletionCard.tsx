@@ -27,7 +27,8 @@ export function BusinessDeletionCard({business, children}: BusinessDeletionCardP
         Save a copy first. The spreadsheet has every line of your confirmed invoices, but not the photos.
       </Text>
       <Button
-        variant="secondary"
+        variant="text"
+        className="-my-2 self-start"
         size="small"
         icon="download-outline"
         label="Export as CSV"
@@ -35,7 +36,7 @@ export function BusinessDeletionCard({business, children}: BusinessDeletionCardP
         isLoading={isExporting}
         onPress={() => exportCsv('exportInvoiceLines', {}, business)}
       />
-      <Divider className="my-1" />
+      <Divider className="mb-1" />
       {children}
     </Card>
   );

@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {z} from 'zod';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/form/formFields';
@@ -9,7 +8,7 @@ import {BottomSheet, type BottomSheetProps} from '../../../components/overlay/Bo
 import {useConfirm} from '../../../components/overlay/ConfirmContext';
 import {useToast} from '../../../components/overlay/ToastContext';
 import {normalizeText} from '../../../domain';
-import {shortTextSchema} from '../../../features/catalog/useRecordForm';
+import {categoryFormSchema} from '../../../features/catalog/NewCategorySheet';
 import {getErrorMessage} from '../../../services/errorMessages';
 import {applyFormErrors} from '../../../services/formErrors';
 import type {Category} from '../../../services/generatedApi';
@@ -31,12 +30,13 @@ export function EditCategorySheet({
   const submitWrite = useWrite();
   const showToast = useToast();
   const requestConfirmation = useConfirm();
-  const schema = z
-    .object({name: shortTextSchema.min(1, 'Enter a name for the category.')})
-    .refine(({name}) => !otherNames.map(normalizeText).includes(normalizeText(name)), {
+  const schema = categoryFormSchema.refine(
+    ({name}) => !otherNames.map(normalizeText).includes(normalizeText(name)),
+    {
       path: ['name'],
       message: 'Another category has this name.',
-    });
+    },
+  );
   const form = useForm({resolver: zodResolver(schema), defaultValues: {name: category.name}});
   const {errors, isSubmitting} = form.formState;
 

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
+import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/IconButton';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
@@ -40,7 +41,8 @@ export function MemberRow({membership}: {membership: Membership}): ReactElement 
   const [isRemoving, setIsRemoving] = useState(false);
   const isInvitation = userId === null;
   const texts = REMOVAL_TEXTS[isInvitation ? 'invitation' : 'member'];
-  const roleLabel = role === 'owner' ? `${ROLE_LABELS.owner} · you` : ROLE_LABELS.staff;
+  // An address has no spaces to wrap at, so its two parts get a line each.
+  const [localPart, domain] = email.split('@');
 
   async function removeMember(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -59,9 +61,15 @@ export function MemberRow({membership}: {membership: Membership}): ReactElement 
   return (
     <ListRow
       variant="plain"
-      title={email}
-      subtitle={isInvitation ? `Sent ${formatShortDate(invitedAt)}, no answer yet` : roleLabel}
-      leading={isInvitation ? <IconTile icon="mail-outline" tone="neutral" /> : <Avatar name={email} />}
+      title={localPart}
+      titleBadge={
+        <Badge
+          tone={role === 'owner' ? 'primary' : 'neutral'}
+          label={isInvitation ? `Sent ${formatShortDate(invitedAt)}` : ROLE_LABELS[role]}
+        />
+      }
+      subtitle={`@${domain}`}
+      leading={isInvitation ? <IconTile icon="mail-outline" tone="neutral" /> : <Avatar name={localPart} />}
       trailing={
         role !== 'owner' && (
           <View className="-mr-2 h-11 w-11 items-center justify-center">

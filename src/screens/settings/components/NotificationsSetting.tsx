@@ -35,7 +35,7 @@ export function NotificationsSetting(): ReactElement {
       <SwitchRow
         icon="notifications-outline"
         label="Notifications"
-        description={isEnabled ? 'When a sync finds a price rise' : 'Rises still show in Alerts'}
+        description={isEnabled ? 'For new price rises' : 'Rises still show in Alerts'}
         value={isEnabled}
         onChange={setEnabled}
       />

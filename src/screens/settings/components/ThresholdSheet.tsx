@@ -80,7 +80,7 @@ export function ThresholdSheet({visible, onClose}: {visible: boolean; onClose():
       <Banner
         tone="primary"
         message="Past invoices don’t change"
-        detail="This applies to invoices that anyone in your business confirms from now on."
+        detail="This applies to every invoice confirmed from now on."
       />
     </BottomSheet>
   );
