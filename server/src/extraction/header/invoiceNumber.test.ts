@@ -12,6 +12,7 @@ describe('invoice number', () => {
     ['Rechnung Nr. 2026 - 0815', '2026 - 0815'],
     ['Invoice no. 26-03-14', '26-03-14'],
     ['Albarán 7712', '7712'],
+    ['BORDEREAU  DE LIVRAISON  N° 7712', '7712'],
     ['FACTURE N°    6104 28817', '6104 28817'],
     ['RechnungsnummerA/363', 'A/363'],
     ['Customer                  INV-2041', 'INV-2041'],

@@ -110,6 +110,10 @@ describe('totals', () => {
     expect(header).toMatchObject({total: '14.35', tax: '1.51', pricesIncludeTax: true});
   });
 
+  it('reads a whole amount after a currency symbol', () => {
+    expect(readHeader('Total   $ 440').total).toBe('440.00');
+  });
+
   it('is null on a page that only carries a sum forward', () => {
     expect(readHeader('Carried forward   310.00', {lineSum: '310'}).total).toBeNull();
   });

@@ -78,9 +78,11 @@ function findDateCells(words: Word[], row: Row): Cell[] {
   });
 }
 
-function readCents(token: NumberToken): number | null {
+/** A whole number is an amount only with a currency symbol or a dash for the cents: "$ 440", "12,-". */
+function readCents(token: NumberToken, wordBefore: Word | undefined): number | null {
   const wholeReading = token.readings.find(reading => reading.scale === 0);
-  const isWholeAmount = wholeReading && (/[€£$]/.test(token.currencyMark) || /[.,]--?$/.test(token.text));
+  const hasSymbol = /[€£$]/.test(token.currencyMark) || wordBefore?.text === '$';
+  const isWholeAmount = wholeReading && (hasSymbol || /[.,]--?$/.test(token.text));
   const amount =
     getAmount(token) ?? (isWholeAmount ? wholeReading.value * (token.isNegative ? -1 : 1) : null);
   return amount === null || /^(kg|lbs?|lt?|g)$/i.test(token.suffix) ? null : Math.round(amount * 100);
@@ -89,7 +91,10 @@ function readCents(token: NumberToken): number | null {
 function findNumberCells(words: Word[], row: Row): Cell[] {
   return findNumbers(words).flatMap((token): Cell[] => {
     if (token.isPercentage) return [{...createBaseCell(token.words, row), kind: 'percentage'}];
-    const cents = readCents(token);
+    const cents = readCents(
+      token,
+      words.findLast(word => word.left < token.left),
+    );
     return cents === null ? [] : [{...createBaseCell(token.words, row), kind: 'amount', cents}];
   });
 }

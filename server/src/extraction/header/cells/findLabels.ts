@@ -15,6 +15,7 @@ const MAX_COLUMN_OFFSET = 4;
 const MAX_UNKNOWN_COUNT = 4;
 const MAX_STACK_SIZE_RATIO = 1.4;
 const SMALL_PRINT_RATIO = 0.55;
+const MAX_LABEL_PART_COUNT = 3;
 const MAX_COLUMN_DEPTH = 5;
 const MAX_SEARCHED_ROW_COUNT = 10;
 
@@ -46,9 +47,23 @@ function findOffsetLabel(cell: Cell, page: CellPage, rowIndex: number): Meaning 
     const lastCell = page.cellRows[index]?.findLast(other => other.left < cell.right);
     const isLevel =
       lastCell && Math.abs(getCenterY(lastCell) - getCenterY(cell)) < MAX_ROW_OFFSET * getHeight(cell);
-    return isLevel && isLabel(lastCell) && lastCell.right < cell.left ? [lastCell] : [];
+    return isLevel && isLabel(lastCell) && lastCell.unknownCount === 0 && lastCell.right < cell.left
+      ? [lastCell]
+      : [];
   });
   return labels.length > 0 ? mergeMeanings(labels) : undefined;
+}
+
+/** Reads label together with the texts before it, when wide spaces divide one term: "BON  DE LIVRAISON  N°". */
+function extendLabelLeftwards(label: TextCell, cellsBefore: Cell[]): Meaning | undefined {
+  const parts = [label];
+  for (const cell of cellsBefore.slice(0, MAX_LABEL_PART_COUNT - 1)) {
+    const gap = (parts[0] ?? label).left - cell.right;
+    if (!isText(cell) || gap > MAX_INLINE_GAP * getHeight(label)) break;
+    parts.unshift(cell);
+  }
+  const meaning = readMeaning(parts.map(({text}) => text).join(' '));
+  return parts.some(part => part.unknownCount > 0) && meaning.unknownCount === 0 ? meaning : undefined;
 }
 
 function findLeftLabel(
@@ -67,9 +82,9 @@ function findLeftLabel(
   const firstPart = second?.kind === 'percentage' ? third : isNumberSign && isNearSecond ? second : undefined;
   const gap = cell.left - (cellsBefore[0] ?? label).right;
   return {
-    leftLabel: isLabel(firstPart)
-      ? mergeMeanings([firstPart, label])
-      : extendLabelUpwards(label, page, rowIndex),
+    leftLabel:
+      extendLabelLeftwards(label, cellsBefore.slice(index + 1)) ??
+      (isLabel(firstPart) ? mergeMeanings([firstPart, label]) : extendLabelUpwards(label, page, rowIndex)),
     isInline: gap < MAX_INLINE_GAP * getHeight(cell),
   };
 }
