@@ -5,7 +5,7 @@ import {IconTile} from '../../components/IconTile';
 import {OptionSheet, type Option} from '../../components/overlay/OptionSheet';
 import type {Supplier} from '../../services/generatedApi';
 import {findName} from '../../sync/overlays/overlay';
-import {useAllSuppliers} from './useFullCatalog';
+import {useAllSuppliers} from './useCatalog';
 
 const MAX_COUNT_WITHOUT_SEARCH = 7;
 

@@ -22,7 +22,7 @@ export function getTaxAmount({invoiceTotalSum, lineTotalSum}: ReportTotals): Dec
 export function describeTaxSplit(sums: ReportTotals, {formatMoney}: Formatters): string | undefined {
   const tax = getTaxAmount(sums);
   if (tax.isZero() || new Decimal(sums.lineTotalSum).isZero()) return undefined;
-  return `Goods ${formatMoney(sums.lineTotalSum)} · tax ${formatMoney(tax)}`;
+  return `Goods ${formatMoney(sums.lineTotalSum)} · tax\u00a0${formatMoney(tax)}`;
 }
 
 /** Every month or year from the first row to the last, limited to the latest MAX_CALENDAR_BAR_COUNT. */

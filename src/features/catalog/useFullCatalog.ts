@@ -1,1 +1,0 @@
-export {useAllSuppliers} from './useCatalog';
