@@ -47,7 +47,7 @@ export interface ExtractedHeader {
   number: string | null;
   /** YYYY-MM-DD. */
   date: string | null;
-  /** ISO 4217; null unless the page shows it clearly. */
+  /** ISO 4217, as printed or, with low confidence, as the supplier's registrations imply; otherwise null. */
   currency: string | null;
   subtotal: string | null;
   tax: string | null;
@@ -94,6 +94,10 @@ export type ExtractionResult =
 
 export interface Extractor {
   /** Reads the files as the pages of one invoice. Aborting `signal` resolves with failureReason 'timeout'. */
-  extractInvoice(files: Uint8Array[], hints: ExtractionHints, signal?: AbortSignal): Promise<ExtractionResult>;
+  extractInvoice(
+    files: Uint8Array[],
+    hints: ExtractionHints,
+    signal?: AbortSignal,
+  ): Promise<ExtractionResult>;
   close(): Promise<void>;
 }
