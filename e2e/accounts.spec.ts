@@ -123,3 +123,13 @@ test('deleting an account removes it, its businesses and its data on the phone',
   expect((await staffMember.api.get('/me')).businesses).toEqual([]);
   await expect.poll(() => readStorage(page)).not.toContain(userId);
 });
+
+test('a user with no business deletes their account', async ({page, user, openApp}) => {
+  await openApp(user);
+
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(getButton(page, 'Send code')).toBeVisible();
+  await expect(user.api.get('/me')).rejects.toThrow('status 401');
+});

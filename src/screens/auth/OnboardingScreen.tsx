@@ -32,7 +32,7 @@ export function OnboardingScreen({account, onRefresh}: OnboardingScreenProps): R
       </Text>
       <View className="flex-row flex-wrap justify-center gap-x-6">
         <Button variant="text" size="small" label="Sign out" onPress={signOut} />
-        <DeleteEmptyAccountButton email={account.user.email} />
+        <DeleteEmptyAccountButton />
       </View>
     </View>
   );

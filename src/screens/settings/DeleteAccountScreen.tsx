@@ -2,13 +2,9 @@ import type {ReactElement} from 'react';
 import {Avatar} from '../../components/Avatar';
 import {DividedCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {useConfirm} from '../../components/overlay/ConfirmContext';
-import {useToast} from '../../components/overlay/ToastContext';
 import {GroupHeader} from '../../components/SectionHeader';
 import {useAccount} from '../../features/auth/useAccount';
-import {useEraseAndSignOut} from '../../features/auth/useSignOut';
-import type {ApiError} from '../../services/apiError';
-import {useApiRequest} from '../../services/useApiRequest';
+import {useDeleteAccount} from '../../features/auth/useDeleteAccount';
 import {DeletionForm} from './components/DeletionForm';
 
 function describeDeletion(email: string, ownedCount: number): string {
@@ -19,46 +15,13 @@ function describeDeletion(email: string, ownedCount: number): string {
 }
 
 export function DeleteAccountScreen(): ReactElement | null {
-  const {data: account, refresh} = useAccount();
-  const sendOperation = useApiRequest();
-  const eraseAndSignOut = useEraseAndSignOut();
-  const requestConfirmation = useConfirm();
-  const showToast = useToast();
+  const account = useAccount().data;
+  const deleteAccount = useDeleteAccount();
 
   if (account === undefined) return null;
   const {email} = account.user;
   const ownedBusinesses = account.businesses.filter(({role}) => role === 'owner');
   const staffBusinesses = account.businesses.filter(({role}) => role === 'staff');
-
-  async function deleteAccount(): Promise<ApiError | undefined> {
-    const isConfirmed =
-      ownedBusinesses.length > 0 ||
-      (await requestConfirmation({
-        title: 'Delete your account?',
-        message: `The account of ${email} will be deleted for good.`,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      }));
-    if (!isConfirmed) return undefined;
-
-    // The server deletes every owned business, so each must have been named on this screen.
-    const latest = await sendOperation('getAccount', undefined);
-    if (latest.error) return latest.error;
-    const confirmedIds = ownedBusinesses.map(({id}) => id);
-    const unconfirmedBusiness = latest.data.businesses.find(
-      ({id, role}) => role === 'owner' && !confirmedIds.includes(id),
-    );
-    if (unconfirmedBusiness) {
-      await refresh();
-      showToast({tone: 'neutral', message: `You also own ${unconfirmedBusiness.name}. Type its name too.`});
-      return undefined;
-    }
-
-    const {error} = await sendOperation('deleteAccount', undefined);
-    if (error) return error;
-    await eraseAndSignOut();
-    return undefined;
-  }
 
   return (
     <DeletionForm
@@ -66,7 +29,7 @@ export function DeleteAccountScreen(): ReactElement | null {
       description={describeDeletion(email, ownedBusinesses.length)}
       submitLabel="Delete my account"
       businesses={ownedBusinesses}
-      onDelete={deleteAccount}>
+      onDelete={() => deleteAccount(ownedBusinesses.map(({id}) => id))}>
       {staffBusinesses.length > 0 && (
         <>
           <GroupHeader title="You will leave" />

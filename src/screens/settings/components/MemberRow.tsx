@@ -42,7 +42,7 @@ export function MemberRow({membership}: {membership: Membership}): ReactElement 
   const isInvitation = userId === null;
   const texts = REMOVAL_TEXTS[isInvitation ? 'invitation' : 'member'];
   // An address has no spaces to wrap at, so its two parts get a line each.
-  const [localPart, domain] = email.split('@');
+  const [localPart = '', domain = ''] = email.split('@');
 
   async function removeMember(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -62,13 +62,8 @@ export function MemberRow({membership}: {membership: Membership}): ReactElement 
     <ListRow
       variant="plain"
       title={localPart}
-      titleBadge={
-        <Badge
-          tone={role === 'owner' ? 'primary' : 'neutral'}
-          label={isInvitation ? `Sent ${formatShortDate(invitedAt)}` : ROLE_LABELS[role]}
-        />
-      }
-      subtitle={`@${domain}`}
+      titleBadge={role === 'owner' && <Badge tone="primary" label={ROLE_LABELS.owner} />}
+      subtitle={isInvitation ? `@${domain}\nSent ${formatShortDate(invitedAt)}` : `@${domain}`}
       leading={isInvitation ? <IconTile icon="mail-outline" tone="neutral" /> : <Avatar name={localPart} />}
       trailing={
         role !== 'owner' && (
