@@ -1,4 +1,4 @@
-import {createSharpPipeline, readRasterImage, type RasterImage} from '../pages/rasterImage.ts';
+import {rotateImage, type RasterImage} from '../pages/rasterImage.ts';
 import type {Recognizer} from './createRecognizer.ts';
 import type {Rectangle} from './rectangle.ts';
 import {getMean, getMedian, sumValues} from '../statistics.ts';
@@ -15,11 +15,15 @@ const MIN_LINE_ASPECT_RATIO = 2.2;
 const MIN_HORIZONTAL_SHARE = 0.8;
 /** An orientation with this score is accepted without trying the others. */
 const CONCLUSIVE_SCORE = 0.85;
-/** Lines that slope by less are followed one by one, which spares resampling the page. */
+/** The detector follows lines that slope by less, which spares a second detection. */
 const MIN_DESKEW_DEGREES = 7;
 
 function findHorizontalLines(rectangles: Rectangle[]): Rectangle[] {
   return rectangles.filter(({width, height}) => width > MIN_LINE_ASPECT_RATIO * height);
+}
+
+export function getSkewDegrees(rectangles: Rectangle[]): number {
+  return (getMedian(findHorizontalLines(rectangles).map(({angle}) => angle)) * 180) / Math.PI;
 }
 
 /** Returns 0 to 1: how well a sample of the lines reads, reduced when much of the text runs vertically. */
@@ -62,10 +66,7 @@ export async function findUprightPage(
   recognizer: Recognizer,
 ): Promise<DetectedPage> {
   async function detectRotated(degrees: number): Promise<DetectedPage> {
-    const image =
-      degrees === 0
-        ? source
-        : await readRasterImage(createSharpPipeline(source).rotate(degrees, {background: 'white'}));
+    const image = degrees === 0 ? source : await rotateImage(source, degrees);
     return {image, rectangles: await detectLines(image)};
   }
 
@@ -77,8 +78,7 @@ export async function findUprightPage(
     if (score > best.score) best = {page, degrees, score};
     if (score > CONCLUSIVE_SCORE) break;
   }
-  const angles = findHorizontalLines(best.page.rectangles).map(({angle}) => angle);
-  const skewDegrees = (getMedian(angles) * 180) / Math.PI;
+  const skewDegrees = getSkewDegrees(best.page.rectangles);
   if (Math.abs(skewDegrees) >= MIN_DESKEW_DEGREES) return detectRotated(best.degrees - skewDegrees);
   return best.degrees < 180 ? best.page : detectRotated(best.degrees);
 }

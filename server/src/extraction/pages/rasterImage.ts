@@ -29,6 +29,11 @@ export async function readRasterImage(pipeline: Sharp): Promise<RasterImage> {
   return {data, width: info.width, height: info.height};
 }
 
+/** Rotates clockwise. The image grows to hold its corners, and new pixels are white. */
+export function rotateImage(image: RasterImage, degrees: number): Promise<RasterImage> {
+  return readRasterImage(createSharpPipeline(image).rotate(degrees, {background: 'white'}));
+}
+
 export async function encodePageImage(image: RasterImage): Promise<PageImage> {
   const content = await createSharpPipeline(image).jpeg({quality: JPEG_QUALITY}).toBuffer();
   return {content, width: image.width, height: image.height};
