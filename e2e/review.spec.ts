@@ -55,7 +55,7 @@ test('a future date blocks Confirm with a message beside the field', async ({pag
 
   await getButton(page, 'Confirm').click();
 
-  await expect(page.getByText('Check the invoice details')).toBeVisible();
+  await expect(page.getByText('Check the date')).toBeVisible();
   await expect(page.getByText('The date can’t be in the future.')).toBeInViewport();
   expect((await api.get(`/invoices/${id}`)).status).toBe('review');
 });

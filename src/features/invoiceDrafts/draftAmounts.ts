@@ -32,6 +32,7 @@ export function toPricedLine(line: DraftLine): Required<PricedLine> {
     lineTotal: lineTotal ?? '0',
     packQuantity: line.pack?.quantity ?? null,
     packUnit: line.pack?.unit ?? null,
+    proposedPack: line.proposedPack,
   };
 }
 

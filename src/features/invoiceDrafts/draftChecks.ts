@@ -21,10 +21,7 @@ export function getDraftLineWarnings(line: DraftLine): LineWarning[] {
   const isIncomplete = [line.quantity, line.unitPrice, line.lineTotal].some(
     text => parseTypedDecimal(text) === null,
   );
-  const warnings = getLineWarnings(
-    {...toPricedLine(line), proposedPack: line.proposedPack},
-    getBaseUnit(line),
-  );
+  const warnings = getLineWarnings(toPricedLine(line), getBaseUnit(line));
   return [
     ...warnings.filter(warning => !(isIncomplete && warning.code === 'total_mismatch')),
     ...line.lowConfidenceFields.map(field => ({code: 'low_confidence' as const, field})),

@@ -55,11 +55,12 @@ export function getHeaderErrors(header: DraftHeader, today: string): HeaderError
 }
 
 export type DraftProblem =
-  {area: 'header'} | {area: 'noLines'} | {area: 'line'; lineId: string; index: number};
+  {area: 'header'; field: string} | {area: 'noLines'} | {area: 'line'; lineId: string; index: number};
 
 /** The topmost thing that blocks Confirm. */
 export function findDraftProblem({header, lines}: InvoiceDraft, today: string): DraftProblem | undefined {
-  if (Object.keys(getHeaderErrors(header, today)).length > 0) return {area: 'header'};
+  const [field] = Object.keys(getHeaderErrors(header, today));
+  if (field !== undefined) return {area: 'header', field};
   if (lines.length === 0) return {area: 'noLines'};
   const line = lines.find(hasLineErrors);
   return line && {area: 'line', lineId: line.id, index: lines.indexOf(line)};

@@ -24,11 +24,17 @@ function toLineInput(
   line: DraftLine,
   {hasProduct, hasPack}: {hasProduct: boolean; hasPack: boolean},
 ): InvoiceLineInput {
-  const {packQuantity, packUnit, ...amounts} = toPricedLine(line);
+  const {kind, quantity, unit, unitPrice, discountPct, lineTotal, packQuantity, packUnit} =
+    toPricedLine(line);
   return {
     id: line.id,
     rawDescription: line.rawDescription,
-    ...amounts,
+    kind,
+    quantity,
+    unit,
+    unitPrice,
+    discountPct,
+    lineTotal,
     ...(hasProduct && {productId: line.product?.id ?? null, newProduct: line.newProduct}),
     ...((hasPack || line.packText !== null) && {packQuantity, packUnit}),
     isChecked: line.lowConfidenceFields.length === 0,

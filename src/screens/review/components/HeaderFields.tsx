@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
-import {Chip, ChipRow} from '../../../components/Chip';
+import {Chip} from '../../../components/Chip';
 import {DateField} from '../../../components/form/DateField';
 import {DecimalField} from '../../../components/form/DecimalField';
 import {FieldFrame} from '../../../components/form/FieldFrame';
@@ -64,10 +64,22 @@ export function HeaderFields({
           label="Currency"
           error={errors.currency}
           warning={`The page shows ${printedCurrency}, not ${currency}. Nothing is converted.`}>
-          <ChipRow isWrapping>
-            <Chip isSelected label={`Use ${printedCurrency}`} onPress={() => setCurrency(printedCurrency)} />
-            <Chip label={`Keep ${currency}`} onPress={() => setCurrency(currency)} />
-          </ChipRow>
+          <View className="flex-row gap-2.5">
+            <Button
+              variant="secondary"
+              size="small"
+              className="flex-1"
+              label={`Use ${printedCurrency}`}
+              onPress={() => setCurrency(printedCurrency)}
+            />
+            <Button
+              variant="secondary"
+              size="small"
+              className="flex-1"
+              label={`Keep ${currency}`}
+              onPress={() => setCurrency(currency)}
+            />
+          </View>
         </FieldFrame>
       )}
       <PickerField
@@ -83,17 +95,6 @@ export function HeaderFields({
         }}
       />
       <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
-        <TextField
-          label="Invoice number"
-          kind="reference"
-          placeholder="Optional"
-          value={header.number}
-          maxLength={MAX_NAME_LENGTH}
-          warning={getWarning('number', header.number)}
-          returnKeyType="done"
-          onFocus={() => onFieldFocus('number')}
-          onChangeText={number => onChange({number})}
-        />
         <View onTouchStart={() => onFieldFocus('date')}>
           <DateField
             label="Date"
@@ -105,11 +106,25 @@ export function HeaderFields({
             onChange={date => onChange({date})}
           />
         </View>
+        <TextField
+          label="Invoice number"
+          kind="reference"
+          placeholder="Optional"
+          value={header.number}
+          maxLength={MAX_NAME_LENGTH}
+          warning={getWarning('number', header.number)}
+          returnKeyType="done"
+          onFocus={() => onFieldFocus('number')}
+          onChangeText={number => onChange({number})}
+        />
       </FieldRow>
       {header.date === null && (
-        <View className="-my-1.5 flex-row flex-wrap justify-end gap-x-2">
-          <Chip label="Yesterday" onPress={() => onChange({date: addDays(today, -1)})} />
+        <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="detail" tone="muted">
+            Dated
+          </Text>
           <Chip label="Today" onPress={() => onChange({date: today})} />
+          <Chip label="Yesterday" onPress={() => onChange({date: addDays(today, -1)})} />
         </View>
       )}
       <FieldRow minFieldWidth={MIN_AMOUNT_WIDTH}>

@@ -20,7 +20,7 @@ import {
 } from '../../../features/invoiceDrafts/lineText';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {describeLineWarning} from '../reviewMessages';
-import {AcceptPackChip} from './AcceptPackChip';
+import {AcceptPackButton} from './AcceptPackButton';
 
 interface LineCardProps {
   line: DraftLine;
@@ -105,10 +105,10 @@ export const LineCard = memo(function LineCardView({
         </View>
         <FieldMessage error={error} warning={flag?.reason} />
       </Pressable>
-      <AcceptPackChip
+      <AcceptPackButton
         line={line}
         warnings={warnings}
-        className="-mt-2 px-3.5 pb-2"
+        className="-mt-1 px-3.5 pb-3"
         onEdit={edit => onEdit(line.id, edit)}
       />
     </Card>

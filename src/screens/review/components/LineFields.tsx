@@ -16,7 +16,7 @@ import {setDescription, setPackText, setUnit} from '../../../features/invoiceDra
 import {formatPackInput} from '../../../features/invoiceDrafts/lineText';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {describeLineWarning} from '../reviewMessages';
-import {AcceptPackChip} from './AcceptPackChip';
+import {AcceptPackButton} from './AcceptPackButton';
 import {FieldRow} from './FieldRow';
 import {LineProductField} from './LineProductField';
 import {LineTermsFields} from './LineTermsFields';
@@ -103,7 +103,7 @@ export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsP
           />
         )}
       </FieldRow>
-      <AcceptPackChip line={line} warnings={warnings} className="-my-1" onEdit={onEdit} />
+      <AcceptPackButton line={line} warnings={warnings} onEdit={onEdit} />
       <FieldRow
         minFieldWidth={MIN_FIELD_WIDTH}
         error={errors.unitPrice ?? errors.lineTotal}

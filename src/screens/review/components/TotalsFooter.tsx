@@ -25,7 +25,7 @@ interface TotalStatus {
 }
 
 function describeProblem(problem: DraftProblem): string {
-  if (problem.area === 'header') return 'Check the invoice details';
+  if (problem.area === 'header') return `Check the ${problem.field}`;
   return problem.area === 'noLines' ? 'Add at least one line' : `Correct line ${problem.index + 1}`;
 }
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Chip} from '../../../components/Chip';
+import {Button} from '../../../components/Button';
 import type {LineWarning} from '../../../domain';
 import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
 import type {DraftLine} from '../../../features/invoiceDrafts/invoiceDraft';
@@ -8,7 +8,7 @@ import {acceptPack} from '../../../features/invoiceDrafts/lineEdits';
 import {formatPackInput} from '../../../features/invoiceDrafts/lineText';
 import {useFormatters} from '../../../hooks/useFormatters';
 
-interface AcceptPackChipProps {
+interface AcceptPackButtonProps {
   line: DraftLine;
   warnings: LineWarning[];
   className?: string;
@@ -16,20 +16,22 @@ interface AcceptPackChipProps {
 }
 
 /** Offers the printed pack size while the line needs one. */
-export function AcceptPackChip({
+export function AcceptPackButton({
   line,
   warnings,
   className = '',
   onEdit,
-}: AcceptPackChipProps): ReactElement | null {
+}: AcceptPackButtonProps): ReactElement | null {
   const formatters = useFormatters();
   const pack = warnings.find(warning => warning.code === 'pack_size_required')?.proposedPack;
   if (!pack) return null;
   const packText = formatPackInput(pack, formatters);
   return (
     <View className={`flex-row ${className}`}>
-      <Chip
-        isSelected
+      <Button
+        variant="secondary"
+        size="small"
+        className="shrink"
         icon="checkmark"
         label={`Each ${line.unit} holds ${packText}`}
         onPress={() => onEdit(current => acceptPack(current, pack, packText))}
