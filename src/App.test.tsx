@@ -15,7 +15,8 @@ async function listCacheKeys({storage}: StubDevice, text = '') {
 async function renderWithUnreadAlerts(server = new StubServer()) {
   server.on('getHome', createFixture<Home>('Home', {unreadAlertCount: 3}));
   const app = await renderApp({server});
-  await waitFor(async () => expect(await listCacheKeys(app.device, 'listProducts')).toHaveLength(1));
+  // The active and the archived products. The latter is the last prefetched query.
+  await waitFor(async () => expect(await listCacheKeys(app.device, 'listProducts')).toHaveLength(2));
   return app;
 }
 
