@@ -6,8 +6,8 @@ import type {Rectifier, Word} from './types.ts';
 /** A description that fills its field can touch the barcode in the next column. */
 const WORD_PATTERN = /\S*\p{L}(?=\d{12,}(?:\s|$))(?<=\p{L}{2})(?<!(?:^|\s)\p{L}{2})|\S+/gu;
 
-/** OCR reads a table's ruling as underscores and bars. */
-const RULING_PATTERN = /(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])|[│┃]|(?<=\S)\||\|(?=\S)/gu;
+/** Dot leaders, and a table's ruling, which OCR reads as underscores and bars. */
+const RULING_PATTERN = /(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])|[│┃]|\.{3,}|(?<=\S)\||\|(?=\S)/gu;
 
 /** Splits `box` at its spaces, and positions each word by its characters. */
 export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
@@ -16,31 +16,33 @@ export function splitWords(box: TextBox, rectify: Rectifier): Word[] {
   const pitches = positions.slice(1).map((position, index) => position - (positions[index] ?? 0));
   const halfPitch = (pitches.length > 0 ? getMedian(pitches) : 1) / 2;
   const height = getDistance(topLeft, bottomLeft);
-  return [...text.replace(RULING_PATTERN, ' ').matchAll(WORD_PATTERN)].map(match => {
-    const endIndex = match.index + match[0].length;
-    const start = Math.max(0, (positions[match.index] ?? 0) - halfPitch);
-    const end = Math.min(1, (positions[endIndex - 1] ?? 1) + halfPitch);
-    const corners: Word['corners'] = [
-      interpolatePoint(topLeft, topRight, start),
-      interpolatePoint(topLeft, topRight, end),
-      interpolatePoint(bottomLeft, bottomRight, end),
-      interpolatePoint(bottomLeft, bottomRight, start),
-    ];
-    // A low score on a separator only means doubt between a point and a comma.
-    const scores = characterScores
-      .slice(match.index, endIndex)
-      .filter((_, index) => !'.,'.includes(match[0].charAt(index)));
-    const center = rectify(interpolatePoint(corners[0], corners[2], 0.5));
-    const width = getDistance(corners[0], corners[1]);
-    return {
-      text: match[0],
-      score: Math.min(1, ...scores),
-      meanScore: scores.length > 0 ? sumBy(scores, score => score) / scores.length : 1,
-      corners,
-      left: center.x - width / 2,
-      right: center.x + width / 2,
-      top: center.y - height / 2,
-      bottom: center.y + height / 2,
-    };
-  });
+  return [...text.replace(RULING_PATTERN, ruling => ' '.repeat(ruling.length)).matchAll(WORD_PATTERN)].map(
+    match => {
+      const endIndex = match.index + match[0].length;
+      const start = Math.max(0, (positions[match.index] ?? 0) - halfPitch);
+      const end = Math.min(1, (positions[endIndex - 1] ?? 1) + halfPitch);
+      const corners: Word['corners'] = [
+        interpolatePoint(topLeft, topRight, start),
+        interpolatePoint(topLeft, topRight, end),
+        interpolatePoint(bottomLeft, bottomRight, end),
+        interpolatePoint(bottomLeft, bottomRight, start),
+      ];
+      // A low score on a separator only means doubt between a point and a comma.
+      const scores = characterScores
+        .slice(match.index, endIndex)
+        .filter((_, index) => !'.,'.includes(match[0].charAt(index)));
+      const center = rectify(interpolatePoint(corners[0], corners[2], 0.5));
+      const width = getDistance(corners[0], corners[1]);
+      return {
+        text: match[0],
+        score: Math.min(1, ...scores),
+        meanScore: scores.length > 0 ? sumBy(scores, score => score) / scores.length : 1,
+        corners,
+        left: center.x - width / 2,
+        right: center.x + width / 2,
+        top: center.y - height / 2,
+        bottom: center.y + height / 2,
+      };
+    },
+  );
 }

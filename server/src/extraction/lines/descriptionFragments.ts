@@ -3,7 +3,7 @@ import {getCenterY, getHorizontalOverlap, getMedian} from '../layout/geometry.ts
 
 import {parseNumber} from '../layout/parseNumber.ts';
 import type {Row, Word} from '../layout/types.ts';
-import {isNoteText, isPricingWord, isReferenceText} from '../vocabulary/rowLabels.ts';
+import {isChargeText, isNoteText, isPricingWord, isReferenceText} from '../vocabulary/rowLabels.ts';
 import {countNameLetters, readDescriptionCell, type DescriptionZone} from './descriptionCells.ts';
 import {listVariantOperands} from './equations.ts';
 import {isAmountOperand} from './operands.ts';
@@ -76,6 +76,12 @@ function readNumberRowFragment({amounts, tableRow}: AmountRow, row: Row, zone: D
     operand?.row === row ? [operand.token, ...findUnitWords(operand)] : [],
   );
   const words = readDescriptionCell(row, zone, usedSpans);
+  // A charge or rebate inside the table often has its label beside the amount.
+  const label = row.phrases.find(
+    ({text, words}) => countNameLetters(words) > 4 && (amounts.lineTotal < 0 || isChargeText(text)),
+  );
+  if (words.length === 0 && amounts.check === 'totalOnly' && label && !tableRow.isAfterEnd)
+    return createFragment(row, label.words);
   const namePhrases = row.phrases.filter(phrase =>
     phrase.words.some(word => words.includes(word) && /\p{L}{3}/u.test(word.text)),
   );

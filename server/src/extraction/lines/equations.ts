@@ -12,6 +12,9 @@ const MAX_MULTIPLIER = 2000;
 const MAX_TAX_RATE = 27;
 /** Bounds the search on a row of many numbers, which is cubic in their count. */
 const MAX_OPERAND_COUNT = 24;
+const MAX_TOTAL_COUNT = 8;
+const MAX_EQUATION_COUNT = 150;
+const MAX_UNLABELLED_OPERAND_COUNT = 11;
 const DIVISORS = [100, 1000, 12, 10];
 const PLAIN_VARIANT: Variant = {multiplier: null, divisor: 1, adjustment: null};
 
@@ -59,6 +62,9 @@ function testFormula({quantity, price, total}: Factors, variant: Variant): 'exac
   return pricedQuantity > 1 && error <= maxError ? 'rounded' : null;
 }
 
+const isDiscountLike = ({token, column}: Operand): boolean =>
+  token.isPercentage || column?.role === 'discount';
+
 function listAdjustments(operands: Operand[]): NonNullable<Equation['adjustment']>[] {
   const singleAdjustments = operands.flatMap(operand =>
     [...PERCENTAGE_KINDS, ...(operand.scale >= 2 && !operand.token.isPercentage ? AMOUNT_KINDS : [])].map(
@@ -68,9 +74,7 @@ function listAdjustments(operands: Operand[]): NonNullable<Equation['adjustment'
       }),
     ),
   );
-  const discounts = operands.filter(
-    operand => operand.token.isPercentage || operand.column?.role === 'discount',
-  );
+  const discounts = operands.filter(isDiscountLike);
   const chainedDiscounts = discounts.slice(1).map((_, index) => discounts.slice(0, index + 2));
   return [
     ...singleAdjustments,
@@ -82,7 +86,9 @@ function listAdjustments(operands: Operand[]): NonNullable<Equation['adjustment'
 export function listVariants(operands: Operand[], packMultipliers: number[]): Variant[] {
   const nonZeroOperands = operands.filter(operand => operand.value > 0);
   const adjustments = listAdjustments(nonZeroOperands);
-  const discounts = adjustments.filter(({kind}) => kind === 'percentDiscount');
+  const discounts = adjustments.filter(
+    ({kind, operands: [operand]}) => kind === 'percentDiscount' && operand && isDiscountLike(operand),
+  );
   const multipliers = [
     ...nonZeroOperands
       .filter(operand => !operand.token.isPercentage)
@@ -125,24 +131,30 @@ function solveFactors(factors: Factors, variants: Variant[]): Equation[] {
   return equations;
 }
 
-/** Every way in which `operands` multiply to one of `totals`. */
+/** Every way in which `operands` multiply to one of `totals`, from the rightmost total until MAX_EQUATION_COUNT is passed. */
 export function findEquations(operands: Operand[], totals: Operand[], packMultipliers: number[]): Equation[] {
   if (totals.length === 0) return [];
   const candidates = operands
     .filter(operand => operand.value < MAX_QUANTITY || operand.scale > 0)
     .sort((first, second) => first.cost - second.cost)
     .slice(0, MAX_OPERAND_COUNT);
-  const variants = [PLAIN_VARIANT, ...listVariants(candidates, packMultipliers)];
-  return totals.flatMap(total => {
+  // Among many numbers some formula holds by chance, so there only a heading or a percent sign admits a third operand.
+  const isCrowded = candidates.filter(operand => operand.cost === 0).length > MAX_UNLABELLED_OPERAND_COUNT;
+  const modifiers = candidates.filter(({token, column}) => !isCrowded || token.isPercentage || column?.role);
+  const variants = [PLAIN_VARIANT, ...listVariants(modifiers, packMultipliers)];
+  const equations: Equation[] = [];
+  for (const total of totals
+    .toSorted((first, second) => second.token.right - first.token.right)
+    .slice(0, MAX_TOTAL_COUNT)) {
     const factors = candidates.filter(operand => !operand.token.isPercentage && areDistinct(operand, total));
-    return factors
-      .filter(quantity => quantity.value > 0)
-      .flatMap(quantity =>
-        factors
-          .filter(price => areDistinct(price, quantity))
-          .flatMap(price =>
-            solveFactors({quantity, price, total}, isTrivial(price) ? [PLAIN_VARIANT] : variants),
-          ),
-      );
-  });
+    for (const quantity of factors.filter(operand => operand.value > 0)) {
+      for (const price of factors.filter(operand => areDistinct(operand, quantity))) {
+        equations.push(
+          ...solveFactors({quantity, price, total}, isTrivial(price) ? [PLAIN_VARIANT] : variants),
+        );
+      }
+    }
+    if (equations.length > MAX_EQUATION_COUNT) break;
+  }
+  return equations;
 }

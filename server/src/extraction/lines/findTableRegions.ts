@@ -26,6 +26,9 @@ interface CandidateRow extends Pick<TableRow, 'row' | 'operands'> {
 }
 
 const MAX_SEED_COST = 4;
+const MAX_SEED_EQUATION_COUNT = 8;
+/** Bounds the search for the most common alignment, which is quadratic in the rows. */
+const MAX_SAMPLE_COUNT = 100;
 
 function readCandidateRow(row: Row, format: NumberFormat, hasHeading: boolean): CandidateRow {
   const operands = readOperands(row.words, row, format);
@@ -37,10 +40,13 @@ function readCandidateRow(row: Row, format: NumberFormat, hasHeading: boolean): 
     operands,
     totals,
     listPackMultipliers(row.phrases.map(phrase => phrase.text)),
-  ).filter(
-    equation =>
-      equation.total.value > 0 && equation.divisor === 1 && getEquationCost(equation) <= MAX_SEED_COST,
-  );
+  )
+    .filter(equation => equation.total.value > 0 && equation.divisor === 1)
+    .map(equation => ({equation, cost: getEquationCost(equation)}))
+    .filter(({cost}) => cost <= MAX_SEED_COST)
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, MAX_SEED_EQUATION_COUNT)
+    .map(({equation}) => equation);
   const hasAmount = amounts.some(amount => amount.cost <= 1) || equations.length > 0;
   return {row, operands, hasAmount, isSummary: isSummaryRow(row), equations};
 }
@@ -58,8 +64,8 @@ function findSeedRows(rows: CandidateRow[]): CandidateRow[] {
     rows.filter(row => row.equations.some(other => areAligned(equation, other)));
   const candidates = rows
     .filter(row => !row.isSummary)
-    .slice(0, 60)
-    .flatMap(row => row.equations);
+    .flatMap(row => row.equations)
+    .slice(0, MAX_SAMPLE_COUNT);
   const equation = findMaximum(candidates, candidate => selectAlignedRows(candidate).length);
   if (!equation) return [];
   // `1 x total = total` also occurs in a totals block, so under a summary label the 1 must be in the quantity column.

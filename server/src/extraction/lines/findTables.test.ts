@@ -158,3 +158,15 @@ it('reads every notation of a credit', async () => {
     'Cylinder | 1 unit x 8.00 = -8.00',
   ]);
 });
+
+it('applies the heading of the first page to a page without one', async () => {
+  const lines = await readLineSummaries([
+    `
+    Artículo     Kilos   Precio   Importe
+    Lomo         2,500    20,00     50,00`,
+    `
+    Rabo             3    10,00     30,00`,
+  ]);
+
+  expect(lines).toEqual(['Lomo | 2.5 kg x 20.00 = 50.00', 'Rabo | 3 kg x 10.00 = 30.00']);
+});

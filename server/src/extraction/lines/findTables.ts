@@ -32,6 +32,15 @@ function isItemRegion(candidate: PageRegion, main: PageRegion): boolean {
   );
 }
 
+/** The pages of a PDF share their coordinates, so the first page's heading also describes a page without one. */
+function inheritHeading(candidate: PageRegion, main: PageRegion): TableRegion {
+  const isInherited =
+    !hasHeading(candidate) &&
+    candidate.page !== main.page &&
+    [candidate, main].every(({page}) => page.source === 'textLayer');
+  return isInherited ? {...candidate.region, headingRows: main.region.headingRows} : candidate.region;
+}
+
 /** The item tables of an invoice, in reading order.  */
 export function findTables(pages: PageLayout[], targets: SumTargets): Table[] {
   const candidates = pages.flatMap(page =>
@@ -41,5 +50,9 @@ export function findTables(pages: PageLayout[], targets: SumTargets): Table[] {
   if (!main) return [];
   return candidates
     .filter(candidate => isItemRegion(candidate, main))
-    .flatMap(({page, region}) => analyzeTable(page, detectNumberFormat(page, pages), region, targets) ?? []);
+    .flatMap(
+      ({page, region}) =>
+        analyzeTable(page, detectNumberFormat(page, pages), inheritHeading({page, region}, main), targets) ??
+        [],
+    );
 }

@@ -60,7 +60,7 @@ function findPrintedUnit(item: Item): Unit | null {
     quantity && findAdjacentUnit(quantity),
     price && findPriceUnit(price),
     ...listCellUnits(item),
-    findHeadingUnit(quantityColumn?.heading ?? ''),
+    quantityColumn?.role === 'pack' ? null : findHeadingUnit(quantityColumn?.heading ?? ''),
     findOperandHeadingUnit(price),
   ].filter(unit => unit !== null);
   // The recogniser reads `CJ` (caja) as `g`. Nobody is billed for a few grams at several euros each.

@@ -22,9 +22,7 @@ function createAmounts(
   operands: Partial<Record<keyof LineAmounts['operands'], Operand | undefined>>,
 ): LineAmounts {
   const {quantity = null, price = null, total = null} = operands;
-  const isNegative = total
-    ? total.token.isNegative || Boolean(quantity?.token.isNegative)
-    : [quantity, price].some(operand => operand?.token.isNegative);
+  const isNegative = [quantity, price, total].some(operand => operand?.token.isNegative);
   return {
     check,
     quantity: values.quantity,
@@ -127,7 +125,11 @@ function readWithoutTotal(
     };
     return createAmounts('derivedPrice', values, {quantity, price});
   }
-  if (!price) return null;
+  const isInSentence = ({token}: Operand): boolean =>
+    tableRow.row.phrases.some(
+      ({text, words}) => text.includes(':') && words.some(word => token.words.includes(word)),
+    );
+  if (!price || !areDistinct(price, quantity) || isInSentence(price)) return null;
   const values = {
     quantity: quantity.value,
     unitPrice: price.value,
@@ -242,7 +244,14 @@ export function readAmountsByColumn(tableRow: TableRow, table: Table, totals: Op
     return createAmounts('repairedFactor', values, {price, total});
   }
   const isDetected = total.token.words.every(word => getHorizontalOverlap(word, tableRow.row) > 0);
+  const readTotalOnly = (operand: Operand): LineAmounts =>
+    createAmounts(
+      'totalOnly',
+      {quantity: 1, unitPrice: operand.value, total: operand.value},
+      {total: operand},
+    );
+  const otherTotal = totals.find(({value, scale}) => value !== total.value && scale === total.scale);
   return isDetected
-    ? createAmounts('totalOnly', {quantity: 1, unitPrice: total.value, total: total.value}, {total})
+    ? {...readTotalOnly(total), alternative: otherTotal ? readTotalOnly(otherTotal) : null}
     : null;
 }

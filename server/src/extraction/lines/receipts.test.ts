@@ -247,3 +247,12 @@ it('does not take item counters for a heading, and reads on when no total is vis
     'FOAM TRAYS | 1 unit x 21.42 = 21.42',
   ]);
 });
+
+it('reads amounts after dot leaders', async () => {
+  const lines = await readLineSummaries(`
+    Flour..........4.00
+    Sugar..........2.10
+    TOTAL..........6.10`);
+
+  expect(lines).toEqual(['Flour | 1 unit x 4.00 = 4.00', 'Sugar | 1 unit x 2.10 = 2.10']);
+});

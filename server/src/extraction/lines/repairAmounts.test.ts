@@ -72,3 +72,18 @@ it('keeps the printed numbers of a text layer that do not multiply', async () =>
 
   expect(lines).toEqual(['Leeks | 3 unit x 2.10 = 6.30', 'Beef | 7 unit x 12.50 = 81.50']);
 });
+
+it('restores a lost minus sign from the subtotal', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    Description    Qty   Price   Amount
+    Lager            2   80.00   160.00
+    Keg returned     1   30.00    30.00
+                      Subtotal   130.00`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual(['Lager | 2 unit x 80.00 = 160.00', 'Keg returned | 1 unit x 30.00 = -30.00']);
+});

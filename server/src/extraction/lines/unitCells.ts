@@ -5,7 +5,7 @@ import {getHeight} from '../layout/geometry.ts';
 import {parseNumber} from '../layout/parseNumber.ts';
 import type {Word} from '../layout/types.ts';
 import type {Item, Table} from './types.ts';
-import {findSimilarUnit, isMassOrVolume, parseUnit} from './units.ts';
+import {findAdjacentUnit, findSimilarUnit, isMassOrVolume, parseUnit} from './units.ts';
 
 /** In text heights. */
 const MAX_SIZE_GAP = 1.5;
@@ -54,6 +54,11 @@ function belongsToOtherNumber({table, amounts}: Item, word: Word, previousWord: 
   return !isQuantity && !(role === 'quantity' && !amounts.operands.quantity);
 }
 
+function printsUnits({rows, unitColumns, quantityColumn}: Table): boolean {
+  const quantities = rows.flatMap(({operands}) => operands.filter(({column}) => column === quantityColumn));
+  return unitColumns.length > 0 || quantities.some(quantity => findAdjacentUnit(quantity) !== null);
+}
+
 /** The unit in a word that repeats the billed quantity: `3kg`, or `31` where OCR joined `3 l`. */
 function readJoinedUnit({table, amounts}: Item, word: Word): Unit | null {
   const number = parseNumber(word.text);
@@ -61,7 +66,10 @@ function readJoinedUnit({table, amounts}: Item, word: Word): Unit | null {
     return parseUnit(number.suffix);
   const isJoinedLitre =
     word.text.endsWith('1') && parseNumber(word.text.slice(0, -1))?.readings[0].value === amounts.quantity;
-  return table.numberFormat.isOcr && isJoinedLitre && number?.readings[0].value !== amounts.quantity
+  return table.numberFormat.isOcr &&
+    printsUnits(table) &&
+    isJoinedLitre &&
+    number?.readings[0].value !== amounts.quantity
     ? 'l'
     : null;
 }

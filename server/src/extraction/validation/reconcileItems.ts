@@ -93,6 +93,11 @@ function listLaterItems(items: Item[]): Item[] {
   return items.filter(item => item.tableRow.isAfterEnd && hasName(item) && isContiguous(item));
 }
 
+const negateItem = (item: Item): Item => ({
+  ...item,
+  amounts: {...item.amounts, lineTotal: -item.amounts.lineTotal},
+});
+
 /** Variations of `likelyItems` to test against the printed sums, the most plausible first. */
 function listAlternatives(items: Item[], likelyItems: Item[]): Item[][] {
   const removableItems = likelyItems.filter(item => !hasPriceAndTotal(item));
@@ -110,6 +115,10 @@ function listAlternatives(items: Item[], likelyItems: Item[]): Item[][] {
     ...removableItems.map((_, index) => remove(removableItems.slice(-index - 1))),
     ...removableItems.map((_, index) => remove(removableItems.slice(0, index + 1))),
     ...removableItems.map(item => remove([item])),
+    // OCR loses a minus sign easily, and some invoices print a return without one.
+    ...likelyItems
+      .slice(1)
+      .map(item => likelyItems.map(other => (other === item ? negateItem(item) : other))),
   ].filter(selection => selection.length > 0);
 }
 
