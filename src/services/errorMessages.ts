@@ -9,6 +9,7 @@ const ERROR_MESSAGES: Record<ErrorCode | ClientErrorCode, string> = {
   network_error: 'Pricelark can’t be reached. Check your connection and try again.',
   unexpected_response: SERVER_FAULT_MESSAGE,
   client_error: 'Something went wrong on this phone. Try again.',
+  unsupported_operation: 'This version of Pricelark can’t send this change. Update the app and try again.',
   storage_failed: 'This couldn’t be saved on your phone. Free up some space and try again.',
   download_failed: 'The file couldn’t be downloaded. Check your connection and try again.',
   page_file_missing: 'A page of this scan is no longer on your phone. Scan the invoice again.',

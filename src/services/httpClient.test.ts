@@ -3,7 +3,8 @@ import {createStubDevice} from '../../dev/device/createStubDevice';
 import {createAccount, createTokens} from '../../jest/fixtures';
 import {StubProblem, StubServer} from '../../jest/StubServer';
 import {Session, TOKENS_KEY} from '../features/auth/Session';
-import {createRequestSender} from './httpClient';
+import {isTransientError} from './apiError';
+import {createRequestSender, UPLOAD_IDLE_TIMEOUT_MS} from './httpClient';
 
 const UNAUTHENTICATED = new StubProblem(401, 'unauthenticated');
 
@@ -15,7 +16,7 @@ async function createTestContext({expiresInSeconds = 900} = {}) {
   const session = new Session(keychain, axios.create({adapter: server.adapter}));
   await session.signIn(tokens);
   const sendRequest = createRequestSender(session, userId);
-  return {keychain, server, session, tokens, fetchAccount: () => sendRequest({url: '/me'})};
+  return {keychain, server, session, tokens, sendRequest, fetchAccount: () => sendRequest({url: '/me'})};
 }
 
 it('refreshes once for concurrent requests with an expired token', async () => {
@@ -88,4 +89,54 @@ it('stores no tokens from a refresh that ends after sign-out', async () => {
   await fetchAccount();
 
   expect(await keychain.getSecret(TOKENS_KEY)).toBeNull();
+});
+
+it('retries later when the keychain cannot store refreshed tokens', async () => {
+  const {keychain, fetchAccount} = await createTestContext({expiresInSeconds: -1});
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(keychain, 'setSecret').mockRejectedValue(new Error('errSecInteractionNotAllowed'));
+
+  const {error} = await fetchAccount();
+
+  expect(isTransientError(error)).toBe(true);
+});
+
+it('retries later when a proxy answers 200 with an HTML page', async () => {
+  const {session, fetchAccount} = await createTestContext();
+  session.publicClient.defaults.adapter = async () => ({
+    status: 200,
+    headers: {},
+    data: '<h1>Maintenance</h1>',
+  });
+
+  const {error} = await fetchAccount();
+
+  expect(isTransientError(error)).toBe(true);
+});
+
+describe('an upload', () => {
+  async function sendUploadWithProgress(intervalMs: number) {
+    const {session, sendRequest} = await createTestContext();
+    session.publicClient.defaults.adapter = async ({onUploadProgress}) => {
+      for (let index = 0; index < 10; index++) {
+        await jest.advanceTimersByTimeAsync(intervalMs);
+        onUploadProgress({});
+      }
+      return {status: 201, headers: {}, data: '{}'};
+    };
+    return sendRequest({url: '/invoices', method: 'POST', body: new FormData()});
+  }
+
+  beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick']}));
+  afterEach(() => jest.useRealTimers());
+
+  it('continues for as long as it makes progress', async () => {
+    expect(await sendUploadWithProgress(UPLOAD_IDLE_TIMEOUT_MS - 1)).toEqual({data: {}});
+  });
+
+  it('fails after the idle timeout', async () => {
+    expect(await sendUploadWithProgress(UPLOAD_IDLE_TIMEOUT_MS)).toMatchObject({
+      error: {code: 'network_error'},
+    });
+  });
 });

@@ -26,7 +26,7 @@ export interface QueryState {
   isLoading: boolean;
   isFetching: boolean;
   refresh(): Promise<void>;
-  /** The business's writes that the data does not include yet, oldest first. See sync/overlays.ts. */
+  /** The business's writes that the data does not include yet, oldest first. See sync/overlays/. */
   writes: Write[];
 }
 

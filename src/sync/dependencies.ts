@@ -42,12 +42,15 @@ export function findNextWrite(writes: StoredWrite[]): StoredWrite | undefined {
 /** The rejected write that `write` repeats: the same operation and record, and at least the same fields. */
 export function findSupersededWrite(
   writes: StoredWrite[],
-  write: Pick<StoredWrite, 'operation' | 'args'>,
+  write: Pick<StoredWrite, 'businessId' | 'operation' | 'args'>,
 ): StoredWrite | undefined {
   const recordId = getRecordId(write);
+  // Two bulk writes, such as assignCategory, can have the same fields and concern different records.
+  if (recordId === undefined && write.operation !== 'updateBusiness') return undefined;
   return writes.find(
     other =>
       other.rejection !== undefined &&
+      other.businessId === write.businessId &&
       other.operation === write.operation &&
       getRecordId(other) === recordId &&
       (isCreate(other) ||

@@ -5,9 +5,6 @@ import {buildRequest, isOperation} from '../services/operations';
 import {logError} from '../utils/logError';
 import type {StoredWrite} from './writeTypes';
 
-/** Five compressed pages take this long at about 20 kB/s. */
-const UPLOAD_TIMEOUT_MS = 180_000;
-
 export type SendWrite = (write: StoredWrite) => Promise<ApiResult>;
 
 async function buildUploadForm(fileStore: FileStore, id: string, pages: StoredFile[]): Promise<FormData> {
@@ -33,7 +30,7 @@ export function createWriteSender(sendRequest: SendRequest, fileStore: FileStore
       );
     }
     if (args.pages === undefined || args.body?.id === undefined)
-      return {error: createClientError('client_error')};
+      return {error: createClientError('unsupported_operation')};
 
     let body: FormData;
     try {
@@ -42,6 +39,6 @@ export function createWriteSender(sendRequest: SendRequest, fileStore: FileStore
       logError(`Reading the pages of invoice ${args.body.id} failed`, error);
       return {error: createClientError('page_file_missing')};
     }
-    return sendRequest({url: '/invoices', method: 'POST', body, headers, timeoutMs: UPLOAD_TIMEOUT_MS});
+    return sendRequest({url: '/invoices', method: 'POST', body, headers});
   };
 }
