@@ -5,11 +5,13 @@ import type {Device} from '../device/Device';
 import {revokeBusinessAccess, watchMemberships} from '../features/auth/membership';
 import type {Session} from '../features/auth/Session';
 import {createRequestSender, type SendRequest} from '../services/httpClient';
+import {buildRequest} from '../services/operations';
 import {createAppStore, type AppStore} from '../store/createAppStore';
 import {createWriteQueue} from '../sync/createWriteQueue';
 import {createWriteSender} from '../sync/sendWrite';
 import {cacheInvalidated, connectivityChanged, queueChanged} from '../sync/syncSlice';
 import type {WriteQueue} from '../sync/WriteQueue';
+import {ConnectivityMonitor} from './ConnectivityMonitor';
 
 /** The user id while nobody is signed in. Requests made with it are cancelled. */
 const ANONYMOUS_USER_ID = 'anonymous';
@@ -38,9 +40,16 @@ export async function startRuntime(device: Device, config: AppConfig, session: S
   const isSignedIn = sessionState.status === 'signedIn';
   const userId = isSignedIn ? sessionState.userId : ANONYMOUS_USER_ID;
 
+  const connectivityMonitor = new ConnectivityMonitor({
+    onChange(isConnected) {
+      store.dispatch(connectivityChanged(isConnected));
+      writeQueue.setOnline(isConnected);
+    },
+    sendProbe: () => sendRequest(buildRequest('getAccount', undefined)),
+  });
   const sendAsUser = createRequestSender(session, userId);
   const sendRequest: SendRequest = async request => {
-    const result = await sendAsUser(request);
+    const result = await connectivityMonitor.observeRequest(() => sendAsUser(request));
     const businessId = request.headers?.businessId;
     if (result.error?.code === 'business_not_found' && businessId)
       store.dispatch(revokeBusinessAccess(businessId));
@@ -59,10 +68,9 @@ export async function startRuntime(device: Device, config: AppConfig, session: S
   const [persistor] = await Promise.all([rehydrateStore(store), writeQueue.load()]);
 
   const unsubscribeFromMemberships = watchMemberships(store, device);
-  const unsubscribeFromConnectivity = device.connectivity.subscribe(isConnected => {
-    store.dispatch(connectivityChanged(isConnected));
-    writeQueue.setOnline(isConnected);
-  });
+  const unsubscribeFromConnectivity = device.connectivity.subscribe(isConnected =>
+    connectivityMonitor.recordReport(isConnected),
+  );
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'background') persistor.flush();
     if (appState !== 'active') return;
@@ -73,6 +81,7 @@ export async function startRuntime(device: Device, config: AppConfig, session: S
   async function stop(): Promise<void> {
     appStateSubscription.remove();
     unsubscribeFromConnectivity();
+    connectivityMonitor.stop();
     unsubscribeFromMemberships();
     unsubscribeFromQueue();
     persistor.pause();

@@ -38,7 +38,11 @@ export function useRuntimeLifecycle(device: Device, config: AppConfig): RuntimeS
     }
 
     runInOrder(async () => {
-      await session.restore();
+      await session.restore().catch(error => {
+        // A locked keychain recovers, but a lost Keystore key does not, so a retry continues to the sign-in.
+        if (restartCount === 0) throw error;
+        logError('Reading the tokens from the keychain failed', error);
+      });
       session.subscribe(() => runInOrder(replaceRuntime));
       await replaceRuntime();
     });

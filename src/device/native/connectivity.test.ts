@@ -1,7 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import {createConnectivity} from './connectivity';
 
-jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn(), addEventListener: jest.fn()}));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+  refresh: jest.fn(),
+}));
 
 it.each([
   [true, true],
@@ -14,4 +19,13 @@ it.each([
   createConnectivity().subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+it('reads the state again when the app returns to the foreground', () => {
+  createConnectivity();
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  handleAppStateChange('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -7,7 +7,7 @@ import {DatePicker} from './DatePicker';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
 import {imageCompressor} from './imageCompressor';
-import {keychain} from './keychain';
+import {createKeychain} from './keychain';
 import {links} from './links';
 import {getLocaleSettings} from './locale';
 import {createNotifications} from './notifications';
@@ -17,6 +17,8 @@ import {shareSheet} from './shareSheet';
 /** Call once, before the first render: it registers the notification event handlers. */
 export function createNativeDevice(): Device {
   const storage = createAsyncStorage('pricelark');
+  // Read once: every component that formats a value asks, and each read is four synchronous native calls.
+  const localeSettings = getLocaleSettings();
   return {
     camera,
     filePicker,
@@ -28,9 +30,9 @@ export function createNativeDevice(): Device {
     notifications: createNotifications(storage),
     connectivity: createConnectivity(),
     DatePicker,
-    keychain,
+    keychain: createKeychain(storage),
     storage,
     links,
-    getLocaleSettings,
+    getLocaleSettings: () => localeSettings,
   };
 }

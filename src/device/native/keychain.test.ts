@@ -1,5 +1,6 @@
 import {setGenericPassword} from 'react-native-keychain';
-import {keychain} from './keychain';
+import {createStubDevice} from '../../../dev/device/createStubDevice';
+import {createKeychain} from './keychain';
 
 jest.mock('react-native-keychain', () => {
   const credentialsByService = new Map();
@@ -13,6 +14,8 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async ({service}) => credentialsByService.delete(service),
   };
 });
+
+const keychain = createKeychain(createStubDevice().storage);
 
 it('stores each key separately', async () => {
   await keychain.setSecret('first', 'one');
@@ -33,4 +36,12 @@ it('rejects when the keychain does not store the value', async () => {
   setGenericPassword.mockResolvedValueOnce(false);
 
   await expect(keychain.setSecret('tokens', 'secret')).rejects.toThrow('did not store');
+});
+
+it('ignores a secret of an earlier installation', async () => {
+  await keychain.setSecret('tokens', 'secret');
+
+  const reinstalledKeychain = createKeychain(createStubDevice().storage);
+
+  expect(await reinstalledKeychain.getSecret('tokens')).toBeNull();
 });
