@@ -1,5 +1,4 @@
 import {useEffect, useRef} from 'react';
-import {getLocalDate} from '../domain';
 import {useBusiness} from '../features/auth/useBusiness';
 import {DEFAULT_REPORT_PERIOD, getDateRange} from '../features/periods/period';
 import {
@@ -9,6 +8,7 @@ import {
   type CachedQuery,
 } from '../services/cachedQueries';
 import {useAppSelector, useAppStore} from '../store/hooks';
+import {getToday} from '../utils/getToday';
 
 /** After the first run, a burst of writes causes one prefetch, and the visible screen fetches first. */
 const REPEAT_DELAY_MS = 3000;
@@ -46,7 +46,7 @@ export function usePrefetch(): void {
 
     async function prefetchQueries(): Promise<void> {
       hasRun.current = true;
-      for (const query of listPrefetchQueries(businessId, getLocalDate(new Date(), timeZone))) {
+      for (const query of listPrefetchQueries(businessId, getToday(timeZone))) {
         if (isCancelled) return;
         const isStale = (store.getState().sync.loadedRevisions[query.cacheKey] ?? 0) < revision;
         if (isStale) await store.dispatch(fetchQuery(query));

@@ -1,7 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState, type RefObject} from 'react';
 import {Keyboard} from 'react-native';
-import {getLocalDate} from '../../domain';
 import {useBusiness} from '../../features/auth/useBusiness';
 import {
   findDraftProblem,
@@ -11,6 +10,7 @@ import {
 } from '../../features/invoiceDrafts/draftErrors';
 import type {DraftLine, InvoiceDraft} from '../../features/invoiceDrafts/invoiceDraft';
 import type {ApiError} from '../../services/apiError';
+import {getToday} from '../../utils/getToday';
 
 /** Where in the list's viewport the invalid line comes to rest: 0 is the top. */
 const SCROLL_VIEW_POSITION = 0.4;
@@ -31,7 +31,7 @@ export function useReviewValidation(
   serverError: ApiError | undefined,
 ): ReviewValidation {
   const {timeZone} = useBusiness();
-  const [today, setToday] = useState(() => getLocalDate(new Date(), timeZone));
+  const [today, setToday] = useState(() => getToday(timeZone));
   const [scrollTarget, setScrollTarget] = useState<DraftProblem>();
   const listRef = useRef<FlashListRef<DraftLine>>(null);
 
@@ -56,7 +56,7 @@ export function useReviewValidation(
   function validate(): DraftProblem | undefined {
     Keyboard.dismiss();
     // The screen can stay open past midnight.
-    const currentDate = getLocalDate(new Date(), timeZone);
+    const currentDate = getToday(timeZone);
     const problem = findDraftProblem(draft, currentDate);
     setToday(currentDate);
     setScrollTarget(problem);
