@@ -1,13 +1,15 @@
 import type {ReactElement} from 'react';
 import {Pressable, useWindowDimensions, View} from 'react-native';
+import {CardSegment} from '../../../components/CardSegment';
 import {QuantityStepper} from '../../../components/form/QuantityStepper';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {getQuantityStep} from '../../../features/orderDrafts/draftLines';
 import type {OrderDraftLine} from '../../../features/orderDrafts/orderDraft';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
+import {preventLineBreaks} from '../../../utils/text';
 import type {ProductEntry} from '../builderEntries';
-import {CardSegment} from './CardSegment';
 
 /** At the default text size. A longer name gets the row's whole width, above the stepper. */
 const MAX_INLINE_NAME_LENGTH = 24;
@@ -25,8 +27,9 @@ export function BuilderRow({entry, onChange, onUnitPress}: BuilderRowProps): Rea
   const {formatPricePerUnit, formatNumber} = useFormatters();
   const priceText =
     lastKnownPrice === null ? `No price per ${unit}` : formatPricePerUnit(lastKnownPrice, unit);
-  const detail =
-    medianQuantity === null ? priceText : `${priceText} · usually\u00A0${formatNumber(medianQuantity)}`;
+  const {isNarrow} = useLayoutSize();
+  const usualText = medianQuantity && preventLineBreaks(`usually ${formatNumber(medianQuantity)}`);
+  const detail = [priceText, usualText].filter(Boolean).join(isNarrow && isOrdered ? '\n' : ' · ');
   const isNameInline = productName.length * useWindowDimensions().fontScale <= MAX_INLINE_NAME_LENGTH;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {HeaderAction} from '../../../components/AppHeader';
 import {Button} from '../../../components/Button';
+import {CardSegment} from '../../../components/CardSegment';
 import {DataList} from '../../../components/DataList';
 import {EmptyState} from '../../../components/EmptyState';
 import {ActionMenuSheet} from '../../../components/overlay/ActionMenuSheet';
@@ -16,7 +17,6 @@ import {RefreshErrorBanner} from '../../../services/RefreshErrorBanner';
 import type {QueryState} from '../../../services/useCachedQuery';
 import {useOrderActions} from '../useOrderActions';
 import {useSendOrder} from '../useSendOrder';
-import {CardSegment} from './CardSegment';
 import {LinkedInvoices} from './LinkedInvoices';
 import {OrderLineRow} from './OrderLineRow';
 import {OrderMessageSheet} from './OrderMessageSheet';

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Divider} from '../../../components/Card';
+import {Divider} from './Card';
 
 interface CardSegmentProps {
   isFirst: boolean;
