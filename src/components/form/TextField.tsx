@@ -1,5 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {useContext, useState, type ReactElement} from 'react';
 import {Platform, View, type TextInputProps} from 'react-native';
+import {FocusedFieldContext} from '../ScrollContent';
 import {Text} from '../Text';
 import {BaseInput} from './BaseInput';
 import {FieldFrame, getControlClassName, type FieldProps} from './FieldFrame';
@@ -11,7 +12,8 @@ const INPUT_KINDS = {
   reference: {autoCapitalize: 'characters', autoCorrect: false},
   email: {keyboardType: 'email-address', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false},
   phone: {keyboardType: 'phone-pad', autoComplete: 'tel'},
-  decimal: {keyboardType: 'decimal-pad', selectTextOnFocus: true},
+  // The decimal pad of iOS has no key that closes it. returnKeyType adds a toolbar with one.
+  decimal: {keyboardType: 'decimal-pad', returnKeyType: 'done', selectTextOnFocus: true},
   // The decimal pad of iOS has no minus key.
   signedDecimal: {
     keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
@@ -47,8 +49,18 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const {frameRef, inputRef} = useFieldFocus(ref);
   const [isFocused, setIsFocused] = useState(false);
+  const focusedFieldRef = useContext(FocusedFieldContext);
   const fieldProps = {label, error, warning, hint, isMessageHidden, disabled, className};
   const affixTone = warning ? 'muted-strong' : 'muted';
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    if (focusedFieldRef === null) return;
+    if (hasFocus) focusedFieldRef.current = frameRef.current;
+    // The blur can arrive after the next field's focus.
+    else if (focusedFieldRef.current === frameRef.current) focusedFieldRef.current = null;
+  }
+
   return (
     <FieldFrame frameRef={frameRef} {...fieldProps}>
       <View className={getControlClassName(fieldProps, isFocused)}>
@@ -65,11 +77,11 @@ export function TextField({
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 self-stretch py-3 ${prefix ? 'pl-1' : 'pl-3.5'} ${suffix ? 'pr-1' : 'pr-3.5'} ${inputProps.multiline ? 'max-h-60 min-h-24' : ''}`}
           onFocus={event => {
-            setIsFocused(true);
+            changeFocus(true);
             onFocus?.(event);
           }}
           onBlur={event => {
-            setIsFocused(false);
+            changeFocus(false);
             onBlur?.(event);
           }}
           {...INPUT_KINDS[kind]}

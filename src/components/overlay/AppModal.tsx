@@ -2,9 +2,10 @@ import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {Keyboard, Modal, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {Easing, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useIsScreenFocused} from '../../hooks/useIsScreenFocused';
 import {ThemeScope} from '../../theme/ThemeScope';
 import {ContentInsetContext} from '../ContentInsetContext';
-import {ScrollIntoViewContext} from '../ScrollContent';
+import {FocusedFieldContext, ScrollIntoViewContext} from '../ScrollContent';
 import {LayerIdContext, useOverlayState} from './OverlayContext';
 import {EXIT_DURATION_MS, useModalLayer} from './useModalLayer';
 
@@ -40,8 +41,14 @@ export function AppModal({
   children,
 }: AppModalProps): ReactElement | null {
   const {renderOverlays} = useOverlayState();
-  const {id, isPresented} = useModalLayer({visible, canHostDialog, onClosed});
-  const isOpen = visible && isPresented;
+  // A notification can open another screen. Android then dismisses the modal, whose layer would block all others.
+  const isScreenFocused = useIsScreenFocused();
+  const {id, isClosing, isPresented} = useModalLayer({
+    visible: visible && isScreenFocused,
+    canHostDialog,
+    onClosed,
+  });
+  const isOpen = isPresented && !isClosing;
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -70,9 +77,10 @@ export function AppModal({
         <ThemeScope>
           <LayerIdContext value={id}>
             <View
-              aria-hidden={!visible}
+              collapsable={false}
+              aria-hidden={isClosing}
               onAccessibilityEscape={onClose}
-              style={visible ? styles.open : styles.closing}>
+              style={isClosing ? styles.closing : styles.open}>
               <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
                 <Pressable
                   aria-hidden
@@ -85,7 +93,9 @@ export function AppModal({
               <Animated.View pointerEvents="box-none" style={[styles.open, contentStyle]}>
                 {/* The scrolling view that contains this modal's element does not contain its content. */}
                 <ContentInsetContext value={0}>
-                  <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
+                  <ScrollIntoViewContext value={null}>
+                    <FocusedFieldContext value={null}>{children}</FocusedFieldContext>
+                  </ScrollIntoViewContext>
                 </ContentInsetContext>
               </Animated.View>
             </View>

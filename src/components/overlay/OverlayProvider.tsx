@@ -50,7 +50,7 @@ export function OverlayProvider({children}: PropsWithChildren): ReactElement {
   function renderOverlays(layerId: string): ReactNode {
     return (
       <>
-        {dialog && layerId === getTopLayerId(layers, layer => layer.canHostDialog) && (
+        {dialog && layerId === getTopLayerId(layers, layer => layer.canHostDialog && !layer.isClosing) && (
           <ConfirmDialog {...dialog.options} visible={dialog.visible} onResult={handleDialogResult} />
         )}
         {toast && layerId === getTopLayerId(layers) && <Toast {...toast} onDismiss={() => setToast(null)} />}

@@ -4,7 +4,8 @@ export const ROOT_LAYER_ID = 'root';
 export interface ModalLayer {
   id: string;
   parentId: string;
-  /** False for the confirmation dialog itself, and for a modal that is closing. */
+  isClosing: boolean;
+  /** False for the confirmation dialog itself. */
   canHostDialog: boolean;
 }
 

@@ -1,3 +1,4 @@
+import {NavigationContext} from '@react-navigation/native';
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {useState, type ReactNode} from 'react';
 import {Modal} from 'react-native';
@@ -120,4 +121,36 @@ it('runs a menu action after the menu has been dismissed', async () => {
   await pressButton('Share');
 
   await waitFor(() => expect(modalCounts).toEqual([0]));
+});
+
+it('dismisses a nested sheet before its parent', () => {
+  renderComponent(
+    <OpenSheet title="Line">
+      <OpenSheet title="Unit" />
+    </OpenSheet>,
+  );
+  const modalCounts = new Set<number>();
+
+  fireEvent(screen.UNSAFE_getAllByType(Modal)[0], 'requestClose');
+  for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += 10) {
+    modalCounts.add(screen.UNSAFE_queryAllByType(Modal).length);
+    act(() => jest.advanceTimersByTime(10));
+  }
+
+  expect([...modalCounts]).toEqual([2, 1, 0]);
+});
+
+it('presents a sheet although a covered screen has one open', () => {
+  const coveredScreen = {isFocused: () => false, addListener: () => () => {}};
+
+  renderComponent(
+    <>
+      <NavigationContext value={coveredScreen}>
+        <OpenSheet title="Covered" />
+      </NavigationContext>
+      <OpenSheet title="Current" />
+    </>,
+  );
+
+  expect(screen.getByRole('heading', {name: 'Current'})).toBeOnTheScreen();
 });

@@ -12,14 +12,21 @@ interface ModalLayerOptions {
   onClosed?(): void;
 }
 
-/** Keeps a modal in the stack from the moment that it opens until it has been dismissed. */
-export function useModalLayer({visible, canHostDialog, onClosed}: ModalLayerOptions): {
+/**
+ * Keeps a modal in the stack from the moment that it opens until it has been dismissed. Its children
+ * close with it and are dismissed first: iOS applies a dismissal to the presented child, if there is
+ * one, and the parent would stay on screen and block every touch.
+ */
+export function useModalLayer({visible: isRequested, canHostDialog, onClosed}: ModalLayerOptions): {
   id: string;
+  isClosing: boolean;
   isPresented: boolean;
 } {
   const id = useId();
   const parentId = useContext(LayerIdContext);
   const {layers, setLayers} = useOverlayState();
+  const visible = isRequested && !layers.some(layer => layer.id === parentId && layer.isClosing);
+  const hasChild = findPresentedChild(layers, id) !== undefined;
   const [phase, setPhase] = useState<'closed' | 'mounted' | 'dismissing'>('closed');
   if (visible && phase !== 'mounted') setPhase('mounted');
   const isInStack = phase !== 'closed';
@@ -27,7 +34,7 @@ export function useModalLayer({visible, canHostDialog, onClosed}: ModalLayerOpti
 
   useLayoutEffect(() => {
     if (isInStack)
-      setLayers(current => upsertLayer(current, {id, parentId, canHostDialog: canHostDialog && visible}));
+      setLayers(current => upsertLayer(current, {id, parentId, canHostDialog, isClosing: !visible}));
   }, [isInStack, id, parentId, canHostDialog, visible, setLayers]);
 
   useLayoutEffect(() => {
@@ -36,7 +43,7 @@ export function useModalLayer({visible, canHostDialog, onClosed}: ModalLayerOpti
   }, [isInStack, id, setLayers]);
 
   useEffect(() => {
-    if (visible || phase === 'closed') return undefined;
+    if (visible || hasChild || phase === 'closed') return undefined;
     const timerId =
       phase === 'mounted'
         ? setTimeout(() => setPhase('dismissing'), EXIT_DURATION_MS)
@@ -45,7 +52,11 @@ export function useModalLayer({visible, canHostDialog, onClosed}: ModalLayerOpti
             notifyClosed();
           }, NATIVE_DISMISS_DURATION_MS);
     return () => clearTimeout(timerId);
-  }, [visible, phase]);
+  }, [visible, hasChild, phase]);
 
-  return {id, isPresented: phase === 'mounted' && findPresentedChild(layers, parentId)?.id === id};
+  return {
+    id,
+    isClosing: !visible,
+    isPresented: phase === 'mounted' && findPresentedChild(layers, parentId)?.id === id,
+  };
 }

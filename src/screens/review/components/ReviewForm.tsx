@@ -28,6 +28,7 @@ import {DuplicateBanner, ExtractionBanner, SubmissionBanner} from './ReviewBanne
 import {ReviewHeader} from './ReviewHeader';
 import {ReviewOrderCard} from './ReviewOrderCard';
 import {ConflictSheet} from './ReviewSheets';
+import {ScrollableListHeader} from './ScrollableListHeader';
 import {TotalsFooter} from './TotalsFooter';
 
 function isHeaderUncertain({header, baseStatus}: InvoiceDraft): boolean {
@@ -48,7 +49,10 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
   const {alertThresholdPct} = useBusiness();
   const isKeyboardVisible = useIsKeyboardVisible();
   const submission = useReviewSubmission(review);
-  const {listRef, today, headerErrors, problem, validate} = useReviewValidation(draft, submission.error);
+  const {listRef, today, headerErrors, problem, scrollTarget, validate} = useReviewValidation(
+    draft,
+    submission.error,
+  );
   useDraftPreview(draft, editDraft, isEdited && !submission.isSubmitting);
 
   const [isHeaderExpanded, setIsHeaderExpanded] = useState(
@@ -81,7 +85,7 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
   };
   return (
     // An edit made while the save is in flight would be lost.
-    <View className="flex-1" pointerEvents={submission.isSubmitting ? 'none' : 'auto'}>
+    <View collapsable={false} className="flex-1" pointerEvents={submission.isSubmitting ? 'none' : 'auto'}>
       <Screen
         header={
           <ReviewHeader
@@ -110,13 +114,14 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
             />
           )}
           header={
-            <>
+            <ScrollableListHeader listRef={listRef}>
               <SubmissionBanner review={review} submission={submission} />
               <ExtractionBanner review={review} />
               <DuplicateBanner duplicate={draft.duplicate} />
               <HeaderCard
                 header={header}
                 errors={headerErrors}
+                scrollTarget={scrollTarget}
                 today={today}
                 expectedTotal={totalCheck.expectedTotal}
                 isExpanded={isHeaderExpanded}
@@ -138,7 +143,7 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
                   onAddLine={lineEditor.addLine}
                 />
               )}
-            </>
+            </ScrollableListHeader>
           }
           emptyState={
             <NoLinesState
