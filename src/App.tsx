@@ -8,6 +8,7 @@ import type {AppConfig} from './config';
 import type {Device} from './device/Device';
 import {DeviceContext} from './device/DeviceContext';
 import {ErrorBoundary} from './navigation/ErrorBoundary';
+import {RenderFailureScreen} from './navigation/RenderFailureScreen';
 import {RootNavigator} from './navigation/RootNavigator';
 import {RuntimeContext} from './runtime/RuntimeContext';
 import {useRuntimeLifecycle} from './runtime/useRuntimeLifecycle';
@@ -22,7 +23,7 @@ export interface AppProps {
 }
 
 function renderFailureScreen(retry: () => void): ReactElement {
-  return <FailureScreen onRetry={retry} />;
+  return <RenderFailureScreen onRetry={retry} />;
 }
 
 function ThemedScreens(): ReactElement {
@@ -43,7 +44,7 @@ function RuntimeGate({device, config}: AppProps): ReactElement {
   if (lifecycle.status !== 'running') {
     return (
       <ThemeProvider preference="system">
-        {lifecycle.status === 'failed' ? renderFailureScreen(lifecycle.restart) : <SplashScreen />}
+        {lifecycle.status === 'failed' ? <FailureScreen onRetry={lifecycle.restart} /> : <SplashScreen />}
       </ThemeProvider>
     );
   }

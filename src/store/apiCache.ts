@@ -9,7 +9,7 @@ import {estimateUtf8Bytes, MAX_VALUE_BYTES} from './RecordStorage';
 /** Increase when a reply changes in a way that screens cannot read from an older entry. */
 export const API_CACHE_VERSION = 1;
 export const MAX_CACHE_BYTES = 4_000_000;
-export const MAX_CACHE_ENTRY_COUNT = 300;
+const MAX_CACHE_ENTRY_COUNT = 300;
 /** Leaves room for the record's envelope. */
 const MAX_ENTRY_BYTES = MAX_VALUE_BYTES - 1000;
 /** Evicted last: the app cannot start, or fill a picker, without them. */
@@ -107,6 +107,16 @@ export function createApiCacheCodec(): SliceCodec<ApiState, StoredEntry> {
 /** Removes the cached data and the drafts of every business that is not listed. */
 export const businessesRetained = createAction<string[]>('apiCache/businessesRetained');
 
+/** Removes the cached data of every business, and keeps the account and the drafts. */
+export const businessDataEvicted = createAction('apiCache/businessDataEvicted');
+
+function listKeysOfOtherBusinesses({queries}: ApiState, businessIds: string[]): string[] {
+  return Object.keys(queries).filter(key => {
+    const businessId = (queries[key]?.originalArgs as {businessId?: string} | undefined)?.businessId;
+    return businessId !== undefined && !businessIds.includes(businessId);
+  });
+}
+
 function omitEntries(state: ApiState, keys: string[]): ApiState {
   if (keys.length === 0) return state;
   const queries = {...state.queries};
@@ -117,13 +127,9 @@ function omitEntries(state: ApiState, keys: string[]): ApiState {
 /** RTK Query's reducer with eviction, by business and by least recent use. */
 export const apiCacheReducer: Reducer<ApiState> = (previousState, action) => {
   const state = api.reducer(previousState, action);
-  if (businessesRetained.match(action)) {
-    const keys = Object.keys(state.queries).filter(key => {
-      const businessId = (state.queries[key]?.originalArgs as {businessId?: string} | undefined)?.businessId;
-      return businessId !== undefined && !action.payload.includes(businessId);
-    });
-    return omitEntries(state, keys);
-  }
+  if (businessesRetained.match(action))
+    return omitEntries(state, listKeysOfOtherBusinesses(state, action.payload));
+  if (businessDataEvicted.match(action)) return omitEntries(state, listKeysOfOtherBusinesses(state, []));
   if (state.queries === previousState?.queries) return state;
   if (Object.keys(state.queries).length <= MAX_CACHE_ENTRY_COUNT) return state;
   const evictedEntries = sortByRetention(state.queries).slice(MAX_CACHE_ENTRY_COUNT);
