@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import type {Notifications} from '../../device/Device';
 import {useDevice} from '../../device/DeviceContext';
+import {useRuntime} from '../../runtime/RuntimeContext';
 import {useApiQuery} from '../../services/useApiQuery';
 import {useAppSelector, useAppStore} from '../../store/hooks';
 import {logError} from '../../utils/logError';
@@ -16,6 +17,7 @@ async function ensurePermission(notifications: Notifications): Promise<boolean> 
 /** After each sync, shows a notification for each invoice with new alerts, in any of the user's businesses. */
 export function useAlertNotifications(): void {
   const store = useAppStore();
+  const {session} = useRuntime();
   const device = useDevice();
   const businesses = useAccount().data?.businesses ?? [];
   const revision = useAppSelector(state => state.sync.revision);
@@ -30,6 +32,8 @@ export function useAlertNotifications(): void {
       const alerts = await store.dispatch(fetchNewAlerts(id));
       if (alerts.length === 0 || !store.getState().preferences.areNotificationsEnabled) continue;
       if (!(await ensurePermission(device.notifications))) continue;
+      // Signing out has already cancelled the notifications, and the next user must not see this one.
+      if (session.getState().status !== 'signedIn') return;
       const businessName = businesses.length > 1 ? name : undefined;
       for (const notification of composeNotifications(alerts, {languageTag, businessName})) {
         await device.notifications.showNotification(notification);

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {useIsMountedRef} from '../../hooks/useIsMountedRef';
 import type {ApiError} from '../../services/apiError';
 import {useWrite} from '../../sync/useWrite';
 import {useDraftStore} from '../drafts/useDrafts';
@@ -39,6 +40,7 @@ export interface OrderDraftEditor {
 export function useOrderDraft({baseDraft, isUnsaved, rejectedWrite}: DraftSource): OrderDraftEditor {
   const navigation = useNavigation();
   const submitWrite = useWrite();
+  const isMounted = useIsMountedRef();
   const draftStore = useDraftStore(ORDER_DRAFT_TYPE);
   const [detachedDraft, setDetachedDraft] = useState(isUnsaved ? baseDraft : undefined);
   const [error, setError] = useState(rejectedWrite?.error);
@@ -88,7 +90,7 @@ export function useOrderDraft({baseDraft, isUnsaved, rejectedWrite}: DraftSource
     });
     if (result.status === 'rejected') {
       // A write that has lost its screen stays in the queue, with its content.
-      if (navigation.isFocused() || result.error.code === 'storage_failed') editDraft(current => current);
+      if (isMounted.current || result.error.code === 'storage_failed') editDraft(current => current);
       setError(result.error);
       return null;
     }

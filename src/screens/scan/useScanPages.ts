@@ -4,12 +4,13 @@ import type {CameraHandle, TemporaryFile} from '../../device/Device';
 import {useDevice} from '../../device/DeviceContext';
 import {MAX_PAGE_COUNT} from '../../domain';
 import type {InvoiceUpload} from '../../features/invoiceDrafts/useInvoiceWrites';
-import {createStoredSource, type LocalPageSource} from '../../features/invoicePages/pageSources';
+import {createStoredSource, type PageSource} from '../../features/invoicePages/pageSources';
 import {createClientError} from '../../services/apiError';
 import {getErrorMessage} from '../../services/errorMessages';
 import {useWrite} from '../../sync/useWrite';
 import {logError} from '../../utils/logError';
 import {PAGE_LIMIT_PROBLEM, preparePickedFiles, type ScanProblem} from './preparePickedFiles';
+import {useScanFiles} from './useScanFiles';
 
 type ScanTask = 'capturing' | 'picking' | 'saving';
 
@@ -20,26 +21,27 @@ const TASK_FAILURE_MESSAGES: Record<ScanTask, string> = {
 };
 
 export interface ScanPages {
-  pages: LocalPageSource[];
+  pages: PageSource[];
+  /** The pages that leaving would discard. */
+  unsentPageCount: number;
+  isRestored: boolean;
   problem: ScanProblem | null;
   task: ScanTask | null;
   takePhoto(camera: RefObject<CameraHandle | null>): Promise<void>;
-  /** Resolves with the added pages, none after a cancellation, or with undefined when there was a problem. */
-  pickFiles(): Promise<LocalPageSource[] | undefined>;
+  /** Resolves with the added files, none after a cancellation, or with undefined when there was a problem. */
+  pickFiles(): Promise<TemporaryFile[] | undefined>;
   removePage(key: string): void;
-  /** Stores the files and queues their upload. Resolves with the invoice's id, or undefined on failure. */
-  queueUpload(pages: LocalPageSource[]): Promise<string | undefined>;
-}
-
-function createTemporarySource(file: TemporaryFile): LocalPageSource {
-  return {origin: 'temporary', key: createUuid(), mimeType: file.mimeType, file};
+  discardPages(): void;
+  /** Resolves with the invoice's id, or undefined on failure. */
+  queueUpload(): Promise<string | undefined>;
 }
 
 /** The pages of one scan. It starts with those of `rejectedUpload`, which the new upload then replaces. */
 export function useScanPages(rejectedUpload: InvoiceUpload | undefined): ScanPages {
-  const {filePicker, imageCompressor, fileStore} = useDevice();
+  const {filePicker, imageCompressor} = useDevice();
   const submitWrite = useWrite();
-  const [pages, setPages] = useState(() => rejectedUpload?.args.pages.map(createStoredSource) ?? []);
+  const scanFiles = useScanFiles(rejectedUpload);
+  const pages = scanFiles.files.map(createStoredSource);
   const [problem, setProblem] = useState<ScanProblem | null>(() =>
     rejectedUpload?.rejection ? {message: getErrorMessage(rejectedUpload.rejection.error)} : null,
   );
@@ -67,20 +69,28 @@ export function useScanPages(rejectedUpload: InvoiceUpload | undefined): ScanPag
     }
   }
 
-  function addPages(files: TemporaryFile[]): LocalPageSource[] {
-    const addedPages = files.map(createTemporarySource);
-    setPages(current => [...current, ...addedPages]);
-    return addedPages;
+  /** Resolves with false when a file could not be stored. */
+  async function storeFiles(files: TemporaryFile[]): Promise<boolean> {
+    try {
+      for (const file of files) await scanFiles.addFile(file);
+      return true;
+    } catch (error) {
+      logError('Storing a page failed', error);
+      setProblem({message: TASK_FAILURE_MESSAGES.saving});
+      return false;
+    }
   }
 
   return {
     pages,
+    unsentPageCount: scanFiles.draftFileCount,
+    isRestored: scanFiles.isRestored,
     problem,
     task,
 
     takePhoto: camera =>
       runTask('capturing', async () => {
-        if (camera.current) addPages([await camera.current.takePhoto()]);
+        if (camera.current) await storeFiles([await camera.current.takePhoto()]);
       }),
 
     pickFiles: () =>
@@ -90,27 +100,30 @@ export function useScanPages(rejectedUpload: InvoiceUpload | undefined): ScanPag
           MAX_PAGE_COUNT - pages.length,
           imageCompressor,
         );
-        const addedPages = addPages(result.files);
+        if (!(await storeFiles(result.files))) return undefined;
         setProblem(result.problem);
-        return result.problem === null ? addedPages : undefined;
+        return result.problem === null ? result.files : undefined;
       }),
 
     removePage(key) {
-      setPages(current => current.filter(page => page.key !== key));
+      if (task === 'saving') return;
+      scanFiles.removeFile(key);
       setProblem(null);
     },
 
-    queueUpload: sources =>
+    discardPages: scanFiles.discardDraft,
+
+    queueUpload: () =>
       runTask('saving', async () => {
         const id = rejectedUpload?.args.body.id ?? createUuid();
-        const files = await Promise.all(
-          sources.map(page => (page.origin === 'stored' ? page.file : fileStore.storeFile(page.file))),
-        );
         const options = {timeoutMs: 0, replacedWriteId: rejectedUpload?.id};
-        const result = await submitWrite('uploadInvoice', {body: {id}, pages: files}, options);
-        if (result.status !== 'rejected') return id;
-        setProblem({message: getErrorMessage(result.error)});
-        return undefined;
+        const result = await submitWrite('uploadInvoice', {body: {id}, pages: scanFiles.getFiles()}, options);
+        if (result.status === 'rejected') {
+          setProblem({message: getErrorMessage(result.error)});
+          return undefined;
+        }
+        scanFiles.releaseDraft();
+        return id;
       }),
   };
 }
