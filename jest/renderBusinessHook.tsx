@@ -18,7 +18,7 @@ export async function renderBusinessHook<Result, Props>(
 ) {
   const session = new Session(device.keychain, axios.create({adapter: server.adapter}));
   await session.signIn(createTokens(server.account.user.id));
-  const runtime = await startRuntime(device, {apiUrl: ''}, session);
+  const runtime = await startRuntime(device, session);
 
   function Providers({children}: PropsWithChildren) {
     return (

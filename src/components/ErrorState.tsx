@@ -6,7 +6,6 @@ interface ErrorStateProps {
   onRetry(): void;
   title?: string;
   isOffline?: boolean;
-  isRetrying?: boolean;
   isCompact?: boolean;
 }
 
@@ -15,7 +14,6 @@ export function ErrorState({
   onRetry,
   isOffline = false,
   title = isOffline ? 'You’re offline' : 'That didn’t load',
-  isRetrying,
   isCompact,
 }: ErrorStateProps): ReactElement {
   return (
@@ -29,7 +27,6 @@ export function ErrorState({
         icon: 'refresh',
         variant: 'secondary',
         onPress: onRetry,
-        isLoading: isRetrying,
       }}
     />
   );

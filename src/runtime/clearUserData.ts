@@ -1,4 +1,5 @@
 import type {Device} from '../device/Device';
+import {getScanDraftFiles} from '../features/invoicePages/scanDraft';
 import {deleteKeysWithPrefix} from '../store/RecordStorage';
 import {getUserKeyPrefix} from '../store/storageKeys';
 import type {Runtime} from './startRuntime';
@@ -15,7 +16,8 @@ export async function clearCachedData(device: Device, userId: string): Promise<v
 
 export async function eraseUserData(device: Device, runtime: Runtime): Promise<void> {
   await runtime.stop();
-  const pages = runtime.writeQueue.getSnapshot().writes.flatMap(write => write.args.pages ?? []);
+  const queuedPages = runtime.writeQueue.getSnapshot().writes.flatMap(write => write.args.pages ?? []);
+  const pages = [...queuedPages, ...getScanDraftFiles(runtime.store.getState().drafts)];
   await Promise.all(pages.map(page => device.fileStore.deleteFile(page)));
   await deleteKeysWithPrefix(device.storage, getUserKeyPrefix(runtime.userId));
 }

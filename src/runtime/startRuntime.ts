@@ -1,6 +1,5 @@
 import {AppState} from 'react-native';
 import {persistStore, type Persistor} from 'redux-persist';
-import type {AppConfig} from '../config';
 import type {Device} from '../device/Device';
 import {revokeBusinessAccess, watchMemberships} from '../features/auth/membership';
 import type {Session} from '../features/auth/Session';
@@ -18,7 +17,6 @@ const ANONYMOUS_USER_ID = 'anonymous';
 
 /** Everything that belongs to one sign-in. A change of user stops it and starts another. */
 export interface Runtime {
-  config: AppConfig;
   session: Session;
   userId: string;
   isSignedIn: boolean;
@@ -35,7 +33,7 @@ function rehydrateStore(store: AppStore): Promise<Persistor> {
   });
 }
 
-export async function startRuntime(device: Device, config: AppConfig, session: Session): Promise<Runtime> {
+export async function startRuntime(device: Device, session: Session): Promise<Runtime> {
   const sessionState = session.getState();
   const isSignedIn = sessionState.status === 'signedIn';
   const userId = isSignedIn ? sessionState.userId : ANONYMOUS_USER_ID;
@@ -88,5 +86,5 @@ export async function startRuntime(device: Device, config: AppConfig, session: S
     await Promise.all([persistor.flush(), writeQueue.stop()]);
   }
 
-  return {config, session, userId, isSignedIn, store, writeQueue, sendRequest, stop};
+  return {session, userId, isSignedIn, store, writeQueue, sendRequest, stop};
 }

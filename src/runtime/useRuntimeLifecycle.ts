@@ -33,7 +33,7 @@ export function useRuntimeLifecycle(device: Device, config: AppConfig): RuntimeS
       setState({status: 'starting'});
       await runtime?.stop();
       if (runtime?.isSignedIn) await clearCachedData(device, runtime.userId);
-      runtime = await startRuntime(device, {apiUrl}, session);
+      runtime = await startRuntime(device, session);
       if (isMounted) setState({status: 'running', runtime});
     }
 

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback} from 'react';
 import {useBusiness} from '../features/auth/useBusiness';
 import {useIsMountedRef} from '../hooks/useIsMountedRef';
 import {useRuntime} from '../runtime/RuntimeContext';
@@ -67,21 +67,4 @@ export function useWrite(): SubmitWrite {
 /** The pending or rejected write with this id, for a form that corrects it. */
 export function useQueuedWrite(writeId: string | undefined): Write | undefined {
   return useAppSelector(state => selectQueuedWrites(state).find(write => write.id === writeId));
-}
-
-/** Calls `listener` for each write of any business that the server accepts while the component is mounted. */
-export function useWriteSyncedListener(listener: (write: Write) => void): void {
-  const {writeQueue} = useRuntime();
-  const latestListener = useRef(listener);
-  useEffect(() => {
-    latestListener.current = listener;
-  });
-  useEffect(
-    () =>
-      writeQueue.subscribe(({outcome}) => {
-        if (outcome === undefined || outcome.result.error !== undefined) return;
-        latestListener.current({...outcome.write, reply: outcome.result.data} as Write);
-      }),
-    [writeQueue],
-  );
 }

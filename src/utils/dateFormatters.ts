@@ -10,8 +10,6 @@ export interface DateFormatters {
   formatShortDate: DateFormatter;
   /** Fri 8 Jan, or 8 Jan 2026 when the year is not the current year. */
   formatWeekdayDate: DateFormatter;
-  /** Friday 8 January 2027 */
-  formatLongDate: DateFormatter;
   /** 8 Jan */
   formatDayAndMonth: DateFormatter;
   /** January 2027 */
@@ -43,7 +41,6 @@ export function createDateFormatters(languageTag: string): DateFormatters {
     formatDate,
     formatShortDate: date => (isThisYear(parseISO(date)) ? formatDayAndMonth(date) : formatDate(date)),
     formatWeekdayDate: date => (isThisYear(parseISO(date)) ? formatWeekday(date) : formatDate(date)),
-    formatLongDate: createFormatter({weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'}),
     formatDayAndMonth,
     formatMonth: createFormatter({month: 'long', year: 'numeric'}),
     formatMonthName: createFormatter({month: 'long'}),

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
-import {DateField, type DateFieldProps} from './DateField';
 import {DecimalField, type DecimalFieldProps} from './DecimalField';
 import {SelectField, type SelectFieldProps} from './SelectField';
 import {TextField, type TextFieldProps} from './TextField';
@@ -66,25 +65,6 @@ export function FormSelectField<Values extends FieldValues, Output>({
       ref={field.ref}
       value={field.value}
       onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  );
-}
-
-export function FormDateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  isClearable = false,
-  ...props
-}: BoundProps<DateFieldProps, Values, Output> & {isClearable?: boolean}): ReactElement {
-  const {field, fieldState} = useController({control, name});
-  return (
-    <DateField
-      ref={field.ref}
-      value={field.value ?? null}
-      onChange={field.onChange}
-      onClear={isClearable ? () => field.onChange(null) : undefined}
       error={fieldState.error?.message}
       {...props}
     />

@@ -24,11 +24,11 @@ export type Period = PeriodPreset | DateRange;
 
 export const DEFAULT_REPORT_PERIOD: PeriodPreset = 'last6Months';
 
-export function getMonthRange(month: string): Required<DateRange> {
+function getMonthRange(month: string): Required<DateRange> {
   return {from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1)};
 }
 
-export function getYearRange(year: number): Required<DateRange> {
+function getYearRange(year: number): Required<DateRange> {
   return {from: `${year}-01-01`, to: `${year}-12-31`};
 }
 
