@@ -1,7 +1,7 @@
 import type {PageText, Point, TextBox} from '../pages/types.ts';
+import {getDistance, getMedian, interpolatePoint, mergeExtents} from './geometry.ts';
 import {createColumnRectifier} from './rectifyColumns.ts';
 import {createRowRectifier, type Baseline} from './rectifyRows.ts';
-import {getDistance, getMedian, interpolatePoint, mergeExtents} from './geometry.ts';
 import type {Rectifier} from './types.ts';
 
 const MIN_ASPECT_RATIO = 2.5;

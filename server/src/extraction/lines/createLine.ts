@@ -7,8 +7,8 @@ import {locateWords} from '../layout/geometry.ts';
 import type {ExtractedLine} from '../types.ts';
 import {getFieldConfidence} from '../validation/confidence.ts';
 import {isChargeText, isFreeOfChargeText} from '../vocabulary/rowLabels.ts';
-import {findItemUnit} from './itemUnit.ts';
 import type {Item} from './types.ts';
+import {findItemUnit} from './units/itemUnit.ts';
 
 const MAX_CHARGE_WORD_COUNT = 4;
 
@@ -36,7 +36,7 @@ export function createLine(item: Item, sign: number, isSumConfirmed: boolean): E
   return {
     rawDescription,
     kind: getLineKind(item, lineTotal, unit),
-    quantity: formatDecimal(quantity, 0, QUANTITY_SCALE),
+    quantity: formatDecimal(Math.max(quantity, 10 ** -QUANTITY_SCALE), 0, QUANTITY_SCALE),
     unit,
     unitPrice: formatDecimal(unitPrice, AMOUNT_SCALE, UNIT_PRICE_SCALE),
     discountPct: discountPct > 0 ? formatDecimal(discountPct, 0, 4) : null,

@@ -3,11 +3,12 @@ import type {TotalsCandidates} from '../header/totals.ts';
 import type {TableSummary} from '../header/types.ts';
 import type {PageLayout} from '../layout/types.ts';
 import type {ExtractedLine} from '../types.ts';
-import {isVerified, reconcileItems, sumItems, type Reconciliation} from '../validation/reconcileItems.ts';
+import {isVerified, sumItems} from '../validation/itemSums.ts';
+import {reconcileItems, type Reconciliation} from '../validation/reconcileItems.ts';
 import {rereadCells, type RegionReader} from '../validation/rereadCells.ts';
 import {createLine} from './createLine.ts';
-import {findTables} from './findTables.ts';
 import {readItems} from './readItems.ts';
+import {findTables} from './tables/findTables.ts';
 import type {Table} from './types.ts';
 
 export async function readInvoiceLines(

@@ -1,20 +1,23 @@
 import {getCenterY} from '../layout/geometry.ts';
-import {findCellOperand} from './analyzeTable.ts';
-import {attachDescriptions} from './descriptions.ts';
-
-import {convertEquation, readAmountsByColumn} from './lineAmounts.ts';
-import {isAmountOperand} from './operands.ts';
-import {createEquationSelector, findRowEquations, type RankedEquation} from './rankEquations.ts';
-import {isSummaryRow} from './summaryRows.ts';
+import {readAmountsByColumn} from './amounts/cellAmounts.ts';
+import {convertEquation} from './amounts/lineAmounts.ts';
+import {isAmountOperand} from './amounts/operands.ts';
+import {createEquationSelector, findRowEquations, type RankedEquation} from './amounts/rankEquations.ts';
+import {attachDescriptions} from './descriptions/descriptions.ts';
+import {findCellOperand} from './tables/analyzeTable.ts';
+import {isSummaryRow} from './tables/summaryRows.ts';
 import type {AmountRow, Item, Operand, Table, TableRow} from './types.ts';
 
 /** The cost of an equation that takes a number from another row. */
 const NEIGHBOR_COST = 1;
 /** In text heights. */
 const MAX_NEIGHBOR_DISTANCE = 5;
+/** `2 x 1.49` with nothing after it: a price, even where it lies under the totals. */
+const FACTOR_ROW_PATTERN = /^[\d.,]+ ?\p{L}{0,3} ?[x×@] ?\D?\d+[.,]\d+\D{0,8}$/iu;
 
 /** The readings of the row's cell in the total column. A bare integer counts only beside other numbers. */
-function selectTotals({operands}: TableRow, table: Table): Operand[] {
+function selectTotals({row, operands}: TableRow, table: Table): Operand[] {
+  if (FACTOR_ROW_PATTERN.test(row.text)) return [];
   const cellOperands = operands.filter(
     operand => operand.column === table.totalColumn && !operand.token.isPercentage,
   );

@@ -256,3 +256,23 @@ it('reads amounts after dot leaders', async () => {
 
   expect(lines).toEqual(['Flour | 1 unit x 4.00 = 4.00', 'Sugar | 1 unit x 2.10 = 2.10']);
 });
+
+it('takes factors that are printed under the totals', async () => {
+  const lines = await readLineSummaries(`
+    MILK           3.30
+             3 @   1.10
+    BREAD          1.40
+    TOTAL          4.70`);
+
+  expect(lines).toEqual(['MILK | 3 unit x 1.10 = 3.30', 'BREAD | 1 unit x 1.40 = 1.40']);
+});
+
+it('keeps an item that costs as much as the items before it', async () => {
+  const lines = await readLineSummaries(`
+    LIMES
+      2 x 1.00     2.00
+    BREAD          2.00
+    TOTAL          4.00`);
+
+  expect(lines).toEqual(['LIMES | 2 unit x 1.00 = 2.00', 'BREAD | 1 unit x 2.00 = 2.00']);
+});

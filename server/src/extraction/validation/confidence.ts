@@ -1,5 +1,5 @@
 import {sumBy} from '../layout/collections.ts';
-import {countNameLetters} from '../lines/descriptionCells.ts';
+import {countNameLetters} from '../lines/descriptions/descriptionCells.ts';
 import type {AmountCheck, Item} from '../lines/types.ts';
 import type {ExtractedLine} from '../types.ts';
 

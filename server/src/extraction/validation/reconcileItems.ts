@@ -1,9 +1,10 @@
-import {sumBy} from '../layout/collections.ts';
 import {joinWords} from '../layout/buildRows.ts';
-import {countNameLetters} from '../lines/descriptionCells.ts';
-import {isAfterGap, isSummaryRow} from '../lines/summaryRows.ts';
+import {countNameLetters} from '../lines/descriptions/descriptionCells.ts';
+import {isAfterGap} from '../lines/tables/summaryRows.ts';
 import type {Item, SumTargets, Table} from '../lines/types.ts';
 import {isChargeText, isReferenceText} from '../vocabulary/rowLabels.ts';
+import {dropRepeatedAmounts} from './dropRepeatedAmounts.ts';
+import {findSummedItems, hasPriceAndTotal, matchesAny} from './itemSums.ts';
 
 export interface Reconciliation {
   items: Item[];
@@ -11,70 +12,9 @@ export interface Reconciliation {
   confirmedItems: Set<Item>;
 }
 
-/** An invoice can round the sum of its lines differently from the lines. */
-const SUM_TOLERANCE = 0.0151;
-
-export const sumItems = (items: Item[]): number => sumBy(items, item => item.amounts.lineTotal);
-export const isVerified = ({amounts}: Item): boolean =>
-  ['equation', 'derivedQuantity'].includes(amounts.check);
 const hasName = (item: Item): boolean => countNameLetters(item.descriptionWords) > 0;
-const hasPriceAndTotal = ({amounts: {operands}}: Item): boolean =>
-  operands.price !== null && operands.total !== null;
-
 const isGoods = (item: Item): boolean =>
   item.amounts.lineTotal > 0 && !isChargeText(joinWords(item.descriptionWords));
-
-function matchesAny(items: Item[], targets: number[]): boolean {
-  const sum = Math.abs(sumItems(items));
-  return targets.some(target => Math.abs(target - sum) < SUM_TOLERANCE);
-}
-
-/** Drops the rows without a price whose amount is the sum of the rows before them: subtotals without a known label. */
-function dropGroupSubtotals(items: Item[]): Item[] {
-  const kept: Item[] = [];
-
-  let groupStart = 0;
-  // Where lines print no price, a line can equal one or two before it by chance.
-  const minGroupSize = items.filter(hasPriceAndTotal).length > items.length / 3 ? 1 : 3;
-  for (const item of items) {
-    const {lineTotal, operands} = item.amounts;
-    const isSumOf = (group: Item[]): boolean =>
-      group.length >= minGroupSize && Math.abs(sumItems(group) - lineTotal) < 0.005;
-    if (!operands.price && lineTotal !== 0 && (isSumOf(kept.slice(groupStart)) || isSumOf(kept))) {
-      groupStart = kept.length;
-    } else {
-      kept.push(item);
-    }
-  }
-  return kept;
-}
-
-/** Drops the pages that repeat the line totals of an earlier page: a customer's copy, or one page photographed twice. */
-function dropRepeatedPages(items: Item[]): Item[] {
-  const getPageItems = (pageIndex: number): Item[] =>
-    items.filter(item => item.table.page.pageIndex === pageIndex && !item.tableRow.isAfterEnd);
-  const signatures = Array.from({length: (items.at(-1)?.table.page.pageIndex ?? 0) + 1}, (_, pageIndex) =>
-    getPageItems(pageIndex)
-      .map(item => item.amounts.lineTotal)
-      .join(),
-  );
-  return items.filter(
-    ({table: {page}}) => signatures.indexOf(signatures[page.pageIndex] ?? '') === page.pageIndex,
-  );
-}
-
-/** Drops an amount without a price that ends one page and starts the next, whatever its label. */
-function dropCarriedAmounts(items: Item[]): Item[] {
-  const isCarried = (first: Item | undefined, second: Item | undefined): boolean =>
-    first !== undefined &&
-    second !== undefined &&
-    first.table.page !== second.table.page &&
-    first.amounts.lineTotal === second.amounts.lineTotal &&
-    [first, second].every(item => item.amounts.check === 'totalOnly');
-  return items.filter(
-    (item, index) => !isCarried(items[index - 1], item) && !isCarried(item, items[index + 1]),
-  );
-}
 
 function isLikelyLine(item: Item): boolean {
   if (item.tableRow.isAfterEnd) return false;
@@ -130,37 +70,14 @@ function listOtherAmounts(tables: Table[], items: Item[]): number[] {
     .flatMap(({operands}) => operands.filter(({scale}) => scale === 2).map(({value}) => value));
 }
 
-/** The runs of items that add up to an amount on one of the next rows: a group total, or a page total. */
-function findSummedItems(items: Item[]): Item[] {
-  const summedItems: Item[] = [];
-  let run: Item[] = [];
-  items.forEach((item, index) => {
-    const {table, tableRow} = item;
-    const next = items[index + 1];
-    const followingRows = table.rows.slice(
-      table.rows.indexOf(tableRow) + 1,
-      next?.table === table ? table.rows.indexOf(next.tableRow) : undefined,
-    );
-    const amounts = followingRows
-      .filter(({row}) => isSummaryRow(row))
-      .flatMap(({operands}) => operands.filter(({scale}) => scale === 2).map(({value}) => value));
-    run.push(item);
-    if (matchesAny(run, amounts)) summedItems.push(...run);
-    if (amounts.length > 0) run = [];
-  });
-  return summedItems;
-}
-
 /** Chooses the candidate lines that make up the invoice, preferring a selection whose sum the invoice prints. */
 export function reconcileItems(
   tables: Table[],
   candidates: Item[],
   {subtotals, totals}: SumTargets,
 ): Reconciliation {
-  const distinctItems = matchesAny(candidates.filter(isLikelyLine), [...subtotals, ...totals])
-    ? candidates
-    : dropRepeatedPages(candidates);
-  const items = dropGroupSubtotals(dropCarriedAmounts(distinctItems));
+  const isComplete = matchesAny(candidates.filter(isLikelyLine), [...subtotals, ...totals]);
+  const items = isComplete ? candidates : dropRepeatedAmounts(candidates);
   const likelyItems = items.filter(isLikelyLine);
   const alternatives = listAlternatives(items, likelyItems);
   const laterItems = listLaterItems(items);

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {readLines} from '../../../test/support/textPages.ts';
+import {readLines} from '../../../../test/support/textPages.ts';
 import {readPack} from './packSize.ts';
 
 it.each([

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {createTextPage, readLineSummaries} from '../../../test/support/textPages.ts';
+import {createTextPage, readLineSummaries} from '../../../../test/support/textPages.ts';
 
 it('takes the billed weight and its unit, not the count of cases', async () => {
   const lines = await readLineSummaries(`

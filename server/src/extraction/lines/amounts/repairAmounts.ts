@@ -1,5 +1,5 @@
-import {findMinimum} from '../layout/collections.ts';
-import type {Operand} from './types.ts';
+import {findMinimum} from '../../layout/collections.ts';
+import type {Operand} from '../types.ts';
 
 export interface Factors {
   quantity: number;

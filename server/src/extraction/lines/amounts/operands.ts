@@ -1,10 +1,10 @@
-import {findMode} from '../layout/collections.ts';
-import {findColumn, type Column} from '../layout/columns.ts';
-import {findNumbers, type NumberToken} from '../layout/findNumbers.ts';
-import {getHeight, mergeExtents} from '../layout/geometry.ts';
-import {parseNumber} from '../layout/parseNumber.ts';
-import type {PageLayout, Row, Word} from '../layout/types.ts';
-import type {NumberFormat, Operand} from './types.ts';
+import {findMode} from '../../layout/collections.ts';
+import {findColumn, type Column} from '../../layout/columns.ts';
+import {findNumbers, type NumberToken} from '../../layout/findNumbers.ts';
+import {getHeight, mergeExtents} from '../../layout/geometry.ts';
+import {parseNumber} from '../../layout/parseNumber.ts';
+import type {PageLayout, Row, Word} from '../../layout/types.ts';
+import type {NumberFormat, Operand} from '../types.ts';
 
 const UNUSUAL_READING_COST = 1;
 const REPAIRED_READING_COST = 1.5;

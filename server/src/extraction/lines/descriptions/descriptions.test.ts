@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {readLineSummaries} from '../../../test/support/textPages.ts';
+import {readLineSummaries} from '../../../../test/support/textPages.ts';
 
 it('joins a description that wraps below its numbers', async () => {
   const lines = await readLineSummaries(`

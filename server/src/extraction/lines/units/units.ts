@@ -1,8 +1,8 @@
-import {isCountUnit, UNITS, type Unit} from '../../domain/units.ts';
-import {getHeight} from '../layout/geometry.ts';
-import {normalizeText} from '../layout/normalizeText.ts';
-import {UNIT_NAMES} from '../vocabulary/unitNames.ts';
-import type {Operand} from './types.ts';
+import {isCountUnit, UNITS, type Unit} from '../../../domain/units.ts';
+import {getHeight} from '../../layout/geometry.ts';
+import {normalizeText} from '../../layout/normalizeText.ts';
+import {UNIT_NAMES} from '../../vocabulary/unitNames.ts';
+import type {Operand} from '../types.ts';
 
 const UNITS_BY_NAME = new Map(
   UNITS.flatMap(unit => UNIT_NAMES[unit].split(/\s+/).map(name => [name, unit] as const)),

@@ -1,7 +1,7 @@
-import type {AdjustmentKind, Equation, Operand} from './types.ts';
+import type {AdjustmentKind, Equation, Operand} from '../types.ts';
 
 type Factors = Pick<Equation, 'quantity' | 'price' | 'total'>;
-type Variant = Pick<Equation, 'multiplier' | 'divisor' | 'adjustment'>;
+export type Variant = Pick<Equation, 'multiplier' | 'divisor' | 'adjustment'>;
 
 /** Half a cent, and a little for floating point. Invoices that truncate or round twice are off by up to a cent. */
 const EXACT_TOLERANCE = 0.00501;
@@ -16,7 +16,7 @@ const MAX_TOTAL_COUNT = 8;
 const MAX_EQUATION_COUNT = 150;
 const MAX_UNLABELLED_OPERAND_COUNT = 11;
 const DIVISORS = [100, 1000, 12, 10];
-const PLAIN_VARIANT: Variant = {multiplier: null, divisor: 1, adjustment: null};
+export const PLAIN_VARIANT: Variant = {multiplier: null, divisor: 1, adjustment: null};
 
 const ADJUSTMENTS: Record<AdjustmentKind, (amount: number, value: number, quantity: number) => number> = {
   percentDiscount: (amount, value) => (value <= 100 ? amount * (1 - value / 100) : NaN),

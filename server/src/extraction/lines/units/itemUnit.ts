@@ -1,8 +1,8 @@
-import {getDisplayUnit, type Unit} from '../../domain/units.ts';
-import {getFraction} from '../layout/collections.ts';
+import {getDisplayUnit, type Unit} from '../../../domain/units.ts';
+import {getFraction} from '../../layout/collections.ts';
+import type {Equation, Item, Operand} from '../types.ts';
 import {readItemPack} from './itemPack.ts';
 import {getPiece, getPricedContent, type PrintedPack} from './packSize.ts';
-import type {Equation, Item, Operand} from './types.ts';
 import {findUsualUnit, isUnitUnread, listCellUnits} from './unitCells.ts';
 import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume} from './units.ts';
 

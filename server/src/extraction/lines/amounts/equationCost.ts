@@ -1,7 +1,7 @@
-import {getCenterX} from '../layout/geometry.ts';
-import type {ColumnRole} from '../vocabulary/columnHeadings.ts';
-import type {AdjustmentKind, Equation, Operand} from './types.ts';
-import {findAdjacentUnit, isMassOrVolume} from './units.ts';
+import {getCenterX} from '../../layout/geometry.ts';
+import type {ColumnRole} from '../../vocabulary/columnHeadings.ts';
+import type {AdjustmentKind, Equation, Operand} from '../types.ts';
+import {findAdjacentUnit, isMassOrVolume} from '../units/units.ts';
 
 type RoleCosts = Partial<Record<ColumnRole, number>>;
 

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {readLineSummaries} from '../../../test/support/textPages.ts';
+import {readLineSummaries} from '../../../../test/support/textPages.ts';
 
 it('finds the columns by arithmetic when there is no heading', async () => {
   const lines = await readLineSummaries(`

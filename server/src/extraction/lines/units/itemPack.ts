@@ -1,11 +1,11 @@
-import {joinWords} from '../layout/buildRows.ts';
-import {getFraction} from '../layout/collections.ts';
-import {findColumn, selectWordsInSpan, type Column} from '../layout/columns.ts';
-import {getWidth} from '../layout/geometry.ts';
-import {classifyHeading} from '../layout/headings.ts';
-import type {Row, Word} from '../layout/types.ts';
+import {joinWords} from '../../layout/buildRows.ts';
+import {getFraction} from '../../layout/collections.ts';
+import {findColumn, selectWordsInSpan, type Column} from '../../layout/columns.ts';
+import {getWidth} from '../../layout/geometry.ts';
+import {classifyHeading} from '../../layout/headings.ts';
+import type {Row, Word} from '../../layout/types.ts';
+import type {Item, Table} from '../types.ts';
 import {readPack, type PrintedPack} from './packSize.ts';
-import type {Item, Table} from './types.ts';
 
 /** The x between adjacent `Pack` and `Size` headings. */
 function findPackDivider({columns}: Table): number | undefined {

@@ -1,11 +1,11 @@
-import {findMaximum, getFraction, sumBy} from '../layout/collections.ts';
-import {findColumn, selectWordsInSpan, type Column} from '../layout/columns.ts';
-import {getHorizontalOverlap, getWidth} from '../layout/geometry.ts';
-import type {Phrase, Row, Span, Word} from '../layout/types.ts';
-import type {ColumnRole} from '../vocabulary/columnHeadings.ts';
-import {isPricingWord} from '../vocabulary/rowLabels.ts';
-import {parseUnit} from './units.ts';
-import type {Table} from './types.ts';
+import {findMaximum, getFraction, sumBy} from '../../layout/collections.ts';
+import {findColumn, selectWordsInSpan, type Column} from '../../layout/columns.ts';
+import {getHorizontalOverlap, getWidth} from '../../layout/geometry.ts';
+import type {Phrase, Row, Span, Word} from '../../layout/types.ts';
+import type {ColumnRole} from '../../vocabulary/columnHeadings.ts';
+import {isPricingWord} from '../../vocabulary/rowLabels.ts';
+import type {Table} from '../types.ts';
+import {parseUnit} from '../units/units.ts';
 
 export interface DescriptionZone {
   span: Span;

@@ -1,8 +1,8 @@
-import {Decimal} from '../../domain/decimal.ts';
-import {parsePackSize, type PackSize} from '../../domain/packSize.ts';
-import {convertQuantity, getDisplayUnit} from '../../domain/units.ts';
-import {normalizeText} from '../layout/normalizeText.ts';
-import {DOZEN_NAMES, PACK_NOTATIONS, PIECE_NAMES} from '../vocabulary/packNotations.ts';
+import {Decimal} from '../../../domain/decimal.ts';
+import {parsePackSize, type PackSize} from '../../../domain/packSize.ts';
+import {convertQuantity, getDisplayUnit} from '../../../domain/units.ts';
+import {normalizeText} from '../../layout/normalizeText.ts';
+import {DOZEN_NAMES, PACK_NOTATIONS, PIECE_NAMES} from '../../vocabulary/packNotations.ts';
 
 export interface PrintedPack extends PackSize {
   /** The 6 of `6x2.5kg`; 1 when the pack is not divided. */

@@ -1,15 +1,14 @@
-import {joinWords} from '../layout/buildRows.ts';
-import {getCenterY, getHorizontalOverlap, getMedian} from '../layout/geometry.ts';
-
-import {parseNumber} from '../layout/parseNumber.ts';
-import type {Row, Word} from '../layout/types.ts';
-import {isChargeText, isNoteText, isPricingWord, isReferenceText} from '../vocabulary/rowLabels.ts';
+import {joinWords} from '../../layout/buildRows.ts';
+import {getCenterY, getHorizontalOverlap, getMedian} from '../../layout/geometry.ts';
+import {parseNumber} from '../../layout/parseNumber.ts';
+import type {Row, Word} from '../../layout/types.ts';
+import {isChargeText, isNoteText, isPricingWord, isReferenceText} from '../../vocabulary/rowLabels.ts';
+import {listVariantOperands} from '../amounts/equations.ts';
+import {isAmountOperand} from '../amounts/operands.ts';
+import {isSummaryRow} from '../tables/summaryRows.ts';
+import type {AmountRow, Operand, Table, TableRow} from '../types.ts';
+import {parseUnit} from '../units/units.ts';
 import {countNameLetters, readDescriptionCell, type DescriptionZone} from './descriptionCells.ts';
-import {listVariantOperands} from './equations.ts';
-import {isAmountOperand} from './operands.ts';
-import {isSummaryRow} from './summaryRows.ts';
-import type {AmountRow, Operand, Table, TableRow} from './types.ts';
-import {parseUnit} from './units.ts';
 
 /** The description cell of one row. */
 export interface Fragment {
@@ -52,6 +51,8 @@ export function isNote({words}: Fragment): boolean {
     NOTE_PATTERN.test(text)
   );
 }
+
+export const isName = (fragment: Fragment): boolean => hasName(fragment) && !isNote(fragment);
 
 function createFragment(row: Row, words: Word[]): Fragment {
   return {row, words, centerY: getMedian((words.length > 0 ? words : row.words).map(getCenterY))};

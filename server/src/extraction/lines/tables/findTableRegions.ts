@@ -1,14 +1,14 @@
-import {findMaximum, sumBy} from '../layout/collections.ts';
-import {getCenterY, getHorizontalOverlap} from '../layout/geometry.ts';
-import {findHeadingBlocks} from '../layout/headings.ts';
-import type {PageLayout, Row} from '../layout/types.ts';
-import {isCarriedForwardLabel} from '../vocabulary/rowLabels.ts';
-import {getEquationCost} from './equationCost.ts';
-import {findEquations} from './equations.ts';
-import {isAmountOperand, readOperands} from './operands.ts';
-import {listPackMultipliers} from './packSize.ts';
+import {findMaximum, sumBy} from '../../layout/collections.ts';
+import {getCenterY, getHorizontalOverlap} from '../../layout/geometry.ts';
+import {findHeadingBlocks} from '../../layout/headings.ts';
+import type {PageLayout, Row} from '../../layout/types.ts';
+import {isCarriedForwardLabel} from '../../vocabulary/rowLabels.ts';
+import {getEquationCost} from '../amounts/equationCost.ts';
+import {findEquations} from '../amounts/equations.ts';
+import {isAmountOperand, readOperands} from '../amounts/operands.ts';
+import type {Equation, NumberFormat, TableRow} from '../types.ts';
+import {listPackMultipliers} from '../units/packSize.ts';
 import {isAfterGap, isSummaryRow, MAX_ITEM_PITCH} from './summaryRows.ts';
-import type {Equation, NumberFormat, TableRow} from './types.ts';
 
 export interface TableRegion {
   headingRows: Row[];

@@ -1,5 +1,5 @@
-import type {Row} from '../layout/types.ts';
-import {isCarriedForwardLabel, isSummaryLabel} from '../vocabulary/rowLabels.ts';
+import type {Row} from '../../layout/types.ts';
+import {isCarriedForwardLabel, isSummaryLabel} from '../../vocabulary/rowLabels.ts';
 
 /** True for a subtotal, tax, payment or carried-forward row, and for the heading of a totals block. */
 export function isSummaryRow(row: Row): boolean {

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {createTextPage, readLineSummaries} from '../../../test/support/textPages.ts';
+import {createTextPage, readLineSummaries} from '../../../../test/support/textPages.ts';
 
 it('derives a quantity that the detector missed', async () => {
   const lines = await readLineSummaries(

@@ -1,19 +1,19 @@
-import {findMaximum, findMinimum, findMode, getFraction, sumBy} from '../layout/collections.ts';
-import {findColumns, type Column} from '../layout/columns.ts';
-import type {PageLayout} from '../layout/types.ts';
-import type {ColumnRole} from '../vocabulary/columnHeadings.ts';
-import type {TableRegion} from './findTableRegions.ts';
-import {inferPackRole} from './itemPack.ts';
-import {assignColumns, isAmountOperand, restoreDecimalSeparators} from './operands.ts';
+import {findMaximum, findMinimum, findMode, getFraction, sumBy} from '../../layout/collections.ts';
+import {findColumns, type Column} from '../../layout/columns.ts';
+import type {PageLayout} from '../../layout/types.ts';
+import type {ColumnRole} from '../../vocabulary/columnHeadings.ts';
+import {assignColumns, isAmountOperand, restoreDecimalSeparators} from '../amounts/operands.ts';
 import {
   createEquationSelector,
   findRowEquations,
   MAX_EQUATION_COST,
   type RankedEquation,
-} from './rankEquations.ts';
-import type {NumberFormat, Operand, SumTargets, Table, TableRow} from './types.ts';
-import {findUnitColumns} from './unitCells.ts';
-import {findAdjacentUnit} from './units.ts';
+} from '../amounts/rankEquations.ts';
+import type {NumberFormat, Operand, SumTargets, Table, TableRow} from '../types.ts';
+import {inferPackRole} from '../units/itemPack.ts';
+import {findUnitColumns} from '../units/unitCells.ts';
+import {findAdjacentUnit} from '../units/units.ts';
+import type {TableRegion} from './findTableRegions.ts';
 
 const TOTAL_ROLE_SCORES: Partial<Record<ColumnRole, number>> = {total: 0.5, price: -0.1};
 const WRONG_ROLE_SCORE = -0.6;

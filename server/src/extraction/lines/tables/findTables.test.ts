@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {readLineSummaries} from '../../../test/support/textPages.ts';
+import {readLineSummaries} from '../../../../test/support/textPages.ts';
 
 it('drops group headings and group subtotals', async () => {
   const lines = await readLineSummaries(`

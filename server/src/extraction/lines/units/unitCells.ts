@@ -1,10 +1,10 @@
-import type {Unit} from '../../domain/units.ts';
-import {findMode, getFraction} from '../layout/collections.ts';
-import {findColumn, selectWordsInSpan, type Column} from '../layout/columns.ts';
-import {getHeight} from '../layout/geometry.ts';
-import {parseNumber} from '../layout/parseNumber.ts';
-import type {Word} from '../layout/types.ts';
-import type {Item, Table} from './types.ts';
+import type {Unit} from '../../../domain/units.ts';
+import {findMode, getFraction} from '../../layout/collections.ts';
+import {findColumn, selectWordsInSpan, type Column} from '../../layout/columns.ts';
+import {getHeight} from '../../layout/geometry.ts';
+import {parseNumber} from '../../layout/parseNumber.ts';
+import type {Word} from '../../layout/types.ts';
+import type {Item, Table} from '../types.ts';
 import {findAdjacentUnit, findSimilarUnit, isMassOrVolume, parseUnit} from './units.ts';
 
 /** In text heights. */
@@ -41,17 +41,20 @@ export function findUnitColumns(columns: Column[], rows: Table['rows']): Column[
 }
 
 /** True for the unit of a pack size, or of a quantity other than the billed one. */
-function belongsToOtherNumber({table, amounts}: Item, word: Word, previousWord: Word | undefined): boolean {
-  if (!previousWord || word.left - previousWord.right > MAX_SIZE_GAP * getHeight(word)) return false;
-  const role = findColumn(table.columns, previousWord)?.role;
-  if (
-    !/^[\d.,/x×]*\d$/i.test(previousWord.text) ||
-    (role && role !== 'pack' && role !== 'quantity' && role !== 'weight')
-  )
-    return false;
-  if (role === 'pack') return true;
-  const isQuantity = parseNumber(previousWord.text)?.readings.some(({value}) => value === amounts.quantity);
-  return !isQuantity && !(role === 'quantity' && !amounts.operands.quantity);
+function belongsToOtherNumber({table, tableRow, amounts}: Item, word: Word): boolean {
+  const previousWord = tableRow.row.words[tableRow.row.words.indexOf(word) - 1];
+  if (!previousWord || !/^[\d.,/x×]*\d$/i.test(previousWord.text)) return false;
+  if (word.left - previousWord.right > MAX_SIZE_GAP * getHeight(word)) return false;
+  const previousRole = findColumn(table.columns, previousWord)?.role ?? null;
+  if (previousRole === 'pack') return true;
+  if (![null, 'quantity', 'weight'].includes(previousRole)) return false;
+  // Under a `Unit` heading, `2 KG` is two crates that are billed by the kilogram, while `2 CS` is two cases.
+  if (findColumn(table.unitColumns, word)?.role === 'unit' && parseUnit(word.text) !== 'case') return false;
+  const isBilledQuantity = parseNumber(previousWord.text)?.readings.some(
+    ({value}) => value === amounts.quantity,
+  );
+  const isMisreadQuantity = previousRole === 'quantity' && !amounts.operands.quantity;
+  return !isBilledQuantity && !isMisreadQuantity;
 }
 
 function printsUnits({rows, unitColumns, quantityColumn}: Table): boolean {
@@ -64,49 +67,38 @@ function readJoinedUnit({table, amounts}: Item, word: Word): Unit | null {
   const number = parseNumber(word.text);
   if (number?.suffix && number.readings.some(({value}) => value === amounts.quantity))
     return parseUnit(number.suffix);
-  const isJoinedLitre =
-    word.text.endsWith('1') && parseNumber(word.text.slice(0, -1))?.readings[0].value === amounts.quantity;
-  return table.numberFormat.isOcr &&
-    printsUnits(table) &&
-    isJoinedLitre &&
-    number?.readings[0].value !== amounts.quantity
+  if (!table.numberFormat.isOcr || !word.text.endsWith('1') || number?.readings[0].value === amounts.quantity)
+    return null;
+  return parseNumber(word.text.slice(0, -1))?.readings[0].value === amounts.quantity && printsUnits(table)
     ? 'l'
     : null;
 }
 
+function readWordUnit(item: Item, word: Word): Unit | null {
+  const {table, tableRow} = item;
+  const column = findColumn(table.columns, word);
+  const isNumber = /^\d/.test(word.text) && !parseUnit(word.text);
+  if (column && table.unitColumns.includes(column)) {
+    if (MISREAD_LITRE_PATTERN.test(word.text) && selectWordsInSpan(tableRow.row, column).length === 1)
+      return 'l';
+    if (isNumber) return readJoinedUnit(item, word);
+    return belongsToOtherNumber(item, word) ? null : parseUnitCell(word.text);
+  }
+  if (isNumber) return column === table.quantityColumn ? readJoinedUnit(item, word) : null;
+  // Outside a unit column, a single letter is a tax or storage code.
+  const isCode =
+    column?.role === 'tax' || column?.role === 'other' || (word.text.length === 1 && column?.role !== 'unit');
+  return isCode || belongsToOtherNumber(item, word) ? null : parseUnit(word.text);
+}
+
 /** The units that the item's row prints for its billed quantity, right to left. */
 export function listCellUnits(item: Item): Unit[] {
-  const {table, tableRow, descriptionWords, amounts} = item;
-  const {words} = tableRow.row;
-  return words
-    .flatMap((word, index) => {
-      const column = findColumn(table.columns, word);
-      const isInUnitColumn = column !== null && table.unitColumns.includes(column);
-      const isUsed = descriptionWords.includes(word) || amounts.operands.quantity?.token.words.includes(word);
-      if (isUsed || column?.role === 'tax' || (column?.role === 'other' && !isInUnitColumn)) return [];
-      if (
-        isInUnitColumn &&
-        MISREAD_LITRE_PATTERN.test(word.text) &&
-        selectWordsInSpan(tableRow.row, column).length === 1
-      )
-        return 'l';
-      if (/^\d/.test(word.text) && !parseUnit(word.text)) {
-        return isInUnitColumn || column === table.quantityColumn ? (readJoinedUnit(item, word) ?? []) : [];
-      }
-      const isCandidate = isInUnitColumn || column?.role === 'unit' || word.text.length > 1;
-      const isRowUnit =
-        column?.role === 'unit' &&
-        isInUnitColumn &&
-        parseUnit(word.text) !== 'case' &&
-        !findColumn(
-          table.columns.filter(other => other.role === 'pack'),
-          words[index - 1] ?? word,
-        );
-      if (!isCandidate || (!isRowUnit && belongsToOtherNumber(item, word, words[index - 1]))) return [];
-      return (isInUnitColumn ? parseUnitCell(word.text) : parseUnit(word.text)) ?? [];
-    })
-    .reverse()
-    .concat(tableRow.rereadUnits);
+  const {tableRow, descriptionWords, amounts} = item;
+  const usedWords = [...descriptionWords, ...(amounts.operands.quantity?.token.words ?? [])];
+  const units = tableRow.row.words
+    .filter(word => !usedWords.includes(word))
+    .flatMap(word => readWordUnit(item, word) ?? []);
+  return [...units.reverse(), ...tableRow.rereadUnits];
 }
 
 /** True when OCR may have lost the unit: the table bills goods by weight or volume, and names a unit on most rows. */

@@ -1,9 +1,9 @@
-import {findMaximum} from '../layout/collections.ts';
-import type {PageLayout} from '../layout/types.ts';
+import {findMaximum} from '../../layout/collections.ts';
+import type {PageLayout} from '../../layout/types.ts';
+import {detectNumberFormat} from '../amounts/operands.ts';
+import type {SumTargets, Table} from '../types.ts';
 import {analyzeTable} from './analyzeTable.ts';
 import {findTableRegions, type TableRegion} from './findTableRegions.ts';
-import {detectNumberFormat} from './operands.ts';
-import type {SumTargets, Table} from './types.ts';
 
 interface PageRegion {
   page: PageLayout;

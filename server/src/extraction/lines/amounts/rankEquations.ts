@@ -1,11 +1,11 @@
-import {findMinimum} from '../layout/collections.ts';
-import type {Row} from '../layout/types.ts';
+import {findMinimum} from '../../layout/collections.ts';
+import type {Row} from '../../layout/types.ts';
+import type {Equation, Operand, TableRow} from '../types.ts';
+import {listPackMultipliers} from '../units/packSize.ts';
+import {findHeadingUnit, parseUnit} from '../units/units.ts';
 import {getEquationCost} from './equationCost.ts';
 import {areDistinct, findEquations} from './equations.ts';
 import {isAmountOperand} from './operands.ts';
-import {listPackMultipliers} from './packSize.ts';
-import type {Equation, Operand, TableRow} from './types.ts';
-import {findHeadingUnit, parseUnit} from './units.ts';
 
 export interface RankedEquation {
   equation: Equation;
