@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
-import {getRow, openCatalog} from './support/catalogFlows';
+import {getRow} from './support/catalogFlows';
+import {openDrawerItem} from './support/drawer';
 import {expect, test} from './support/fixtures';
 import {waitForMessage} from './support/inbox';
 import {getButton} from './support/invoiceFlows';
@@ -62,7 +63,7 @@ test('the next user to sign in sees none of the previous user’s data', async (
   await submitSignInForm(page, createEmailAddress());
   await page.getByLabel('Business name').fill('Harbour Café');
   await getButton(page, 'Create business').click();
-  await openCatalog(page, 'Suppliers');
+  await openDrawerItem(page, 'Suppliers');
 
   await expect(page.getByRole('heading', {name: 'No suppliers yet'})).toBeVisible();
   const previousData = new RegExp(`Dale Dairy|${business.name}`);
@@ -118,7 +119,7 @@ test('deleting an account removes it, its businesses and its data on the phone',
   await page.getByLabel('Type Harbour Café to confirm').fill('harbour cafe');
   await getButton(page, 'Delete my account').click();
 
-  await expect(getButton(page, 'Send code')).toBeVisible();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(user.api.get('/me')).rejects.toThrow('status 401');
   expect((await staffMember.api.get('/me')).businesses).toEqual([]);
   await expect.poll(() => readStorage(page)).not.toContain(userId);
@@ -130,6 +131,6 @@ test('a user with no business deletes their account', async ({page, user, openAp
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete').click();
 
-  await expect(getButton(page, 'Send code')).toBeVisible();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(user.api.get('/me')).rejects.toThrow('status 401');
 });

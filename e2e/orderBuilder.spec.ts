@@ -1,4 +1,5 @@
 import {chooseMenuAction, openRecord} from './support/catalogFlows';
+import {openDrawerItem} from './support/drawer';
 import {expect, test} from './support/fixtures';
 import {getButton} from './support/invoiceFlows';
 import {
@@ -7,12 +8,12 @@ import {
   getOrderRow,
   getVisibleText,
   openFirstOrder,
-  openOrders,
   seedSupplier,
   startOrder,
   startUsualOrder,
   SUPPLIER_NAME,
 } from './support/orderFlows';
+import {confirmPurchase} from './support/purchases';
 
 test('Fill as usual keeps a typed quantity and prices the order', async ({page, api, signIn}) => {
   await seedSupplier(api);
@@ -51,12 +52,30 @@ test('an order started from a product has its usual quantity', async ({page, api
 test('a draft shows in Orders once the builder is left', async ({page, api, signIn}) => {
   await seedSupplier(api);
   await signIn();
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
   await startUsualOrder(page);
 
   await getButton(page, 'Back').click();
 
   await expect(getOrderRow(page, FIRST_ORDER_NUMBER)).toContainText('£38.20Draft');
+});
+
+test('an offline draft keeps its estimate when a product was last bought elsewhere', async ({
+  page,
+  api,
+  device,
+  signIn,
+}) => {
+  await seedSupplier(api);
+  await confirmPurchase(api, {supplier: 'Moor Farm', product: 'Tomatoes', unitPrice: '3.00'});
+  await signIn();
+  await openDrawerItem(page, 'Orders');
+  await startUsualOrder(page);
+  await device.goOffline();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getOrderRow(page, 'No number yet')).toContainText('£38.20');
 });
 
 test('a draft that was open when the app stopped shows in Orders', async ({page, api, signIn}) => {
@@ -76,7 +95,7 @@ test('a draft that was open when the app stopped shows in Orders', async ({page,
 test('an order with nothing on it is not saved', async ({page, api, signIn}) => {
   await seedSupplier(api);
   await signIn();
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
   await startOrder(page);
   await getButton(page, 'Add Lemons').click();
   await page.getByLabel('Quantity of Lemons').fill('1');
@@ -148,10 +167,10 @@ test.describe('a colleague changes the draft during an edit', () => {
     await expect.poll(() => fetchOrders(api)).toMatchObject([{note: 'Mine'}, {note: null, status: 'sent'}]);
   });
 
-  test('Discard mine shows their order', async ({page, api, signIn}) => {
+  test('Keep theirs shows their order', async ({page, api, signIn}) => {
     await editAndConflict({page, api, signIn}, {note: 'Theirs'});
 
-    await getButton(page, 'Discard mine').click();
+    await getButton(page, 'Keep theirs').click();
 
     await expect(getVisibleText(page, 'Theirs')).toBeVisible();
   });
@@ -161,7 +180,7 @@ test('a draft that was refused on sync can be corrected', async ({page, api, dev
   await seedSupplier(api);
   const product = await api.post('/products', {name: 'Saffron', baseUnit: 'kg'});
   await signIn();
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
   await startUsualOrder(page);
   await getButton(page, 'Add a product').click();
   await page.getByRole('radio', {name: 'Saffron'}).click();
@@ -196,7 +215,7 @@ test('sending an old draft without an edit records the prices that the builder s
 
 test('a first order can add its supplier and its product', async ({page, api, signIn}) => {
   await signIn();
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
   await page.getByRole('heading', {name: 'No orders yet'}).waitFor();
   await getButton(page, 'New order').click();
   await page.getByRole('dialog').getByRole('searchbox').fill('Moor Farm');

@@ -1,4 +1,5 @@
 import {chooseMenuAction} from './support/catalogFlows';
+import {openDrawerItem} from './support/drawer';
 import {API_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
 import {fetchMessages, waitForMessage} from './support/inbox';
@@ -9,7 +10,6 @@ import {
   getOrderRow,
   getVisibleText,
   openFirstOrder,
-  openOrders,
   seedSupplier,
   startOrder,
   startUsualOrder,
@@ -168,7 +168,7 @@ test.describe('offline', () => {
     await signIn();
     await (await guideResponse).finished();
     await device.goOffline();
-    await openOrders(page);
+    await openDrawerItem(page, 'Orders');
     await startUsualOrder(page);
     return supplier;
   }
@@ -196,7 +196,7 @@ test.describe('offline', () => {
     await expect(getOrderRow(page, 'No number yet')).toContainText('Not synced');
 
     await page.reload();
-    await openOrders(page);
+    await openDrawerItem(page, 'Orders');
     await getOrderRow(page, 'No number yet').click();
     await getButton(page, 'Increase Tomatoes').click();
     await getButton(page, 'Back').click();

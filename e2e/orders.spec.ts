@@ -1,4 +1,5 @@
 import {chooseMenuAction, openRecord} from './support/catalogFlows';
+import {openDrawerItem} from './support/drawer';
 import {expect, test} from './support/fixtures';
 import {waitForMessage} from './support/inbox';
 import {getButton, openInvoice} from './support/invoiceFlows';
@@ -8,7 +9,6 @@ import {
   getOrderRow,
   getVisibleText,
   openFirstOrder,
-  openOrders,
   seedSupplier,
   waitForWhatsAppMessage,
 } from './support/orderFlows';
@@ -18,7 +18,7 @@ test('the status filter lists only that status', async ({page, api, signIn}) => 
   await createOrder('received');
   await createOrder('sent');
   await signIn();
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
 
   await getButton(page, 'Received').click();
 
@@ -30,7 +30,7 @@ test('search finds an order by one of its products', async ({page, api, signIn})
   await createOrder('sent');
   await createOrder('sent', {lines: lines.slice(0, 1)});
   await signIn();
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
 
   await page.getByRole('searchbox').fill('lemon');
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {chooseMenuAction, getRow, openCatalog, openRecord} from './support/catalogFlows';
+import {chooseMenuAction, getRow, openRecord} from './support/catalogFlows';
+import {openDrawerItem} from './support/drawer';
 import {expect, test} from './support/fixtures';
 import {getButton, getDate} from './support/invoiceFlows';
 import {confirmPurchase, createAlert} from './support/purchases';
@@ -7,7 +8,7 @@ import {seedWrites} from './support/seedWrites';
 
 test('a new product is stored with its unit and a new category', async ({page, api, signIn}) => {
   await signIn();
-  await openCatalog(page, 'Products');
+  await openDrawerItem(page, 'Products');
 
   await getButton(page, 'Add product').click();
   await page.getByLabel('Product name').fill('Olive oil');
@@ -115,7 +116,7 @@ test('a supplier’s products are categorised at once, offline, with the usual s
   await confirmPurchase(api, {product: 'Cheddar'});
   await confirmPurchase(api, {product: 'Lamb', supplier: 'Harlow Butchers'});
   await signIn();
-  await openCatalog(page, 'Products');
+  await openDrawerItem(page, 'Products');
   await getButton(page, /^Categorise 3 products/).click();
   await expect(getButton(page, 'Add the usual set')).toBeVisible();
   await device.goOffline();

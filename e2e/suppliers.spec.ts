@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {chooseMenuAction, getRow, openCatalog, openRecord, swipeLeft} from './support/catalogFlows';
+import {chooseMenuAction, getRow, openRecord} from './support/catalogFlows';
+import {openDrawerItem} from './support/drawer';
 import {expect, test} from './support/fixtures';
 import {getButton} from './support/invoiceFlows';
 import {confirmPurchase, getMonthStart} from './support/purchases';
 import {seedWrites} from './support/seedWrites';
+import {swipeLeft} from './support/swipe';
 
 test('a new supplier is stored with an E.164 phone number and a new category', async ({
   page,
@@ -11,7 +13,7 @@ test('a new supplier is stored with an E.164 phone number and a new category', a
   signIn,
 }) => {
   await signIn();
-  await openCatalog(page, 'Suppliers');
+  await openDrawerItem(page, 'Suppliers');
 
   await getButton(page, 'Add supplier').click();
   await page.getByLabel('Supplier name').fill('Dale Dairy');
@@ -91,7 +93,7 @@ test('a supplier that is added and edited offline syncs after a restart', async 
   signIn,
 }) => {
   await signIn();
-  await openCatalog(page, 'Suppliers');
+  await openDrawerItem(page, 'Suppliers');
   await getButton(page, 'Add supplier').click();
   await device.goOffline();
   await page.getByLabel('Supplier name').fill('Moor Farm');
@@ -132,9 +134,9 @@ test('a rejected supplier is corrected from Waiting to sync', async ({page, api,
 test('a swipe archives a supplier, and Undo restores it', async ({page, api, signIn}) => {
   await api.post('/suppliers', {name: 'Moor Farm'});
   await signIn();
-  await openCatalog(page, 'Suppliers');
+  await openDrawerItem(page, 'Suppliers');
 
-  await swipeLeft(page, getRow(page, 'Moor Farm'));
+  await swipeLeft(getRow(page, 'Moor Farm'));
   await page.getByText('Archive', {exact: true}).click();
   await expect(getButton(page, 'Archived 1')).toBeVisible();
   await getButton(page, 'Undo').click();

@@ -1,14 +1,8 @@
 import {chooseMenuAction, openRecord} from '../support/catalogFlows';
+import {openDrawerItem} from '../support/drawer';
 import {API_URL} from '../support/environment';
 import {getButton, getDate, openInvoice} from '../support/invoiceFlows';
-import {
-  getOrderRow,
-  openFirstOrder,
-  openOrders,
-  seedSupplier,
-  startOrder,
-  startUsualOrder,
-} from '../support/orderFlows';
+import {getOrderRow, openFirstOrder, seedSupplier, startOrder, startUsualOrder} from '../support/orderFlows';
 import {expect, test} from '../support/screenshots';
 import {authenticateUser, DEMO_EMAIL} from '../support/users';
 
@@ -16,7 +10,7 @@ const ORDERS_URL = new RegExp(`^${API_URL}/orders`);
 
 test('the demo restaurant', async ({page, openApp, captureScreen}) => {
   await openApp(await authenticateUser(DEMO_EMAIL));
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
   await getOrderRow(page, 'PO-').first().waitFor();
   await captureScreen('demo-list');
   await startOrder(page, 'Hartley');
@@ -81,7 +75,7 @@ test('failures and offline', async ({page, api, device, signIn, captureScreen}) 
   await getButton(page, 'Send via email').click();
   await getButton(page, 'Keep mine').waitFor();
   await captureScreen('failure-conflict');
-  await getButton(page, 'Discard mine').click();
+  await getButton(page, 'Keep theirs').click();
   await getButton(page, 'Edit and send').click();
 
   await device.goOffline();
@@ -97,11 +91,11 @@ test('empty, loading and error', async ({page, api, signIn, captureScreen}) => {
   await api.post('/suppliers', {name: 'Moor Farm'});
   await page.route(ORDERS_URL, () => {});
   await signIn();
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
   await captureScreen('state-loading');
   await page.route(ORDERS_URL, route => route.abort());
   await page.reload();
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
   await getButton(page, 'Retry').waitFor();
   await captureScreen('state-error');
 

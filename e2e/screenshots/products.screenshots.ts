@@ -1,4 +1,5 @@
-import {chooseMenuAction, getRow, openCatalog} from '../support/catalogFlows';
+import {chooseMenuAction, getRow} from '../support/catalogFlows';
+import {openDrawerItem} from '../support/drawer';
 import {API_URL} from '../support/environment';
 import {buildInvoice, buildTomatoLine, getButton, getDate} from '../support/invoiceFlows';
 import {confirmPurchase, createAlert} from '../support/purchases';
@@ -9,7 +10,7 @@ const PRODUCTS_URL = new RegExp(`^${API_URL}/products`);
 
 test('the demo restaurant', async ({page, openApp, captureScreen}) => {
   await openApp(await authenticateUser(DEMO_EMAIL));
-  await openCatalog(page, 'Products');
+  await openDrawerItem(page, 'Products');
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen('demo-list');
 
@@ -54,7 +55,7 @@ test('categorising', async ({page, api, signIn, captureScreen}) => {
   await api.createConfirmedInvoice(buildInvoice({lines, total: '60.00'}));
   await createAlert(api);
   await signIn();
-  await openCatalog(page, 'Products');
+  await openDrawerItem(page, 'Products');
   await expect(getRow(page, 'Butter')).toBeVisible();
   await captureScreen('uncategorized-list');
 
@@ -74,7 +75,7 @@ test('categorising', async ({page, api, signIn, captureScreen}) => {
 
 test('a first product', async ({page, signIn, captureScreen}) => {
   await signIn();
-  await openCatalog(page, 'Products');
+  await openDrawerItem(page, 'Products');
   await expect(page.getByRole('heading', {name: 'No products yet'})).toBeVisible();
   await captureScreen('empty');
   await getButton(page, 'Add product').click();
@@ -90,7 +91,7 @@ test('a first product', async ({page, signIn, captureScreen}) => {
 test('offline', async ({page, api, device, signIn, captureScreen}) => {
   await createAlert(api);
   await signIn();
-  await openCatalog(page, 'Products');
+  await openDrawerItem(page, 'Products');
   await expect(getRow(page, 'Butter')).toBeVisible();
   await device.goOffline();
   await page.getByRole('searchbox').fill('saffron');
@@ -108,7 +109,7 @@ test('loading and error', async ({page, api, signIn, captureScreen}) => {
     route.fulfill({status: 500, json: {status: 500, code: 'internal_error'}}),
   );
   await signIn();
-  await openCatalog(page, 'Products');
+  await openDrawerItem(page, 'Products');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('error');
 
@@ -138,7 +139,7 @@ test('extremes', async ({page, api, signIn, captureScreen}) => {
   );
   await confirmPurchase(api, {supplier, product, unitPrice: '2999.99', number: 'INV-2027-000000012345-A'});
   await signIn();
-  await openCatalog(page, 'Products');
+  await openDrawerItem(page, 'Products');
   await expect(getRow(page, product)).toBeVisible();
   await captureScreen('extremes-list');
   await getRow(page, product).click();

@@ -18,6 +18,8 @@ test('the demo restaurant', async ({page, openApp, captureScreen}) => {
   await getButton(page, 'Save threshold').click();
   await captureScreen('threshold-invalid');
   await getButton(page, 'Close').click();
+  await captureScreen('threshold-discard');
+  await getButton(page, 'Discard').click();
 
   await getRow(page, 'Business details').click();
   await captureScreen('details');
@@ -69,21 +71,42 @@ test('a staff member', async ({page, api, openApp, captureScreen}) => {
   await getButton(page, 'Back').click();
   await getRow(page, 'Delete account').click();
   await captureScreen('staff-delete-account');
+  await getButton(page, 'Delete my account').click();
+  await captureScreen('staff-delete-account-confirmation');
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await captureScreen('account-deleted');
 });
 
-test('members loading and error', async ({page, signIn, captureScreen}) => {
-  await page.route(`${API_URL}/members`, () => {});
-  await signIn();
-  await openSettings(page, 'Members');
-  await captureScreen('members-loading');
+for (const title of ['Members', 'Categories']) {
+  test(`${title} loading and error`, async ({page, signIn, captureScreen}) => {
+    const resource = title.toLowerCase();
+    const url = new RegExp(`^${API_URL}/${resource}`);
+    await page.route(url, () => {});
+    await signIn();
+    await openSettings(page, title);
+    await captureScreen(`${resource}-loading`);
 
-  await page.route(`${API_URL}/members`, route =>
-    route.fulfill({status: 500, json: {status: 500, code: 'internal_error'}}),
-  );
-  await page.reload();
-  await openSettings(page, 'Members');
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen('members-error');
+    await page.route(url, route => route.fulfill({status: 500, json: {status: 500, code: 'internal_error'}}));
+    await page.reload();
+    await openSettings(page, title);
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await captureScreen(`${resource}-error`);
+  });
+}
+
+test('categories offline', async ({page, api, device, signIn, captureScreen}) => {
+  await api.post('/categories', {name: 'Fish'});
+  await signIn();
+  await openSettings(page, 'Categories');
+  await getRow(page, 'Fish').waitFor();
+  await device.goOffline();
+  await getButton(page, 'New category').click();
+  await page.getByLabel('Category name').fill('Pastry');
+  await getButton(page, 'Add category').click();
+  await expect(page.getByText('Pastry added')).toBeVisible();
+  await expect(page.getByText('Pastry added')).toBeHidden();
+  await captureScreen('categories-offline');
 });
 
 test.describe('extremes', () => {
@@ -96,6 +119,9 @@ test.describe('extremes', () => {
     await signIn();
     await openSettings(page);
     await captureScreen('extremes-settings');
+    await getButton(page, 'Switch or add a business').click();
+    await captureScreen('extremes-business-switcher');
+    await getButton(page, 'Close').click();
 
     await getRow(page, 'Delete account').click();
     await captureScreen('extremes-delete-account');

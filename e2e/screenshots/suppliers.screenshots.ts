@@ -1,15 +1,17 @@
-import {chooseMenuAction, getRow, openCatalog, openRecord, swipeLeft} from '../support/catalogFlows';
+import {chooseMenuAction, getRow, openRecord} from '../support/catalogFlows';
+import {openDrawerItem} from '../support/drawer';
 import {API_URL} from '../support/environment';
 import {getButton} from '../support/invoiceFlows';
 import {confirmPurchase, getMonthStart} from '../support/purchases';
 import {expect, test} from '../support/screenshots';
+import {swipeLeft} from '../support/swipe';
 import {authenticateUser, DEMO_EMAIL} from '../support/users';
 
 const SUPPLIERS_URL = new RegExp(`^${API_URL}/suppliers`);
 
 test('the demo restaurant', async ({page, openApp, captureScreen}) => {
   await openApp(await authenticateUser(DEMO_EMAIL));
-  await openCatalog(page, 'Suppliers');
+  await openDrawerItem(page, 'Suppliers');
   await expect(getRow(page, 'Dale Dairy')).toBeVisible();
   await captureScreen('demo-list');
 
@@ -33,7 +35,7 @@ test('the demo restaurant', async ({page, openApp, captureScreen}) => {
 
 test('a first supplier', async ({page, signIn, device, captureScreen}) => {
   await signIn();
-  await openCatalog(page, 'Suppliers');
+  await openDrawerItem(page, 'Suppliers');
   await expect(page.getByRole('heading', {name: 'No suppliers yet'})).toBeVisible();
   await captureScreen('empty');
 
@@ -57,8 +59,8 @@ test('archiving and deleting', async ({page, api, signIn, captureScreen}) => {
   await api.post('/suppliers', {name: 'Moor Farm', phone: '+447700900123'});
   await api.post('/suppliers', {name: 'Old Mill Bakery', archived: true});
   await signIn();
-  await openCatalog(page, 'Suppliers');
-  await swipeLeft(page, getRow(page, 'Moor Farm'));
+  await openDrawerItem(page, 'Suppliers');
+  await swipeLeft(getRow(page, 'Moor Farm'));
   await captureScreen('swipe-actions');
   await getButton(page, 'Archived 1').click();
   await captureScreen('archived-list');
@@ -72,14 +74,14 @@ test('archiving and deleting', async ({page, api, signIn, captureScreen}) => {
 test('loading and error', async ({page, signIn, captureScreen}) => {
   await page.route(SUPPLIERS_URL, () => {});
   await signIn();
-  await openCatalog(page, 'Suppliers');
+  await openDrawerItem(page, 'Suppliers');
   await captureScreen('loading');
 
   await page.route(SUPPLIERS_URL, route =>
     route.fulfill({status: 500, json: {status: 500, code: 'internal_error'}}),
   );
   await page.reload();
-  await openCatalog(page, 'Suppliers');
+  await openDrawerItem(page, 'Suppliers');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('error');
 });

@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import type {ApiClient} from './ApiClient';
+import {openDrawerItem} from './drawer';
 import {getButton, getDate} from './invoiceFlows';
 import type {StubDevice} from './StubDevice';
 
@@ -54,20 +55,12 @@ export async function seedSupplier(api: ApiClient, fields: object = {}) {
   return {supplier, lines, createOrder, buildLaterInvoice};
 }
 
-export async function openOrders(page: Page) {
-  await getButton(page, 'Open menu').click();
-  await page
-    .getByTestId('drawer')
-    .getByRole('button', {name: /^Orders/})
-    .click();
-}
-
 export function getOrderRow(page: Page, text: string) {
   return page.getByRole('button', {name: text});
 }
 
 export async function openFirstOrder(page: Page) {
-  await openOrders(page);
+  await openDrawerItem(page, 'Orders');
   await getOrderRow(page, FIRST_ORDER_NUMBER).click();
 }
 

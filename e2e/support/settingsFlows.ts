@@ -1,15 +1,14 @@
-import {expect, type Page} from '@playwright/test';
+import {type Page} from '@playwright/test';
 import type {ApiClient} from './ApiClient';
 import {getRow} from './catalogFlows';
+import {openDrawerItem} from './drawer';
 import {waitForSignInCode} from './inbox';
 import {getButton} from './invoiceFlows';
 import {authenticateUser} from './users';
 
 /** Opens Settings from a tab, and then the row whose title is `rowTitle`, if given. */
 export async function openSettings(page: Page, rowTitle?: string) {
-  await getButton(page, 'Open menu').click();
-  await page.getByTestId('drawer').getByRole('button', {name: 'Settings'}).click();
-  await expect(page.getByRole('heading', {name: 'Settings'})).toBeVisible();
+  await openDrawerItem(page, 'Settings');
   if (rowTitle) await getRow(page, rowTitle).click();
 }
 

@@ -109,6 +109,15 @@ export const ILLUSTRATIONS = {
       {drawMarker(colors, colors['primary-fill'], 'M-7 0H7M1-6l6 6-6 6')}
     </>
   ),
+  members: colors => (
+    <>
+      <Circle cx={101} cy={60} r={12} fill={colors['accent-soft']} />
+      <Path d="M80 104a21 23 0 0 1 42 0z" fill={colors['accent-soft']} />
+      <Circle cx={67} cy={59} r={16} fill={colors.surface} />
+      <Path d="M38 114a29 30 0 0 1 58 0z" fill={colors.surface} />
+      {drawMarker(colors, colors['primary-fill'], PLUS_PATH)}
+    </>
+  ),
   noResults: colors => (
     <>
       <Path d="M96 96l21 21" strokeWidth={10} />

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import {TONE_COLORS, type Tone} from '../theme/tones';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
@@ -37,24 +38,32 @@ export function Banner({
   const {content, tintClassName} = TONE_COLORS[tone];
   const isStrip = variant === 'strip';
   const className = `flex-row items-center gap-2.5 px-4 ${isStrip ? 'min-h-11' : 'min-h-12 rounded-row'} ${tintClassName}`;
+  const isActionStacked = useLayoutSize().isNarrow && Boolean(detail);
   const children = (
     <>
       <Icon name={icon} size={isStrip ? 18 : 20} tone={content} />
-      <View
-        accessible={!onPress}
-        role={onPress ? undefined : 'alert'}
-        aria-live="polite"
-        className="flex-1 gap-0.5 py-3">
-        <Text variant="detail" weight="700" tone={content}>
-          {message}
-        </Text>
-        {detail ? (
-          <Text variant="detail" tone={content}>
-            {detail}
+      <View className="flex-1">
+        <View
+          accessible={!onPress}
+          role={onPress ? undefined : 'alert'}
+          aria-live="polite"
+          className="gap-0.5 py-3">
+          <Text variant="detail" weight="700" tone={content}>
+            {message}
           </Text>
-        ) : null}
+          {detail ? (
+            <Text variant="detail" tone={content}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {action && isActionStacked && (
+          <Button variant="text" size="small" className="-mt-3 self-start" {...action} />
+        )}
       </View>
-      {action && <Button variant="text" size="small" className="max-w-[40%]" {...action} />}
+      {action && !isActionStacked && (
+        <Button variant="text" size="small" className="max-w-[40%]" {...action} />
+      )}
       {onPress && <Icon name="chevron-forward" size={18} tone={content} />}
     </>
   );

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {IllustrationName} from '../assets/illustrations';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import {Button, type ButtonProps} from './Button';
 import {Illustration} from './Illustration';
 import {Text} from './Text';
@@ -25,10 +26,11 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps): ReactElement {
+  const isDense = useLayoutSize().isShort || isCompact;
   return (
-    <View className={`w-full max-w-md self-center px-2 ${isCompact ? 'gap-4 py-3' : 'gap-6 py-7'}`}>
+    <View className={`w-full max-w-md self-center px-2 ${isDense ? 'gap-4 py-3' : 'gap-6 py-7'}`}>
       <View className="items-center gap-2">
-        <Illustration name={illustration} size={isCompact ? 104 : 168} />
+        <Illustration name={illustration} size={isDense ? 104 : 168} />
         <Text role="heading" variant={isCompact ? 'section' : 'heading'} className="mt-2 text-center">
           {title}
         </Text>

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, useWindowDimensions, View} from 'react-native';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import type {ColorName} from '../theme/themes';
 import {Card, type CardProps} from './Card';
 import {Icon} from './Icon';
@@ -41,6 +42,12 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   const maxLineCount = Math.ceil(MAX_LINE_COUNT * useWindowDimensions().fontScale);
+  const isValueStacked = useLayoutSize().isLargeText && Boolean(value);
+  const valueText = value ? (
+    <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -56,14 +63,16 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isValueStacked && (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            {valueText}
+            {trailing}
+          </View>
+        )}
       </View>
-      {value || trailing ? (
+      {!isValueStacked && (value || trailing) ? (
         <View className="max-w-[55%] items-end gap-1">
-          {value ? (
-            <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-              {value}
-            </Text>
-          ) : null}
+          {valueText}
           {trailing}
         </View>
       ) : null}

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import type {Tone} from '../theme/tones';
 import {TYPOGRAPHY} from '../theme/typography';
 import {Card} from './Card';
@@ -15,21 +16,32 @@ interface StatCardProps {
   icon: IconName;
   label: string;
   value: string;
+  /** The length of the longest value in the row, so that its cards have one font size. */
+  maxValueLength?: number;
   caption?: string;
   tone?: Tone;
   onPress?(): void;
 }
 
-/** Shares the width of a flex-row parent with its siblings. A long value shrinks to stay on one line. */
-export function StatCard({icon, label, value, caption, tone, onPress}: StatCardProps): ReactElement {
+/** Shares the width of a wrapping flex-row parent with its siblings. A long value shrinks to stay on one line. */
+export function StatCard({
+  icon,
+  label,
+  value,
+  maxValueLength = value.length,
+  caption,
+  tone,
+  onPress,
+}: StatCardProps): ReactElement {
   const [valueWidth, setValueWidth] = useState(0);
-  const fittedFontSize = valueWidth > 0 ? valueWidth / (value.length * CHARACTER_WIDTH_RATIO) : Infinity;
+  const fittedFontSize = valueWidth > 0 ? valueWidth / (maxValueLength * CHARACTER_WIDTH_RATIO) : Infinity;
   const {fontScale} = useWindowDimensions();
+  const {isLargeText} = useLayoutSize();
   const fontSize = Math.min(TYPOGRAPHY.figure.fontSize * fontScale, fittedFontSize);
   const lineHeight = Math.max(TYPOGRAPHY.figure.lineHeight, fontSize * LINE_HEIGHT_RATIO);
   return (
-    <Card isPadded={false} onPress={onPress} className="flex-1">
-      <View className="grow justify-between gap-1.5 px-3 pb-2 pt-3">
+    <Card isPadded={false} onPress={onPress} className={isLargeText ? 'w-full' : 'flex-1'}>
+      <View className="gap-1.5 px-3 pb-2 pt-3">
         <View className="flex-row items-center gap-2">
           <IconTile icon={icon} tone={tone} size="small" />
           <Text variant="label" tone="muted" className="flex-1">
@@ -48,7 +60,7 @@ export function StatCard({icon, label, value, caption, tone, onPress}: StatCardP
         </View>
       </View>
       {caption ? (
-        <View className="rounded-b-[19px] bg-surface-raised px-3 py-2">
+        <View className="grow justify-center rounded-b-[19px] bg-surface-raised px-3 py-2">
           <Text variant="caption" tone="muted-strong">
             {caption}
           </Text>

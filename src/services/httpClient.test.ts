@@ -55,7 +55,7 @@ it('signs out when the refresh gets a 401', async () => {
 
   await fetchAccount();
 
-  expect(session.getState()).toEqual({status: 'signedOut', hasExpired: true});
+  expect(session.getState()).toEqual({status: 'signedOut', reason: 'expired'});
 });
 
 it.each([

@@ -3,6 +3,8 @@ import {getInitials, matchesSearch} from './text';
 it.each([
   ['Greenfield Produce Ltd', 'GP'],
   ['Smith & Sons', 'SS'],
+  ['The Copper Pot', 'CP'],
+  ['The', 'T'],
   [' épicerie', 'É'],
   ['🍅 Farm', '🍅F'],
 ])('returns the initials of "%s"', (name, expected) => {

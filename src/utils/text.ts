@@ -1,12 +1,24 @@
-/** Returns the first character of each of the first two words, in upper case. */
+const STOP_WORDS = ['the', 'and', 'of'];
+
+/** Returns the first character of each of the first two words that are not STOP_WORDS, in upper case. */
 export function getInitials(name: string): string {
-  return name
-    .split(/[\s&+"“(–-]+/)
-    .filter(word => word !== '')
+  const words = name.split(/[\s&+"“(–-]+/).filter(word => word !== '');
+  const significantWords = words.filter(word => !STOP_WORDS.includes(word.toLowerCase()));
+  return (significantWords.length > 0 ? significantWords : words)
     .slice(0, 2)
     .map(([initial]) => initial)
     .join('')
     .toUpperCase();
+}
+
+/** Joins the parts that are set with a middle dot. */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Uses no-break spaces, so that a narrow row wraps before `text` and not inside it. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
 }
 
 function normalizeSearchText(text: string): string {

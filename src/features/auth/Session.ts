@@ -12,7 +12,9 @@ const tokensSchema = z.object({accessToken: z.string(), refreshToken: z.string()
 const claimsSchema = z.object({sub: z.string(), exp: z.number()});
 
 export type Tokens = z.infer<typeof tokensSchema>;
-export type SessionState = {status: 'signedIn'; userId: string} | {status: 'signedOut'; hasExpired: boolean};
+export type SignOutReason = 'expired' | 'accountDeleted';
+export type SessionState =
+  {status: 'signedIn'; userId: string} | {status: 'signedOut'; reason?: SignOutReason};
 
 function decodeClaims({accessToken}: Tokens): z.infer<typeof claimsSchema> {
   return claimsSchema.parse(jwtDecode(accessToken));
@@ -21,7 +23,7 @@ function decodeClaims({accessToken}: Tokens): z.infer<typeof claimsSchema> {
 /** Owns the tokens. They are saved in the keychain before any request uses them. */
 export class Session {
   private tokens: Tokens | null = null;
-  private state: SessionState = {status: 'signedOut', hasExpired: false};
+  private state: SessionState = {status: 'signedOut'};
   private pendingRefresh: Promise<Tokens> | null = null;
   private readonly listeners = new Set<() => void>();
 
@@ -60,11 +62,11 @@ export class Session {
     this.activate(tokens);
   }
 
-  async signOut({hasExpired = false} = {}): Promise<void> {
+  async signOut(reason?: SignOutReason): Promise<void> {
     await this.keychain.deleteSecret(TOKENS_KEY);
     this.tokens = null;
     this.pendingRefresh = null;
-    this.setState({status: 'signedOut', hasExpired});
+    this.setState({status: 'signedOut', reason});
   }
 
   /**
@@ -95,7 +97,7 @@ export class Session {
       return tokens;
     } catch (error) {
       if (this.tokens === previous) {
-        if (isAxiosError(error) && error.response?.status === 401) await this.signOut({hasExpired: true});
+        if (isAxiosError(error) && error.response?.status === 401) await this.signOut('expired');
         this.pendingRefresh = null;
       }
       throw error;

@@ -56,7 +56,7 @@ export function useEraseAndSignOut(): () => Promise<void> {
   const runtime = useRuntime();
   const device = useDevice();
   return useCallback(async () => {
-    await runtime.session.signOut();
+    await runtime.session.signOut('accountDeleted');
     await eraseUserData(device, runtime);
   }, [runtime, device]);
 }

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/form/formFields';
 import {BottomSheet} from '../../components/overlay/BottomSheet';
@@ -35,15 +36,19 @@ export function NewCategorySheet({visible, onClose, onCreate}: NewCategorySheetP
       visible={visible}
       title="New category"
       onClose={onClose}
-      footer={<Button label="Add category" isLoading={isSubmitting} onPress={submit} />}>
+      footer={
+        <>
+          {errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
+          <Button label="Add category" isLoading={isSubmitting} onPress={submit} />
+        </>
+      }>
       <FormTextField
         control={form.control}
         name="name"
         label="Category name"
         autoFocus
-        warning={errors.root?.message}
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => isSubmitting || submit()}
       />
     </BottomSheet>
   );

@@ -8,9 +8,11 @@ import {PriceChangeBadge} from '../../components/PriceChangeBadge';
 import {SyncBadge} from '../../components/SyncBadge';
 import {Decimal} from '../../domain';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {Product} from '../../services/generatedApi';
 import type {Overlaid} from '../../sync/overlays/overlay';
-import {joinDetails, TAX_INCLUDED_LABEL} from './priceLabels';
+import {joinDetails} from '../../utils/text';
+import {TAX_INCLUDED_LABEL} from './priceLabels';
 
 interface ProductRowProps {
   product: Overlaid<Product>;
@@ -20,10 +22,12 @@ interface ProductRowProps {
 }
 
 function PriceTrend({recentPrices, changePct}: NonNullable<Product['lastPrice']>): ReactElement {
+  const {isNarrow} = useLayoutSize();
+  const hasChanged = changePct !== null && !new Decimal(changePct).isZero();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2">
-      <Sparkline values={recentPrices} width={40} height={20} />
-      {changePct !== null && !new Decimal(changePct).isZero() && <PriceChangeBadge changePct={changePct} />}
+      {!(isNarrow && hasChanged) && <Sparkline values={recentPrices} width={40} height={20} />}
+      {hasChanged && <PriceChangeBadge changePct={changePct} />}
     </View>
   );
 }

@@ -1,10 +1,13 @@
 import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import type {Category, Product, Supplier} from '../../services/generatedApi';
 import {useFullList} from '../../services/useApiList';
 import type {QueryOptions} from '../../services/useCachedQuery';
+import {useAppSelector} from '../../store/hooks';
 import {categoryOverlay, createProductOverlay, supplierOverlay} from '../../sync/overlays/catalog';
 import {overlayRecords, type OverlayContext} from '../../sync/overlays/overlay';
 import {useBusiness} from '../auth/useBusiness';
+import {selectQueuedOrderGuides} from '../orders/selectQueuedOrderGuides';
 import {sortByName, useActiveItems, useCombinedList, type CatalogList} from './catalogLists';
 
 /** Every category by name, with queued changes. */
@@ -49,10 +52,14 @@ export function useProducts(options?: QueryOptions): CatalogList<Product> {
   return useActiveItems(useAllProducts(options, {isCacheOnly: true}));
 }
 
-/** The names that invoice and order overlays need. Reads the prefetched lists, and sends no request. */
+/** The names and prices that invoice and order overlays need. Reads the prefetched lists, and sends no request. */
 export function useOverlayContext(): OverlayContext {
   const {currency} = useBusiness();
   const suppliers = useSuppliers({isCacheOnly: true}).items;
   const products = useProducts({isCacheOnly: true}).items;
-  return useMemo(() => ({currency, suppliers, products}), [currency, suppliers, products]);
+  const orderGuides = useAppSelector(selectQueuedOrderGuides, shallowEqual);
+  return useMemo(
+    () => ({currency, suppliers, products, orderGuides}),
+    [currency, suppliers, products, orderGuides],
+  );
 }

@@ -4,6 +4,7 @@ import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {shallowEqual} from 'react-redux';
 import {z} from 'zod';
 import {useToast} from '../../components/overlay/ToastContext';
+import {DISCARD_CHANGES_CONFIRMATION} from '../../components/overlay/useCloseGuard';
 import {MAX_NAME_LENGTH} from '../../domain';
 import {useLeaveGuard} from '../../navigation/useLeaveGuard';
 import {applyFormErrors} from '../../services/formErrors';
@@ -35,13 +36,7 @@ export function useRecordForm<Values extends FieldValues, Output>(
 ): (result: WriteResult, name: string) => void {
   const navigation = useNavigation();
   const showToast = useToast();
-  const allowLeaving = useLeaveGuard(form.formState.isDirty, {
-    title: 'Discard your changes?',
-    message: 'They haven’t been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty, DISCARD_CHANGES_CONFIRMATION);
 
   const [initialError] = useState(rejectedWrite?.rejection?.error);
   const {setError, getValues} = form;

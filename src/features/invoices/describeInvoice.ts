@@ -1,7 +1,7 @@
 import {isToday, parseISO} from 'date-fns';
 import type {InvoiceSummary} from '../../services/generatedApi';
 import type {Formatters} from '../../utils/formatters';
-import {joinDetails} from '../catalog/priceLabels';
+import {joinDetails, preventLineBreaks} from '../../utils/text';
 
 const FAILURE_TITLES: Record<NonNullable<InvoiceSummary['failureReason']>, string> = {
   no_invoice_found: 'No invoice found',
@@ -23,8 +23,7 @@ export function getInvoiceSubtitle(invoice: InvoiceSummary, formatters: Formatte
   const {status, number, date, pageCount, createdAt} = invoice;
   const {formatCount, formatTime, formatWeekdayDate} = formatters;
   if (status === 'failed') return 'Retry, or enter it by hand';
-  // No-break spaces make a narrow row wrap before the date, not inside it.
-  if (number || date) return joinDetails([number, date && formatWeekdayDate(date).replaceAll(' ', '\u00a0')]);
+  if (number || date) return joinDetails([number, date && preventLineBreaks(formatWeekdayDate(date))]);
   const source = pageCount > 0 ? formatCount(pageCount, 'page') : 'Entered by hand';
   return `${source} · ${isToday(parseISO(createdAt)) ? formatTime(createdAt) : formatWeekdayDate(createdAt)}`;
 }

@@ -2,8 +2,8 @@ import type {Notifications} from '../../device/Device';
 import {Decimal} from '../../domain';
 import type {PriceAlert} from '../../services/generatedApi';
 import {getFormatters} from '../../utils/formatters';
+import {joinDetails} from '../../utils/text';
 import {formatPriceChange} from '../alerts/formatPriceChange';
-import {joinDetails} from '../catalog/priceLabels';
 import type {AlertTarget} from './notificationsSlice';
 
 type Notification = Parameters<Notifications['showNotification']>[0];

@@ -5,10 +5,12 @@ import {ListRow} from '../../components/ListRow';
 import {OptionSheet} from '../../components/overlay/OptionSheet';
 import type {BilledLine} from '../../domain';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {OrderSummary} from '../../services/generatedApi';
 import {useApiList} from '../../services/useApiList';
 import {createOrderSummaryOverlay} from '../../sync/overlays/orders';
 import {useOverlaidItems} from '../../sync/overlays/useOverlay';
+import {preventLineBreaks} from '../../utils/text';
 import {LinkedOrderCard} from './LinkedOrderCard';
 
 interface InvoiceOrderCardProps {
@@ -36,11 +38,12 @@ function OrderLinkOffer({
   onLink(orderId: string): void;
 }): ReactElement | null {
   const {formatCount, formatShortDate, formatWeekdayDate} = useFormatters();
+  const {isNarrow} = useLayoutSize();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const options = useOpenOrders(supplierId).map(({id, number, sentAt, createdAt, lineCount}) => ({
     value: id,
     label: number || 'Your order',
-    sentDate: formatShortDate(sentAt ?? createdAt),
+    sentDate: preventLineBreaks(formatShortDate(sentAt ?? createdAt)),
     description: `Sent ${formatWeekdayDate(sentAt ?? createdAt)} · ${formatCount(lineCount, 'product')}`,
   }));
   const [firstOption] = options;
@@ -50,7 +53,7 @@ function OrderLinkOffer({
   return (
     <>
       <ListRow
-        leading={<IconTile icon="cart-outline" />}
+        leading={!isNarrow && <IconTile icon="cart-outline" />}
         title="Check against your order"
         subtitle={
           isSingle ? `${firstOption.label} · ${firstOption.sentDate}` : `${options.length} orders are open`

@@ -4,8 +4,10 @@ import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
 import {SyncBadge} from '../../components/SyncBadge';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {OrderSummary} from '../../services/generatedApi';
 import type {Overlaid} from '../../sync/overlays/overlay';
+import {joinDetails, preventLineBreaks} from '../../utils/text';
 import {OrderStatusBadge} from './OrderStatusBadge';
 import {useOrderWrites} from './useOrderWrites';
 
@@ -14,14 +16,16 @@ export function OrderRow({order}: {order: Overlaid<OrderSummary>}): ReactElement
   const navigation = useNavigation();
   const {formatMoney, formatShortDate} = useFormatters(order.currency);
   const {emailWrite} = useOrderWrites(order.id);
+  const {isNarrow} = useLayoutSize();
+  const date = preventLineBreaks(formatShortDate(order.sentAt ?? order.createdAt));
   const routeName = order.status === 'draft' && emailWrite === undefined ? 'OrderBuilder' : 'OrderDetail';
   const hasEstimate = order.lineCount > order.unpricedLineCount;
   return (
     <ListRow
-      leading={<Avatar name={order.supplierName} />}
+      leading={!isNarrow && <Avatar name={order.supplierName} />}
       title={order.supplierName}
       titleBadge={emailWrite === undefined && <SyncBadge syncState={order.syncState} />}
-      subtitle={`${order.number || 'No number yet'} · ${formatShortDate(order.sentAt ?? order.createdAt)}`}
+      subtitle={joinDetails([order.number || 'No number yet', date])}
       value={hasEstimate ? formatMoney(order.estimatedTotal) : null}
       trailing={<OrderStatusBadge order={order} />}
       onPress={() => navigation.navigate(routeName, {orderId: order.id})}

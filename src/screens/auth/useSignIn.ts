@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import type {SignOutReason} from '../../features/auth/Session';
 import {useRuntime} from '../../runtime/RuntimeContext';
 import {createClientError, type ApiError} from '../../services/apiError';
 import type {TokenPair} from '../../services/generatedApi';
@@ -15,7 +16,7 @@ export interface SignInFlow {
   email: string;
   /** Epoch milliseconds. */
   resendAllowedAt: number;
-  hasSessionExpired: boolean;
+  signOutReason: SignOutReason | undefined;
   requestCode(email: string): Promise<ApiError | undefined>;
   verifyCode(code: string): Promise<ApiError | undefined>;
   changeEmail(): void;
@@ -59,7 +60,7 @@ export function useSignIn(): SignInFlow {
     step,
     email: recipient,
     resendAllowedAt,
-    hasSessionExpired: sessionState.status === 'signedOut' && sessionState.hasExpired,
+    signOutReason: sessionState.status === 'signedOut' ? sessionState.reason : undefined,
     requestCode,
     verifyCode,
     changeEmail: () => setStep('email'),

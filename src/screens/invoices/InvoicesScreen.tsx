@@ -2,12 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {HeaderAction} from '../../components/AppHeader';
-import {Banner} from '../../components/Banner';
 import {DataList} from '../../components/DataList';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {GroupHeader} from '../../components/SectionHeader';
 import {ScanButton} from '../../features/invoices/ScanButton';
+import {useScanAction} from '../../features/invoices/useScanAction';
+import {CacheFallbackBanner} from '../../features/lists/CacheFallbackBanner';
+import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
 import {getErrorProps} from '../../services/errorMessages';
 import {InvoiceFilterBar} from './components/InvoiceFilterBar';
@@ -25,8 +27,9 @@ function renderEntry({item}: {item: InvoiceListEntry}): ReactElement {
 
 export function InvoicesScreen(): ReactElement {
   const navigation = useNavigation();
+  const scanAction = useScanAction();
   const {selection, filters, isFiltered, updateSelection, clearSelection} = useInvoiceSelection();
-  const {list, entries, isCacheFallback} = useInvoiceList(filters);
+  const {list, entries} = useInvoiceList(filters);
   const isEmpty = !isFiltered && entries.length === 0 && list.firstPage !== undefined;
   const openManualEntry = (): void => navigation.navigate('ReviewInvoice');
 
@@ -36,18 +39,13 @@ export function InvoicesScreen(): ReactElement {
   }, [filters]);
 
   const emptyState = isFiltered ? (
-    <EmptyState
-      illustration="noResults"
-      title="No invoices match"
-      message="Try another word, or loosen the filters."
-      secondaryAction={{label: 'Show all invoices', onPress: clearSelection}}
-    />
+    <NoMatchesState search={selection.search} noun="invoices" onClear={clearSelection} />
   ) : (
     <EmptyState
       illustration="invoices"
       title="No invoices yet"
       message="Every invoice you scan is kept here, ready to search."
-      action={{label: 'Scan an invoice', icon: 'camera', onPress: () => navigation.navigate('Scan')}}
+      action={scanAction}
       secondaryAction={{label: 'Enter one by hand', icon: 'create-outline', onPress: openManualEntry}}
     />
   );
@@ -71,13 +69,7 @@ export function InvoicesScreen(): ReactElement {
           !isEmpty && (
             <>
               <InvoiceFilterBar selection={selection} onChange={updateSelection} />
-              {isCacheFallback && (
-                <Banner
-                  tone="neutral"
-                  message="Only invoices saved on this phone"
-                  detail="Older invoices and searching by product need a connection."
-                />
-              )}
+              <CacheFallbackBanner list={list} noun="invoices" />
             </>
           )
         }

@@ -1,6 +1,5 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {getPollingIntervalMs} from '../../features/invoices/invoiceStatus';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import type {InvoiceSummary} from '../../services/generatedApi';
 import {useApiList, type ListState} from '../../services/useApiList';
 import {createInvoiceSummaryOverlay} from '../../sync/overlays/invoices';
@@ -11,8 +10,6 @@ import {matchesInvoiceFilters, preferExactNumber, type InvoiceFilters} from './i
 interface InvoiceList {
   list: ListState<'listInvoices'>;
   entries: InvoiceListEntry[];
-  /** The server could not answer, so the entries come from the cache and may be incomplete. */
-  isCacheFallback: boolean;
 }
 
 /** `filters` must keep its identity between renders. */
@@ -41,8 +38,5 @@ export function useInvoiceList(filters: InvoiceFilters): InvoiceList {
     );
   }, [invoices, items, isPartial, filters]);
 
-  const isUnanswered = isPartial && !list.isFetching;
-  // The delay skips the render between a change of filters and the start of its request.
-  const isCacheFallback = useDebouncedValue(isUnanswered) && isUnanswered;
-  return {list, entries, isCacheFallback};
+  return {list, entries};
 }

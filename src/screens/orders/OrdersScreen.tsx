@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
 import {Chip, ChipRow} from '../../components/Chip';
 import {DataList} from '../../components/DataList';
 import {EmptyState} from '../../components/EmptyState';
@@ -7,19 +6,23 @@ import {FloatingActionButton} from '../../components/FloatingActionButton';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
 import {ORDER_STATUSES, type OrderStatus} from '../../domain';
+import {CacheFallbackBanner} from '../../features/lists/CacheFallbackBanner';
+import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {ORDER_STATUS_LABELS} from '../../features/orders/orderLabels';
 import {OrderRow} from '../../features/orders/OrderRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
 import {getErrorProps} from '../../services/errorMessages';
 import {useOrderList} from './useOrderList';
 
 export function OrdersScreen({navigation}: ScreenProps<'Orders'>): ReactElement {
+  const {isLargeText} = useLayoutSize();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<OrderStatus>();
   const search = useDebouncedValue(searchText.trim());
-  const {list, orders, isCacheFallback} = useOrderList(search, status);
+  const {list, orders} = useOrderList(search, status);
   const isFiltered = searchText !== '' || search !== '' || status !== undefined;
   const isEmpty = !isFiltered && orders.length === 0 && list.firstPage !== undefined;
   const openBuilder = (): void => navigation.navigate('OrderBuilder');
@@ -35,7 +38,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>): ReactElement 
         value={searchText}
         onChangeText={setSearchText}
         label="Search orders"
-        placeholder="Supplier, product or number"
+        placeholder={isLargeText ? 'Search orders' : 'Supplier, product or number'}
       />
       <ChipRow>
         <Chip label="All" isSelected={status === undefined} onPress={() => setStatus(undefined)} />
@@ -48,22 +51,11 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>): ReactElement 
           />
         ))}
       </ChipRow>
-      {isCacheFallback && (
-        <Banner
-          tone="neutral"
-          message="Only orders saved on this phone"
-          detail="Older orders and searching by product need a connection."
-        />
-      )}
+      <CacheFallbackBanner list={list} noun="orders" />
     </>
   );
   const emptyState = isFiltered ? (
-    <EmptyState
-      illustration="noResults"
-      title="No orders match"
-      message="Try another word or another status."
-      secondaryAction={{label: 'Show all orders', onPress: clearFilters}}
-    />
+    <NoMatchesState search={search} noun="orders" onClear={clearFilters} />
   ) : (
     <EmptyState
       illustration="orders"

@@ -1,6 +1,5 @@
 import {useCallback, useMemo} from 'react';
 import type {OrderStatus} from '../../domain';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import type {OrderSummary} from '../../services/generatedApi';
 import {useApiList, type ListState} from '../../services/useApiList';
 import {createOrderSummaryOverlay} from '../../sync/overlays/orders';
@@ -11,8 +10,6 @@ import {matchesSearch} from '../../utils/text';
 interface OrderList {
   list: ListState<'listOrders'>;
   orders: Overlaid<OrderSummary>[];
-  /** The server could not answer, so the orders come from the cache and may be incomplete. */
-  isCacheFallback: boolean;
 }
 
 export function useOrderList(search: string, status: OrderStatus | undefined): OrderList {
@@ -35,8 +32,5 @@ export function useOrderList(search: string, status: OrderStatus | undefined): O
     );
   }, [overlaidOrders, list.items, status, matchesFilters]);
 
-  const isUnanswered = list.isPartial && !list.isFetching;
-  // The delay skips the render between a change of filters and the start of its request.
-  const isCacheFallback = useDebouncedValue(isUnanswered) && isUnanswered;
-  return {list, orders, isCacheFallback};
+  return {list, orders};
 }

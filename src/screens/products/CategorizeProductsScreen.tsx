@@ -7,7 +7,7 @@ import {useToast} from '../../components/overlay/ToastContext';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
 import {SectionHeader} from '../../components/SectionHeader';
-import {NoMatchesState} from '../../features/catalog/NoMatchesState';
+import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {useCategories, useProducts} from '../../features/catalog/useCatalog';
 import {UsualCategoriesOffer} from '../../features/catalog/UsualCategoriesOffer';
 import {useFormatters} from '../../hooks/useFormatters';

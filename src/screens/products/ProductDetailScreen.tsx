@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {Skeleton, SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
 import {RecordPlaceholderScreen} from '../../features/catalog/RecordPlaceholderScreen';
 import {useRecordActions} from '../../features/catalog/useRecordActions';
+import {useScanAction} from '../../features/invoices/useScanAction';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
 import {getErrorProps} from '../../services/errorMessages';
@@ -24,6 +25,7 @@ import {usePriceHistory} from './usePriceHistory';
 import {useProduct} from './useProduct';
 
 export function ProductDetailScreen({navigation, route}: ScreenProps<'ProductDetail'>): ReactElement {
+  const scanAction = useScanAction();
   const {product, pendingBaseUnit, query} = useProduct(route.params.productId);
   const detail = query.data;
   const history = usePriceHistory(route.params.productId, detail);
@@ -97,12 +99,7 @@ export function ProductDetailScreen({navigation, route}: ScreenProps<'ProductDet
               illustration="reports"
               title="No prices yet"
               message={`A price appears when you confirm an invoice with this product in a unit that converts to ${baseUnit}.`}
-              action={{
-                label: 'Scan an invoice',
-                icon: 'scan',
-                variant: 'secondary',
-                onPress: () => navigation.navigate('Scan'),
-              }}
+              action={{...scanAction, variant: 'secondary'}}
             />
           </Card>
         }

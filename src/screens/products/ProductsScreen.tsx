@@ -6,8 +6,9 @@ import {EmptyState} from '../../components/EmptyState';
 import {FloatingActionButton} from '../../components/FloatingActionButton';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
-import {NoMatchesState} from '../../features/catalog/NoMatchesState';
+import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {useAllProducts, useCategories} from '../../features/catalog/useCatalog';
+import {useScanAction} from '../../features/invoices/useScanAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
@@ -21,6 +22,7 @@ import {
 } from './productFilters';
 
 export function ProductsScreen({navigation}: ScreenProps<'Products'>): ReactElement {
+  const scanAction = useScanAction();
   const {formatCount} = useFormatters();
   const list = useAllProducts();
   const categories = useCategories().items;
@@ -61,7 +63,7 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>): ReactElem
           tone="primary"
           icon="pricetags-outline"
           message={`Categorise ${formatCount(uncategorizedCount, 'product')}`}
-          detail="Reports can then show where the money goes."
+          detail="To see your spend by category"
           onPress={() => navigation.navigate('CategorizeProducts')}
         />
       )}
@@ -72,7 +74,8 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>): ReactElem
     <Screen
       header={<ScreenHeader title="Products" />}
       floatingAction={
-        hasProducts && <FloatingActionButton icon="add" label="Add product" onPress={addProduct} />
+        hasProducts &&
+        search === '' && <FloatingActionButton icon="add" label="Add product" onPress={addProduct} />
       }>
       <DataList
         data={products}
@@ -90,7 +93,7 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>): ReactElem
               illustration="products"
               title={hasProducts ? 'No active products' : 'No products yet'}
               message="Scan an invoice and its products are added for you, with their prices."
-              action={{label: 'Scan an invoice', icon: 'scan', onPress: () => navigation.navigate('Scan')}}
+              action={scanAction}
               secondaryAction={
                 hasProducts ? undefined : {label: 'Add product', icon: 'add', onPress: addProduct}
               }

@@ -65,7 +65,7 @@ export function MembersScreen(): ReactElement {
             {memberships.length === 1 && (
               <EmptyState
                 isCompact
-                illustration="suppliers"
+                illustration="members"
                 title="It’s just you so far"
                 message="Invite whoever takes deliveries, so that invoices are scanned as they arrive."
               />

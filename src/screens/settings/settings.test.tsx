@@ -49,6 +49,16 @@ describe('alert threshold', () => {
     expect(screen.getByLabelText(THRESHOLD_LABEL)).toHaveDisplayValue('7');
   });
 
+  it('asks before closing with a typed value', async () => {
+    const {user} = await pressSettingsRow('Alert threshold');
+    await user.paste(await screen.findByLabelText(THRESHOLD_LABEL), '7');
+
+    await user.press(getButton('Close'));
+    await user.press(await screen.findByRole('button', {name: 'Keep editing'}));
+
+    expect(await screen.findByLabelText(THRESHOLD_LABEL)).toHaveDisplayValue('7');
+  });
+
   it('shows a change that is made offline', async () => {
     const {user, goOffline} = await pressSettingsRow('Alert threshold');
     await goOffline();
@@ -105,6 +115,16 @@ it('refuses to rename a category to the name of another', async () => {
 
   expect(await screen.findByText('Another category has this name.')).toBeOnTheScreen();
   expect(server.getRequests('updateCategory')).toEqual([]);
+});
+
+it('asks before closing a category with a typed name', async () => {
+  const {user} = await pressSettingsRow('Categories');
+  await user.press(await screen.findByText('Fish'));
+  await user.paste(await screen.findByLabelText('Category name'), 'Seafood');
+
+  await user.press(getButton('Close'));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 describe('members', () => {

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {DataList} from '../../components/DataList';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
-import {NoMatchesState} from '../../features/catalog/NoMatchesState';
+import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {ProductRow} from '../../features/catalog/ProductRow';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';

@@ -5,8 +5,9 @@ import {EmptyState} from '../../components/EmptyState';
 import {FloatingActionButton} from '../../components/FloatingActionButton';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
-import {NoMatchesState} from '../../features/catalog/NoMatchesState';
+import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {useAllSuppliers} from '../../features/catalog/useCatalog';
+import {useScanAction} from '../../features/invoices/useScanAction';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
 import {getErrorProps} from '../../services/errorMessages';
@@ -19,6 +20,7 @@ function getSearchText({name, contactName, email, phone}: Supplier): string {
 }
 
 export function SuppliersScreen({navigation}: ScreenProps<'Suppliers'>): ReactElement {
+  const scanAction = useScanAction();
   const list = useAllSuppliers();
   const [search, setSearch] = useState('');
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
@@ -39,7 +41,8 @@ export function SuppliersScreen({navigation}: ScreenProps<'Suppliers'>): ReactEl
     <Screen
       header={<ScreenHeader title="Suppliers" />}
       floatingAction={
-        hasSuppliers && <FloatingActionButton icon="add" label="Add supplier" onPress={addSupplier} />
+        hasSuppliers &&
+        search === '' && <FloatingActionButton icon="add" label="Add supplier" onPress={addSupplier} />
       }>
       <DataList
         data={suppliers}
@@ -77,7 +80,7 @@ export function SuppliersScreen({navigation}: ScreenProps<'Suppliers'>): ReactEl
               illustration="suppliers"
               title={hasSuppliers ? 'No active suppliers' : 'No suppliers yet'}
               message="Scan an invoice and its supplier is added for you, or add one yourself."
-              action={{label: 'Scan an invoice', icon: 'scan', onPress: () => navigation.navigate('Scan')}}
+              action={scanAction}
               secondaryAction={
                 hasSuppliers ? undefined : {label: 'Add supplier', icon: 'add', onPress: addSupplier}
               }

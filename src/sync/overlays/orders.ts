@@ -2,12 +2,19 @@ import {applyStatusUpdate, estimateOrder, getPriceInUnit} from '../../domain';
 import type {OrderLine, OrderLineInput, OrderSummary, PurchaseOrder} from '../../services/generatedApi';
 import {findName, getQueuedTimestamp, type Overlay, type OverlayContext} from './overlay';
 
-function toLine(input: OrderLineInput, order: PurchaseOrder, {products}: OverlayContext): OrderLine {
+function toLine(
+  input: OrderLineInput,
+  order: PurchaseOrder,
+  {products, orderGuides}: OverlayContext,
+): OrderLine {
   const previous = order.lines.find(line => line.productId === input.productId);
   const product = products.find(({id}) => id === input.productId);
   const baseUnit = product?.baseUnit ?? previous?.baseUnit ?? input.unit;
   const {lastPrice} = product ?? {};
   const isPriceUsable = lastPrice?.supplierId === order.supplierId && lastPrice.currency === order.currency;
+  // A product's lastPrice can be another supplier's, so the guide that the builder shows comes first.
+  const guideItem = orderGuides?.[order.supplierId]?.items.find(item => item.productId === input.productId);
+  const price = guideItem ?? (isPriceUsable ? {...lastPrice, baseUnit} : undefined);
   const previousPrice = previous?.unit === input.unit ? previous.lastKnownPrice : null;
   return {
     ...input,
@@ -15,7 +22,7 @@ function toLine(input: OrderLineInput, order: PurchaseOrder, {products}: Overlay
     orderId: order.id,
     productName: product?.name ?? previous?.productName ?? '',
     baseUnit,
-    lastKnownPrice: isPriceUsable ? getPriceInUnit({...lastPrice, baseUnit}, input.unit) : previousPrice,
+    lastKnownPrice: price ? getPriceInUnit(price, input.unit) : previousPrice,
   };
 }
 

@@ -1,4 +1,4 @@
-import type {Product, Supplier} from '../../services/generatedApi';
+import type {OrderGuide, Product, Supplier} from '../../services/generatedApi';
 import type {Write} from '../writeTypes';
 
 /** `syncState` is set while the record shows a write that the server has not accepted. */
@@ -9,6 +9,8 @@ export interface OverlayContext {
   currency: string;
   suppliers: Supplier[];
   products: Product[];
+  /** By supplier id: the cached order guides that price queued orders. */
+  orderGuides?: Record<string, OrderGuide | undefined>;
 }
 
 /** How one type of record reflects writes. */

@@ -7,6 +7,7 @@ import {PriceChangeBadge} from '../../../components/PriceChangeBadge';
 import {Text} from '../../../components/Text';
 import {getDisplayPrice} from '../../../domain';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import type {PriceAlert} from '../../../services/generatedApi';
 
 interface AlertCardProps {
@@ -44,7 +45,9 @@ function AlertImpact({alert}: {alert: PriceAlert}): ReactElement | null {
 
 export const AlertCard = memo(function AlertCardView({alert, onPress}: AlertCardProps): ReactElement {
   const {formatUnitPrice, formatPricePerUnit, formatWeekdayDate} = useFormatters(alert.currency);
+  const {isLargeText} = useLayoutSize();
   const tone = alert.read ? 'muted-strong' : 'foreground';
+  const changeBadge = <PriceChangeBadge changePct={alert.changePct} />;
   return (
     <Card isPadded={false} onPress={() => onPress(alert)} className="gap-0.5 px-4 py-3.5">
       <View className="flex-row items-start gap-2">
@@ -54,7 +57,7 @@ export const AlertCard = memo(function AlertCardView({alert, onPress}: AlertCard
         <Text variant="section" weight={alert.read ? '600' : '800'} tone={tone} className="flex-1">
           {alert.productName}
         </Text>
-        <PriceChangeBadge changePct={alert.changePct} />
+        {!isLargeText && changeBadge}
       </View>
       <Text variant="detail" tone="muted">
         {alert.supplierName} · {formatWeekdayDate(alert.date)}
@@ -69,8 +72,9 @@ export const AlertCard = memo(function AlertCardView({alert, onPress}: AlertCard
           <Text variant="figureSmall" tone={tone} className="shrink">
             {formatPricePerUnit(alert.newPrice, alert.baseUnit)}
           </Text>
+          {isLargeText && changeBadge}
         </View>
-        <Sparkline values={alert.recentPrices} width={80} height={30} />
+        {!isLargeText && <Sparkline values={alert.recentPrices} width={80} height={30} />}
       </View>
       <AlertImpact alert={alert} />
     </Card>

@@ -1,8 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {EmptyState} from '../../../components/EmptyState';
 import {Decimal, QUANTITY_WINDOW_DAYS} from '../../../domain';
 import {useBusiness} from '../../../features/auth/useBusiness';
+import {useScanAction} from '../../../features/invoices/useScanAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {AlertView} from '../useAlertList';
 
@@ -20,7 +20,7 @@ interface AlertsEmptyStateProps {
 }
 
 export function AlertsEmptyState({view, onShowAll}: AlertsEmptyStateProps): ReactElement {
-  const navigation = useNavigation();
+  const scanAction = useScanAction();
   const {alertThresholdPct} = useBusiness();
   const {formatNumber} = useFormatters();
   if (view !== 'all') {
@@ -40,7 +40,7 @@ export function AlertsEmptyState({view, onShowAll}: AlertsEmptyStateProps): Reac
       illustration="alerts"
       title="No price rises yet"
       message={`When a supplier puts a price up${threshold}, you’ll see it here, with what it costs you a month.`}
-      action={{label: 'Scan an invoice', icon: 'camera', onPress: () => navigation.navigate('Scan')}}
+      action={scanAction}
     />
   );
 }

@@ -25,7 +25,7 @@ export function BrandLayout({children}: PropsWithChildren): ReactElement {
             Pricelark
           </Text>
           <Text tone="on-fill-muted" className="text-center">
-            Know the moment a supplier charges more
+            Know the moment a supplier charges&nbsp;more
           </Text>
         </View>
         <View className="-mt-12 w-full max-w-md self-center px-5">

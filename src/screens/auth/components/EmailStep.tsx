@@ -10,6 +10,15 @@ import {emailFormSchema} from '../../../features/auth/emailForm';
 import {applyFormErrors} from '../../../services/formErrors';
 import type {SignInFlow} from '../useSignIn';
 
+const SIGN_OUT_NOTICES = {
+  expired: {message: 'Your sign-in has ended', detail: 'Sign in again. Unsent work is still on this phone.'},
+  accountDeleted: {
+    tone: 'success',
+    message: 'Your account has been deleted',
+    detail: 'Thank you for using Pricelark.',
+  },
+} as const;
+
 export function EmailStep({flow}: {flow: SignInFlow}): ReactElement {
   const form = useForm({resolver: zodResolver(emailFormSchema), defaultValues: {email: flow.email}});
   const {errors, isSubmitting} = form.formState;
@@ -29,12 +38,7 @@ export function EmailStep({flow}: {flow: SignInFlow}): ReactElement {
           We’ll email you a 6-digit code. There’s no password to remember.
         </Text>
       </View>
-      {flow.hasSessionExpired && (
-        <Banner
-          message="Your sign-in has ended"
-          detail="Sign in again. Unsent work is still on this phone."
-        />
-      )}
+      {flow.signOutReason && <Banner {...SIGN_OUT_NOTICES[flow.signOutReason]} />}
       <FormTextField
         control={form.control}
         name="email"

@@ -4,17 +4,19 @@ import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Text} from '../../../components/Text';
+import {useScanAction} from '../../../features/invoices/useScanAction';
 
 const STEPS = ['Photograph the invoice', 'Check the lines and confirm', 'Get an alert when a price rises'];
 
 export function FirstScanPrompt(): ReactElement {
   const navigation = useNavigation();
+  const scanAction = useScanAction();
   return (
     <EmptyState
       illustration="scan"
       title="Scan your first invoice"
       message="We read every line, so you know the moment a supplier charges more."
-      action={{label: 'Scan an invoice', icon: 'camera', onPress: () => navigation.navigate('Scan')}}
+      action={scanAction}
       secondaryAction={{
         label: 'Choose a photo or PDF',
         icon: 'document-attach-outline',

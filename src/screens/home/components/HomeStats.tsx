@@ -5,12 +5,14 @@ import {StatCard} from '../../../components/StatCard';
 import {Text} from '../../../components/Text';
 import {Decimal} from '../../../domain';
 import {useCurrencyFormatters, useFormatters} from '../../../hooks/useFormatters';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import type {Home} from '../../../services/generatedApi';
 import type {Formatters} from '../../../utils/formatters';
+import {preventLineBreaks} from '../../../utils/text';
 
 function describeSpendChange({monthSpend, comparisonDate}: Home, formatters: Formatters): string {
   if (monthSpend.changePct === null) return 'so far this month';
-  const date = formatters.formatDayAndMonth(comparisonDate);
+  const date = preventLineBreaks(formatters.formatDayAndMonth(comparisonDate));
   const changePct = new Decimal(monthSpend.changePct).round();
   if (changePct.isZero()) return `same as by ${date}`;
   return `${formatters.formatNumber(changePct.abs())}% ${changePct.isPositive() ? 'more' : 'less'} than by ${date}`;
@@ -34,13 +36,20 @@ export function HomeStats({home}: {home: Home}): ReactElement {
   const getFormatters = useCurrencyFormatters();
   const [mainCost] = home.priceIncreaseCosts;
   const otherAmounts = listOtherAmounts(home, getFormatters);
+  const spendText = formatters.formatMoney(home.monthSpend.total);
+  const costText = mainCost
+    ? getFormatters(mainCost.currency).formatSignedMoney(mainCost.monthlyCost)
+    : formatters.formatMoney('0');
+  const maxValueLength = Math.max(spendText.length, costText.length);
+  const formatMonth = useLayoutSize().isNarrow ? formatters.formatShortMonth : formatters.formatMonthName;
   return (
     <View className="gap-2">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <StatCard
           icon="wallet-outline"
-          label={`${formatters.formatMonthName(home.today)} spend`}
-          value={formatters.formatMoney(home.monthSpend.total)}
+          label={`${formatMonth(home.today)} spend`}
+          value={spendText}
+          maxValueLength={maxValueLength}
           caption={describeSpendChange(home, formatters)}
           onPress={() => navigation.navigate('Tabs', {screen: 'Reports'})}
         />
@@ -48,11 +57,8 @@ export function HomeStats({home}: {home: Home}): ReactElement {
           icon={mainCost ? 'trending-up' : 'checkmark'}
           tone={mainCost ? 'danger' : 'success'}
           label="Price rises"
-          value={
-            mainCost
-              ? getFormatters(mainCost.currency).formatSignedMoney(mainCost.monthlyCost)
-              : formatters.formatMoney('0')
-          }
+          value={costText}
+          maxValueLength={maxValueLength}
           caption="a month, at your volume"
           onPress={() => navigation.navigate('Tabs', {screen: 'Alerts'})}
         />

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {ChipRow, FilterChip} from '../../../components/Chip';
 import {OptionSheet, type Option} from '../../../components/overlay/OptionSheet';
 import {SearchBar} from '../../../components/SearchBar';
@@ -8,6 +7,7 @@ import {STATUS_LABELS} from '../../../features/invoices/invoiceStatus';
 import {formatPeriod} from '../../../features/periods/period';
 import {PeriodSheet} from '../../../features/periods/PeriodSheet';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import type {InvoiceStatus} from '../../../services/generatedApi';
 import type {InvoiceSelection} from '../useInvoiceSelection';
 
@@ -27,14 +27,15 @@ interface InvoiceFilterBarProps {
 export function InvoiceFilterBar({selection, onChange}: InvoiceFilterBarProps): ReactElement {
   const {search, supplierId, period, status} = selection;
   const formatters = useFormatters();
+  const {isNarrow} = useLayoutSize();
   const [openSheet, setOpenSheet] = useState<'period' | 'status' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <View className="gap-3">
+    <>
       <SearchBar
         label="Search invoices"
-        placeholder="Supplier, number, product or amount"
+        placeholder={isNarrow ? 'Search invoices' : 'Supplier, number, product or amount'}
         value={search}
         onChangeText={text => onChange({search: text})}
       />
@@ -70,6 +71,6 @@ export function InvoiceFilterBar({selection, onChange}: InvoiceFilterBarProps): 
         onSelect={value => onChange({status: value ?? undefined})}
         onClose={closeSheet}
       />
-    </View>
+    </>
   );
 }

@@ -61,7 +61,7 @@ export function ConflictPrompt({editor}: {editor: OrderDraftEditor}): ReactEleme
       <View className="flex-row gap-3">
         <Button
           variant="secondary"
-          label="Discard mine"
+          label={status === 'draft' ? 'Keep theirs' : 'Discard mine'}
           className="flex-1"
           disabled={isSaving}
           onPress={dropEdits}

@@ -19,7 +19,7 @@ export function LinkedInvoices({
     <>
       <SectionHeader title={items.length === 1 ? 'Invoice' : 'Invoices'} />
       {items.map(invoice => (
-        <InvoiceRow key={invoice.id} invoice={invoice} />
+        <InvoiceRow key={invoice.id} invoice={invoice} isSupplierShown={false} />
       ))}
     </>
   );

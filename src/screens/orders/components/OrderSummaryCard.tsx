@@ -28,7 +28,7 @@ function DetailLine({icon, text}: {icon: IconName; text: string}): ReactElement 
 export function OrderSummaryCard({order}: {order: PurchaseOrder}): ReactElement {
   const {supplierId, supplierName, number, channel, sentAt, createdAt, deliveryDate, note} = order;
   const navigation = useNavigation();
-  const {formatDate, formatWeekdayDate, formatTime} = useFormatters();
+  const {formatShortDate, formatWeekdayDate, formatTime} = useFormatters();
   const channelText = channel ? ` by ${CHANNEL_LABELS[channel]}` : '';
   return (
     <DividedCard>
@@ -42,11 +42,11 @@ export function OrderSummaryCard({order}: {order: PurchaseOrder}): ReactElement 
       />
       <View className="gap-2.5 py-3.5">
         {sentAt === null ? (
-          <DetailLine icon="create-outline" text={`Started on ${formatDate(createdAt)}`} />
+          <DetailLine icon="create-outline" text={`Started on ${formatShortDate(createdAt)}`} />
         ) : (
           <DetailLine
             icon={channel ? CHANNEL_ICONS[channel] : 'paper-plane-outline'}
-            text={`Sent${channelText} on ${formatDate(sentAt)}, ${formatTime(sentAt)}`}
+            text={`Sent${channelText} on ${formatShortDate(sentAt)}, ${formatTime(sentAt)}`}
           />
         )}
         {deliveryDate !== null && (

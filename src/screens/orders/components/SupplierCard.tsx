@@ -2,11 +2,11 @@ import {useState, type ReactElement} from 'react';
 import {Avatar} from '../../../components/Avatar';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
-import {joinDetails} from '../../../features/catalog/priceLabels';
 import {SupplierPickerSheet, type PickedSupplier} from '../../../features/catalog/SupplierPickerSheet';
 import type {OrderDraft} from '../../../features/orderDrafts/orderDraft';
 import {CHANNEL_LABELS} from '../../../features/orders/orderLabels';
 import type {Supplier} from '../../../services/generatedApi';
+import {joinDetails} from '../../../utils/text';
 
 interface SupplierCardProps {
   draft: OrderDraft;

@@ -4,12 +4,12 @@ import {ListRow} from '../../../components/ListRow';
 import {useConfirm} from '../../../components/overlay/ConfirmContext';
 import {useToast} from '../../../components/overlay/ToastContext';
 import {SyncBadge} from '../../../components/SyncBadge';
-import {joinDetails} from '../../../features/catalog/priceLabels';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {getErrorMessage} from '../../../services/errorMessages';
 import type {Product, ProductAlias} from '../../../services/generatedApi';
 import type {Overlaid} from '../../../sync/overlays/overlay';
 import {useWrite} from '../../../sync/useWrite';
+import {joinDetails} from '../../../utils/text';
 
 export function AliasRow({product, alias}: {product: Product; alias: Overlaid<ProductAlias>}): ReactElement {
   const {formatQuantity} = useFormatters();

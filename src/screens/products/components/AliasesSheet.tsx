@@ -86,7 +86,7 @@ export function AliasesSheet({product, ...sheetProps}: AliasesSheetProps): React
         kind="reference"
         hint="It applies to every supplier."
         returnKeyType="done"
-        onSubmitEditing={() => addAlias()}
+        onSubmitEditing={() => form.formState.isSubmitting || addAlias()}
       />
       <Button
         variant="secondary"

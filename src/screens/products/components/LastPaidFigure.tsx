@@ -3,9 +3,10 @@ import {View} from 'react-native';
 import {PriceChangeBadge} from '../../../components/PriceChangeBadge';
 import {Text} from '../../../components/Text';
 import {getDisplayPrice, type Unit} from '../../../domain';
-import {joinDetails, TAX_INCLUDED_LABEL} from '../../../features/catalog/priceLabels';
+import {TAX_INCLUDED_LABEL} from '../../../features/catalog/priceLabels';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {PriceEntry} from '../../../services/generatedApi';
+import {joinDetails} from '../../../utils/text';
 
 export function LastPaidFigure({price, baseUnit}: {price: PriceEntry; baseUnit: Unit}): ReactElement {
   const {formatUnitPrice} = useFormatters(price.currency);

@@ -10,7 +10,6 @@ import {useToast} from '../../../components/overlay/ToastContext';
 import {Text} from '../../../components/Text';
 import {areUnitsConvertible} from '../../../domain';
 import {useBusiness} from '../../../features/auth/useBusiness';
-import {joinDetails} from '../../../features/catalog/priceLabels';
 import {useProducts} from '../../../features/catalog/useCatalog';
 import {getErrorMessage} from '../../../services/errorMessages';
 import type {Product} from '../../../services/generatedApi';
@@ -18,6 +17,7 @@ import {useApiRequest} from '../../../services/useApiRequest';
 import {useAppSelector} from '../../../store/hooks';
 import type {Overlaid} from '../../../sync/overlays/overlay';
 import {selectIsConnected} from '../../../sync/selectors';
+import {joinDetails} from '../../../utils/text';
 
 interface MergeSheetProps {
   visible: boolean;

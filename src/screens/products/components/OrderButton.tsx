@@ -3,10 +3,11 @@ import {useState, type ReactElement} from 'react';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
 import {OptionSheet} from '../../../components/overlay/OptionSheet';
-import {joinDetails, TAX_INCLUDED_LABEL} from '../../../features/catalog/priceLabels';
+import {TAX_INCLUDED_LABEL} from '../../../features/catalog/priceLabels';
 import {useSuppliers} from '../../../features/catalog/useCatalog';
 import {useCurrencyFormatters} from '../../../hooks/useFormatters';
 import type {Product, ProductDetail} from '../../../services/generatedApi';
+import {joinDetails} from '../../../utils/text';
 
 /** Opens the order builder with this product, and first asks which supplier when several sell it. */
 export function OrderButton({product}: {product: Product | ProductDetail}): ReactElement {

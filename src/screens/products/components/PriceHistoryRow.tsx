@@ -4,9 +4,10 @@ import {Card} from '../../../components/Card';
 import {PriceChangeBadge} from '../../../components/PriceChangeBadge';
 import {Text} from '../../../components/Text';
 import {Decimal, getDisplayPrice, type Unit} from '../../../domain';
-import {getSeriesLabel, joinDetails} from '../../../features/catalog/priceLabels';
+import {getSeriesLabel} from '../../../features/catalog/priceLabels';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {PriceEntry} from '../../../services/generatedApi';
+import {joinDetails} from '../../../utils/text';
 
 /** Opens the invoice that the price comes from. */
 export function PriceHistoryRow({price, baseUnit}: {price: PriceEntry; baseUnit: Unit}): ReactElement {

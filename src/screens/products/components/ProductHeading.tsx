@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import {SyncBadge} from '../../../components/SyncBadge';
 import {Text} from '../../../components/Text';
 import {convertQuantity, getDisplayUnit} from '../../../domain';
-import {joinDetails} from '../../../features/catalog/priceLabels';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Product, ProductDetail} from '../../../services/generatedApi';
 import type {Overlaid} from '../../../sync/overlays/overlay';
+import {joinDetails} from '../../../utils/text';
 
 const ESTIMATE_SIGNIFICANT_DIGITS = 2;
 /** A longer name is set smaller, so that it does not push the price off a small screen. */

@@ -6,9 +6,10 @@ import {DividedCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {getDisplayPrice} from '../../../domain';
-import {joinDetails, TAX_INCLUDED_LABEL} from '../../../features/catalog/priceLabels';
+import {TAX_INCLUDED_LABEL} from '../../../features/catalog/priceLabels';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {ProductDetail, SupplierPrice} from '../../../services/generatedApi';
+import {joinDetails} from '../../../utils/text';
 import {findSeriesColor} from '../priceSeries';
 
 function SupplierPriceRow({detail, price}: {detail: ProductDetail; price: SupplierPrice}): ReactElement {

@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {EmptyState} from '../../../components/EmptyState';
+import {useScanAction} from '../../../features/invoices/useScanAction';
 import type {ReportSelection} from '../useReportSelection';
 
 const NO_FILTERS = {
@@ -16,7 +16,7 @@ interface ReportEmptyStateProps {
 }
 
 export function ReportEmptyState({selection, onChange}: ReportEmptyStateProps): ReactElement {
-  const navigation = useNavigation();
+  const scanAction = useScanAction();
   const isFiltered =
     selection.period !== 'allTime' ||
     Boolean(selection.supplierId ?? selection.currency ?? selection.drillDown);
@@ -25,7 +25,7 @@ export function ReportEmptyState({selection, onChange}: ReportEmptyStateProps): 
       illustration="reports"
       title="No confirmed invoices in this period"
       message="Each invoice you confirm shows where your money goes."
-      action={{label: 'Scan an invoice', icon: 'camera', onPress: () => navigation.navigate('Scan')}}
+      action={scanAction}
       secondaryAction={
         isFiltered ? {label: 'Show all spend', onPress: () => onChange(NO_FILTERS)} : undefined
       }

@@ -7,6 +7,7 @@ import {FormTextField} from '../../../components/form/formFields';
 import {BottomSheet, type BottomSheetProps} from '../../../components/overlay/BottomSheet';
 import {useConfirm} from '../../../components/overlay/ConfirmContext';
 import {useToast} from '../../../components/overlay/ToastContext';
+import {useCloseGuard} from '../../../components/overlay/useCloseGuard';
 import {normalizeText} from '../../../domain';
 import {categoryFormSchema} from '../../../features/catalog/NewCategorySheet';
 import {getErrorMessage} from '../../../services/errorMessages';
@@ -38,7 +39,8 @@ export function EditCategorySheet({
     },
   );
   const form = useForm({resolver: zodResolver(schema), defaultValues: {name: category.name}});
-  const {errors, isSubmitting} = form.formState;
+  const {errors, isDirty, isSubmitting} = form.formState;
+  const requestClose = useCloseGuard(isDirty, sheetProps.onClose);
 
   const submit = form.handleSubmit(async body => {
     if (body.name !== category.name) {
@@ -69,6 +71,7 @@ export function EditCategorySheet({
     <BottomSheet
       title="Edit category"
       {...sheetProps}
+      onClose={requestClose}
       footer={
         <>
           {errors.root?.message && <Banner tone="danger" message={errors.root.message} />}

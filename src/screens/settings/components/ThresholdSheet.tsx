@@ -7,6 +7,7 @@ import {Chip, ChipRow} from '../../../components/Chip';
 import {FormDecimalField} from '../../../components/form/formFields';
 import {BottomSheet} from '../../../components/overlay/BottomSheet';
 import {useToast} from '../../../components/overlay/ToastContext';
+import {useCloseGuard} from '../../../components/overlay/useCloseGuard';
 import {Decimal} from '../../../domain';
 import {businessFormSchema} from '../../../features/auth/businessForm';
 import {useBusiness} from '../../../features/auth/useBusiness';
@@ -26,7 +27,8 @@ export function ThresholdSheet({visible, onClose}: {visible: boolean; onClose():
   const {formatUnitPrice} = useFormatters();
   const savedValues = {alertThresholdPct: business.alertThresholdPct};
   const form = useForm({resolver: zodResolver(thresholdFormSchema), defaultValues: savedValues});
-  const {errors, isSubmitting} = form.formState;
+  const {errors, isDirty, isSubmitting} = form.formState;
+  const requestClose = useCloseGuard(isDirty, onClose);
   const validThreshold = thresholdFormSchema.safeParse(form.watch()).data?.alertThresholdPct;
 
   const resetForm = useEffectEvent(() => form.reset(savedValues));
@@ -52,7 +54,7 @@ export function ThresholdSheet({visible, onClose}: {visible: boolean; onClose():
     <BottomSheet
       visible={visible}
       title="Alert threshold"
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           {errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
@@ -73,7 +75,9 @@ export function ThresholdSheet({visible, onClose}: {visible: boolean; onClose():
             key={preset}
             label={preset === '0' ? 'Every rise' : `${preset}%`}
             isSelected={Number(validThreshold) === Number(preset)}
-            onPress={() => form.setValue('alertThresholdPct', preset, {shouldValidate: true})}
+            onPress={() =>
+              form.setValue('alertThresholdPct', preset, {shouldDirty: true, shouldValidate: true})
+            }
           />
         ))}
       </ChipRow>

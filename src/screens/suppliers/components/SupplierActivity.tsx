@@ -6,6 +6,7 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {DetailSkeleton} from '../../../components/Skeleton';
 import {ProductRow} from '../../../features/catalog/ProductRow';
 import {InvoiceRow} from '../../../features/invoices/InvoiceRow';
+import {useScanAction} from '../../../features/invoices/useScanAction';
 import type {SupplierDetail} from '../../../services/generatedApi';
 import {QueryErrorState} from '../../../services/QueryErrorState';
 import type {QueryState} from '../../../services/useCachedQuery';
@@ -20,6 +21,7 @@ export function SupplierActivity({
   query: QueryState & {data: SupplierDetail | undefined};
 }): ReactElement {
   const navigation = useNavigation();
+  const scanAction = useScanAction();
   const detail = query.data;
   if (query.isLoading) return <DetailSkeleton />;
   if (!detail && query.error) return <QueryErrorState query={query} />;
@@ -31,12 +33,7 @@ export function SupplierActivity({
           illustration="invoices"
           title="No invoices yet"
           message="Spend and prices appear here once you confirm an invoice from this supplier."
-          action={{
-            label: 'Scan an invoice',
-            icon: 'scan',
-            variant: 'secondary',
-            onPress: () => navigation.navigate('Scan'),
-          }}
+          action={{...scanAction, variant: 'secondary'}}
         />
       </Card>
     );
@@ -76,7 +73,7 @@ export function SupplierActivity({
         }}
       />
       {recentInvoices.map(invoice => (
-        <InvoiceRow key={invoice.id} invoice={invoice} />
+        <InvoiceRow key={invoice.id} invoice={invoice} isSupplierShown={false} />
       ))}
     </>
   );

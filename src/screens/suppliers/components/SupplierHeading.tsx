@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {SyncBadge} from '../../../components/SyncBadge';
 import {Text} from '../../../components/Text';
-import {joinDetails} from '../../../features/catalog/priceLabels';
 import {useCategories} from '../../../features/catalog/useCatalog';
 import type {Supplier} from '../../../services/generatedApi';
 import type {Overlaid} from '../../../sync/overlays/overlay';
+import {joinDetails} from '../../../utils/text';
 
 export function SupplierHeading({supplier}: {supplier: Overlaid<Supplier>}): ReactElement {
   const categoryNames = useCategories()

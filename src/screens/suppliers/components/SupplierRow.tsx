@@ -4,11 +4,11 @@ import {Avatar} from '../../../components/Avatar';
 import {ListRow} from '../../../components/ListRow';
 import {SwipeActionsRow} from '../../../components/SwipeActionsRow';
 import {SyncBadge} from '../../../components/SyncBadge';
-import {joinDetails} from '../../../features/catalog/priceLabels';
 import {useRecordActions} from '../../../features/catalog/useRecordActions';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Supplier} from '../../../services/generatedApi';
 import type {Overlaid} from '../../../sync/overlays/overlay';
+import {joinDetails} from '../../../utils/text';
 
 /** Each swipe action is also on Supplier detail. */
 export function SupplierRow({supplier}: {supplier: Overlaid<Supplier>}): ReactElement {

@@ -10,6 +10,7 @@ import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {getQueuedTimestamp} from '../../../sync/overlays/overlay';
 import type {Write} from '../../../sync/writeTypes';
+import {joinDetails, preventLineBreaks} from '../../../utils/text';
 import {describeRejection, describeWrite} from '../describeWrite';
 import {useWriteActions} from '../useWriteActions';
 
@@ -58,7 +59,7 @@ export function WriteCard({write, businessName, isSending, isBlocked}: WriteCard
   const {title, icon, details} = describeWrite(write);
   const {rejection} = write;
   const timestamp = getQueuedTimestamp(write);
-  const queuedTime = `${formatShortDate(timestamp)}, ${formatTime(timestamp)}`;
+  const queuedTime = preventLineBreaks(`${formatShortDate(timestamp)}, ${formatTime(timestamp)}`);
   return (
     <Card shape="row" outline={rejection ? 'danger' : 'default'} className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -66,7 +67,7 @@ export function WriteCard({write, businessName, isSending, isBlocked}: WriteCard
         <View className="flex-1 gap-0.5">
           <Text variant="title">{title}</Text>
           <Text variant="detail" tone="muted">
-            {[businessName, ...details, queuedTime].filter(Boolean).join(' · ')}
+            {joinDetails([businessName, ...details, queuedTime])}
           </Text>
           {isBlocked && (
             <Text variant="detail" weight="600" tone="warning">

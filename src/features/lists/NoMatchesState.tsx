@@ -13,8 +13,8 @@ export function NoMatchesState({search, noun, onClear}: NoMatchesStateProps): Re
   return (
     <EmptyState
       illustration="noResults"
-      title={searchText ? `No ${noun} match` : `No ${noun} here`}
-      message={searchText ? `Nothing was found for “${searchText}”.` : 'There are none under this filter.'}
+      title={`No ${noun} match`}
+      message={searchText ? `Nothing was found for “${searchText}”.` : 'Try other filters.'}
       action={{label: `Show all ${noun}`, variant: 'secondary', onPress: onClear}}
     />
   );
