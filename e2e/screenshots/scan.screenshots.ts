@@ -22,6 +22,16 @@ test('camera', async ({page, signIn, captureScreen}) => {
   await captureScreen('discard');
 });
 
+test('restored scan', async ({page, signIn, captureScreen}) => {
+  await signIn();
+  await openScan(page);
+  await takePhotos(page, 2);
+  await page.reload();
+  await openScan(page);
+  await expect(page.getByText('Your unfinished scan was kept')).toBeVisible();
+  await captureScreen('restored');
+});
+
 test('no camera', async ({page, device, signIn, captureScreen}) => {
   await device.setState({cameraPermission: 'denied'});
   await signIn();

@@ -1,17 +1,15 @@
-import type {StoredFile, TemporaryFile} from '../../device/Device';
+import type {StoredFile} from '../../device/Device';
 import type {Invoice} from '../../services/generatedApi';
 
 export const PDF_MIME_TYPE = 'application/pdf';
 
 /** One page, or one whole PDF. `key` identifies the content, and is the file name of a download. */
 export type PageSource = {key: string; mimeType: string} & (
-  | {origin: 'temporary'; file: TemporaryFile}
   | {origin: 'stored'; file: StoredFile}
   | {origin: 'server'; operation: 'getInvoiceFile' | 'getInvoicePageImage'; args: {id: string; n: number}}
 );
-export type LocalPageSource = Exclude<PageSource, {origin: 'server'}>;
 
-export function createStoredSource(file: StoredFile): LocalPageSource {
+export function createStoredSource(file: StoredFile): PageSource {
   return {origin: 'stored', key: file.relativePath, mimeType: file.mimeType, file};
 }
 

@@ -22,7 +22,6 @@ export function usePageUri(source: PageSource): PageUri {
 
   const resolveUri = useEffectEvent(async (): Promise<string | null> => {
     if (result?.key === source.key && result.uri !== null) return result.uri;
-    if (source.origin === 'temporary') return source.file.uri;
     if (source.origin === 'stored') return fileStore.getFileUri(source.file);
     const cachedUri = await fileStore.findDownloadedFile(source.key);
     if (cachedUri !== null || !isConnected) return cachedUri;

@@ -45,6 +45,13 @@ async function openScan(state?: Partial<StubState>) {
   return app;
 }
 
+async function openScanWithPhoto() {
+  const app = await openScan();
+  await app.user.press(await findButton('Take photo'));
+  await findButton('Remove page 1');
+  return app;
+}
+
 async function scanOffline() {
   const app = await openScan();
   await app.goOffline();
@@ -108,12 +115,43 @@ it('uploads only the pages that were not removed', async () => {
 });
 
 it('asks before leaving with a photo', async () => {
-  const {user} = await openScan();
-  await user.press(await findButton('Take photo'));
+  const {user} = await openScanWithPhoto();
 
   await user.press(await findButton('Close'));
 
   expect(await screen.findByText('Discard 1 page?')).toBeOnTheScreen();
+});
+
+it('deletes the photo of a discarded scan', async () => {
+  const {user, device} = await openScanWithPhoto();
+
+  await user.press(await findButton('Close'));
+  await user.press(await findButton('Discard'));
+
+  await waitFor(() => expect(device.controls.getStoredPaths()).toEqual([]));
+});
+
+it('uploads a photo that was taken before a restart', async () => {
+  const {user, server, restart} = await openScanWithPhoto();
+  await restart();
+
+  await user.press(await findButton('Scan an invoice'));
+  await user.press(await findButton('Done (1)'));
+
+  await waitFor(() =>
+    expect(server.getRequests('createInvoice')).toMatchObject([{body: {pages: ['pages/1']}}]),
+  );
+});
+
+it('starts the next scan without the pages of an uploaded one', async () => {
+  const {user, restart} = await openScanWithPhoto();
+  await user.press(await findButton('Done (1)'));
+  await findButton('Confirm');
+  await restart();
+
+  await user.press(await findButton(/^Scan( an invoice)?$/));
+
+  expect(await screen.findByText('Fit the whole page inside the frame')).toBeOnTheScreen();
 });
 
 it('links to the settings when the permission request is refused', async () => {
@@ -131,6 +169,14 @@ it('takes a file from Home to Review without asking for the camera', async () =>
 
   await findButton('Confirm');
   expect(device.controls.getState().cameraPermission).toBe('undetermined');
+});
+
+it('opens Review for a PDF from Files without Done', async () => {
+  const {user} = await openScan({pickedFiles: [PDF_FILE]});
+
+  await user.press(await findButton('Files'));
+
+  expect(await findButton('Confirm')).toBeOnTheScreen();
 });
 
 it.each([

@@ -6,7 +6,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import type {CameraHandle} from '../../device/Device';
 import {useDevice} from '../../device/DeviceContext';
-import type {LocalPageSource} from '../../features/invoicePages/pageSources';
+import {PDF_MIME_TYPE} from '../../features/invoicePages/pageSources';
 import {useIsAppActive} from '../../hooks/useIsAppActive';
 import type {ScreenProps} from '../../navigation/routes';
 import {useLeaveGuard} from '../../navigation/useLeaveGuard';
@@ -28,7 +28,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
   const insets = useSafeAreaInsets();
   const write = useQueuedWrite(route.params?.writeId);
   const scan = useScanPages(write?.operation === 'uploadInvoice' ? write : undefined);
-  const {pages, problem, task} = scan;
+  const {pages, unsentPageCount, isRestored, problem, task} = scan;
   const startsWithFiles = route.params?.source === 'files';
   const [isCameraRequested, setIsCameraRequested] = useState(!startsWithFiles);
   const {access, reportFailure, retry} = useCameraAccess(isCameraRequested);
@@ -37,26 +37,38 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
   const [isTorchOn, setIsTorchOn] = useState(false);
   const cameraRef = useRef<CameraHandle>(null);
 
-  const newPageCount = pages.filter(page => page.origin === 'temporary').length;
-  const allowLeaving = useLeaveGuard(newPageCount > 0, {
-    title: `Discard ${formatCount(newPageCount, 'page')}?`,
-    message: 'This scan hasn’t been saved yet.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep scanning',
-    isDestructive: true,
-  });
+  const allowLeaving = useLeaveGuard(
+    unsentPageCount > 0,
+    {
+      title: `Discard ${formatCount(unsentPageCount, 'page')}?`,
+      message: 'This scan hasn’t been sent yet.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep scanning',
+      isDestructive: true,
+    },
+    scan.discardPages,
+  );
 
-  async function finishScan(sources: LocalPageSource[]): Promise<void> {
-    const invoiceId = await scan.queueUpload(sources);
+  async function finishScan(): Promise<void> {
+    const invoiceId = await scan.queueUpload();
     if (invoiceId === undefined) return;
     allowLeaving();
     navigation.replace('ReviewInvoice', {invoiceId});
   }
 
+  /** A PDF on its own is the whole invoice, so it needs no Done. */
+  async function addPickedFiles(): Promise<void> {
+    const pickedFiles = await scan.pickFiles();
+    const isSinglePdf = pickedFiles?.length === 1 && pickedFiles[0]?.mimeType === PDF_MIME_TYPE;
+    if (isSinglePdf && pages.length === 0) await finishScan();
+  }
+
   const scanPickedFiles = useEffectEvent(async () => {
-    const pickedPages = await scan.pickFiles();
-    if (pickedPages?.length === 0) navigation.goBack();
-    else if (pickedPages) await finishScan(pickedPages);
+    // The picked files may be another invoice than the restored pages.
+    if (isRestored) return;
+    const pickedFiles = await scan.pickFiles();
+    if (pickedFiles?.length === 0) navigation.goBack();
+    else if (pickedFiles) await finishScan();
   });
   useEffect(() => {
     if (startsWithFiles) scanPickedFiles();
@@ -64,7 +76,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
 
   const notice = describeCameraAccess(isCameraRequested ? access : 'notRequested', {
     isPicking: task === 'picking',
-    pickFiles: scan.pickFiles,
+    pickFiles: addPickedFiles,
     openSettings: links.openAppSettings,
     startCamera() {
       setIsCameraRequested(true);
@@ -94,6 +106,13 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
       </View>
       <View className="gap-3 px-4 pt-2" style={{paddingBottom: insets.bottom + 16}}>
         {problem && <Banner tone="danger" {...problem} />}
+        {isRestored && !problem && (
+          <Banner
+            tone="warning"
+            message="Your unfinished scan was kept"
+            detail="Finish it, or remove its pages to start another."
+          />
+        )}
         {(!notice || pages.length > 0) && (
           <PageThumbnails
             pages={pages}
@@ -103,19 +122,15 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
         )}
         {notice ? (
           pages.length > 0 && (
-            <Button
-              label={`Done (${pages.length})`}
-              isLoading={task === 'saving'}
-              onPress={() => finishScan(pages)}
-            />
+            <Button label={`Done (${pages.length})`} isLoading={task === 'saving'} onPress={finishScan} />
           )
         ) : (
           <CaptureBar
             task={task}
             pageCount={pages.length}
             onCapture={() => scan.takePhoto(cameraRef)}
-            onPickFiles={scan.pickFiles}
-            onDone={() => finishScan(pages)}
+            onPickFiles={addPickedFiles}
+            onDone={finishScan}
           />
         )}
       </View>

@@ -10,13 +10,14 @@ interface ScanHeaderProps {
   onClose(): void;
 }
 
+function formatTitle(pageCount: number, hasCamera: boolean): string {
+  if (hasCamera && pageCount < MAX_PAGE_COUNT) return `Page ${pageCount + 1} of up to ${MAX_PAGE_COUNT}`;
+  return pageCount === 0 ? 'Scan an invoice' : `${pageCount} of ${MAX_PAGE_COUNT} pages`;
+}
+
 export function ScanHeader({pageCount, torch, onClose}: ScanHeaderProps): ReactElement {
-  const title =
-    pageCount < MAX_PAGE_COUNT
-      ? `Page ${pageCount + 1} of up to ${MAX_PAGE_COUNT}`
-      : `${pageCount} of ${MAX_PAGE_COUNT} pages`;
   return (
-    <FullScreenHeader title={title} onClose={onClose}>
+    <FullScreenHeader title={formatTitle(pageCount, torch !== undefined)} onClose={onClose}>
       {torch && (
         <IconButton
           icon={torch.isOn ? 'flash' : 'flash-outline'}

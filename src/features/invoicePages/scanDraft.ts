@@ -1,0 +1,16 @@
+import {z} from 'zod';
+import type {StoredFile} from '../../device/Device';
+import type {DraftsState} from '../drafts/draftsSlice';
+import type {DraftType} from '../drafts/useDrafts';
+
+const scanDraftSchema = z.array(z.object({relativePath: z.string(), name: z.string(), mimeType: z.string()}));
+
+/** The files of a scan whose upload is not queued yet. The draft owns them until it is. */
+export const SCAN_DRAFT_TYPE: DraftType<StoredFile[]> = {name: 'scan', version: 1, schema: scanDraftSchema};
+
+/** The files of the unfinished scans of every business. */
+export function getScanDraftFiles({records}: DraftsState): StoredFile[] {
+  return Object.values(records)
+    .filter(draft => draft.typeName === SCAN_DRAFT_TYPE.name)
+    .flatMap(draft => scanDraftSchema.safeParse(draft.value).data ?? []);
+}
