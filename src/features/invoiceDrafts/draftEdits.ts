@@ -2,6 +2,7 @@ import {Decimal, getPackSize} from '../../domain';
 import type {InvoiceLine, InvoicePreview, TotalsAdjustment} from '../../services/generatedApi';
 import {createBlankLine} from './createDraft';
 import type {DraftHeader, DraftLine, InvoiceDraft} from './invoiceDraft';
+import {resetSupplierMatch} from './lineEdits';
 
 export type DraftEdit = (draft: InvoiceDraft) => InvoiceDraft;
 export type LineEdit = (line: DraftLine) => DraftLine;
@@ -19,12 +20,13 @@ export function editHeader(draft: InvoiceDraft, changes: Partial<DraftHeader>): 
   const header = {...draft.header, lowConfidenceFields, orderId, ...changes};
   const isChanged = (field: keyof DraftHeader): boolean =>
     JSON.stringify(header[field]) !== JSON.stringify(draft.header[field]);
+  // The pack sizes of a confirmed invoice were accepted by the user, and do not come from an alias.
+  const lines =
+    isSameSupplier || draft.baseStatus === 'confirmed' ? draft.lines : draft.lines.map(resetSupplierMatch);
   return {
     ...draft,
     header,
-    lines: SERIES_FIELDS.some(isChanged)
-      ? draft.lines.map(line => ({...line, previousPrice: null}))
-      : draft.lines,
+    lines: SERIES_FIELDS.some(isChanged) ? lines.map(line => ({...line, previousPrice: null})) : lines,
     duplicate: DUPLICATE_FIELDS.some(isChanged) ? null : draft.duplicate,
   };
 }

@@ -39,16 +39,17 @@ export function hasLineErrors(line: DraftLine): boolean {
   return Object.keys(getDraftLineErrors(line)).length > 0;
 }
 
+/** The message for each field that blocks Confirm, in the order of the card. */
 export function getHeaderErrors(header: DraftHeader, today: string): HeaderErrors {
   const errors: HeaderErrors = {};
+  if (header.printedCurrency !== null)
+    errors.currency = `The page shows ${header.printedCurrency}. Choose the currency.`;
   const invoice = {...header, supplierId: header.supplier?.id ?? null, lines: []};
   for (const {path, code} of getConfirmationErrors(invoice, today)) {
     if (path === 'supplierId') errors.supplier = 'Choose the supplier.';
     if (path === 'date')
       errors.date = code === 'future_date' ? 'The date can’t be in the future.' : 'Choose the date.';
   }
-  if (header.printedCurrency !== null)
-    errors.currency = `The page shows ${header.printedCurrency}. Choose the currency.`;
   if (isMalformedNumber(header.tax)) errors.tax = NUMBER_MESSAGE;
   if (isMalformedNumber(header.total)) errors.total = NUMBER_MESSAGE;
   return errors;

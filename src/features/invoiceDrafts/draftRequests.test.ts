@@ -1,4 +1,5 @@
 import {createBlankDraft, createBlankLine} from './createDraft';
+import {editHeader} from './draftEdits';
 import {toInvoiceUpdate, toPreviewRequest} from './draftRequests';
 import type {DraftLine} from './invoiceDraft';
 import {setDescription, setUntracked} from './lineEdits';
@@ -29,4 +30,30 @@ it('keeps an untracked line untracked in a preview', () => {
   const {lines} = toPreviewRequest(createDraftWithLine(setUntracked(TYPED_LINE)));
 
   expect(lines).toMatchObject([{productId: null, newProduct: null}]);
+});
+
+describe('a save before the preview for another supplier arrives', () => {
+  const SUPPLIER_CHANGE = {supplier: {id: 'supplier-2', name: 'Dale Dairy'}};
+  const MATCHED_LINE: DraftLine = {
+    ...TYPED_LINE,
+    unit: 'case',
+    product: {id: 'product-1', name: 'Tomatoes', baseUnit: 'kg'},
+    newProduct: null,
+    matchSource: 'server',
+    pack: {quantity: '5', unit: 'kg'},
+  };
+
+  it('leaves the product and the remembered pack size to the server', () => {
+    const draft = editHeader(createDraftWithLine(MATCHED_LINE), SUPPLIER_CHANGE);
+
+    const [line] = toInvoiceUpdate(draft, [{aliases: ['tomato vine']}]).lines ?? [];
+
+    expect([line.productId, line.packQuantity]).toEqual([undefined, undefined]);
+  });
+
+  it('keeps a pack size that the user typed', () => {
+    const draft = editHeader(createDraftWithLine({...MATCHED_LINE, packText: '5 kg'}), SUPPLIER_CHANGE);
+
+    expect(toInvoiceUpdate(draft, []).lines).toMatchObject([{packQuantity: '5'}]);
+  });
 });

@@ -1,7 +1,15 @@
 import {createBlankLine} from './createDraft';
 import {getDraftLineErrors} from './draftErrors';
 import type {DraftLine} from './invoiceDraft';
-import {setDescription, setKind, setNewProduct, setPackText, setProduct, setUnit} from './lineEdits';
+import {
+  acceptPack,
+  setDescription,
+  setKind,
+  setNewProduct,
+  setPackText,
+  setProduct,
+  setUnit,
+} from './lineEdits';
 
 const TOMATOES = {id: 'product-1', name: 'Tomatoes', baseUnit: 'kg'} as const;
 const LOCATION = {pageNumber: 1, boundingBox: {x: 0, y: 0, width: 1, height: 0.1}};
@@ -43,6 +51,47 @@ it('does not accept the printed pack size for a known product unasked', () => {
   const line = setProduct(setDescription(CASE_LINE, 'Tomatoes 6x2.5kg'), TOMATOES);
 
   expect(line).toMatchObject({pack: null, proposedPack: {quantity: '15', unit: 'kg'}});
+});
+
+describe('a changed description', () => {
+  const PACK = {quantity: '15', unit: 'kg'} as const;
+  const PRINTED_LINE = setDescription({...CASE_LINE, location: LOCATION}, 'Tomatos 6x2.5kg');
+  const ACCEPTED_LINE = acceptPack(setProduct(PRINTED_LINE, TOMATOES), PACK, '15 kg');
+
+  it('withdraws the accepted pack size when it states another', () => {
+    expect(setDescription(ACCEPTED_LINE, 'Tomatos 6x2kg')).toMatchObject({
+      pack: null,
+      proposedPack: {quantity: '12', unit: 'kg'},
+    });
+  });
+
+  it('keeps the accepted pack size when only the spelling changes', () => {
+    expect(setDescription(ACCEPTED_LINE, 'Tomatoes 6x2.5kg').pack).toEqual(PACK);
+  });
+
+  it('keeps a pack size that was typed instead of the printed one', () => {
+    const line = setPackText(ACCEPTED_LINE, '10 kg');
+
+    expect(setDescription(line, 'Tomatos 6x2kg').pack).toEqual({quantity: '10', unit: 'kg'});
+  });
+
+  it('gives a named new product the corrected size', () => {
+    const line = setNewProduct(PRINTED_LINE, 'Tinned tomatoes');
+
+    expect(setDescription(line, 'Tomatos 6x2kg').pack).toEqual({quantity: '12', unit: 'kg'});
+  });
+
+  it('keeps a size from a column of its own when only the spelling changes', () => {
+    const line = {...PRINTED_LINE, rawDescription: 'Tomatos 2.5kg'};
+
+    expect(setDescription(line, 'Tomatoes 2.5kg').pack).toEqual(PACK);
+  });
+});
+
+it('withdraws the accepted pack size when the unit changes', () => {
+  const line = setPackText({...CASE_LINE, product: TOMATOES}, '15 kg');
+
+  expect(setUnit(line, 'unit').pack).toBeNull();
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import {
+  arePackSizesEqual,
   Decimal,
   getDisplayUnit,
   isCountUnit,
@@ -37,17 +38,27 @@ export function proposeProduct(line: DraftLine): DraftLine {
   return updateNewProduct({...line, ...NO_MATCH, matchSource: 'local'}, name);
 }
 
+/**
+ * Follows a change of the size in the description. A size that came from the previous text is withdrawn, and one
+ * that the user typed instead of it stays.
+ */
+function updatePrintedPack(line: DraftLine, rawDescription: string): DraftLine {
+  // An extracted line's proposedPack can come from a column of its own, so a spelling correction keeps it.
+  if (arePackSizesEqual(parsePackSize(line.rawDescription), parsePackSize(rawDescription))) return line;
+  const proposedPack = proposePackSize({rawDescription, unit: line.unit});
+  const isOverridden = line.packText !== null && !arePackSizesEqual(line.pack, line.proposedPack);
+  return isOverridden ? {...line, proposedPack} : {...line, proposedPack, pack: null, packText: null};
+}
+
 export function setDescription(line: DraftLine, rawDescription: string): DraftLine {
   const edited: DraftLine = {
-    ...line,
+    ...updatePrintedPack(line, rawDescription),
     rawDescription,
-    // The size of an extracted line can come from a column of its own.
-    proposedPack: proposePackSize({rawDescription, unit: line.unit}) ?? (line.location && line.proposedPack),
     lowConfidenceFields: line.lowConfidenceFields.filter(field => field !== 'rawDescription'),
   };
   // Correcting the spelling of an extracted line must not lose its product.
   const keepsProduct = line.matchSource === 'user' || (line.product !== null && line.location !== null);
-  return keepsProduct ? {...edited, matchSource: 'user'} : proposeProduct(edited);
+  return keepsProduct ? updateNewProduct({...edited, matchSource: 'user'}) : proposeProduct(edited);
 }
 
 export function setUnit(line: DraftLine, unit: Unit): DraftLine {
@@ -112,6 +123,16 @@ export function setPackText(line: DraftLine, packText: string): DraftLine {
 
 export function acceptPack(line: DraftLine, pack: PackSize, packText: string): DraftLine {
   return updateNewProduct({...line, packText, pack});
+}
+
+/** Withdraws the pack size that the previous supplier's alias gave, and lets the server match the line again. */
+export function resetSupplierMatch(line: DraftLine): DraftLine {
+  if (line.product === null) return line;
+  return {
+    ...line,
+    matchSource: line.matchSource === 'user' ? 'user' : 'local',
+    pack: line.packText === null ? null : line.pack,
+  };
 }
 
 export function markLineChecked(line: DraftLine): DraftLine {

@@ -1,4 +1,13 @@
-import {Decimal, getPackSize, isCountUnit, type LineKind, type PackSize, type PricedLine} from '../../domain';
+import {
+  convertQuantity,
+  Decimal,
+  getDisplayUnit,
+  getPackSize,
+  isCountUnit,
+  type LineKind,
+  type PackSize,
+  type PricedLine,
+} from '../../domain';
 import type {InvoiceLine} from '../../services/generatedApi';
 import {formatDecimalInput} from '../../utils/decimalInput';
 import type {Formatters} from '../../utils/formatters';
@@ -19,11 +28,20 @@ export function getLineName({
   return (product ?? newProduct)?.name ?? (rawDescription || 'Unnamed line');
 }
 
+/** 7920 ml becomes 7.92 l, and 500 g stays. */
+function toDisplayPack(pack: PackSize): PackSize {
+  const unit = getDisplayUnit(pack.unit);
+  const quantity = convertQuantity(pack.quantity, pack.unit, unit);
+  return quantity?.gte(1) ? {quantity: quantity.toFixed(), unit} : pack;
+}
+
 /** "12 kg", "2 cases of 10 kg", or "6" for a plain count. */
 export function formatLineQuantity(line: PricedLine, {formatNumber, formatQuantity}: Formatters): string {
   const pack = isCountUnit(line.unit) ? getPackSize(line) : null;
-  if (pack)
-    return `${formatQuantity(line.quantity, line.unit)} of ${formatQuantity(pack.quantity, pack.unit)}`;
+  if (pack) {
+    const {quantity, unit} = toDisplayPack(pack);
+    return `${formatQuantity(line.quantity, line.unit)} of ${formatQuantity(quantity, unit)}`;
+  }
   return line.unit === 'unit' ? formatNumber(line.quantity) : formatQuantity(line.quantity, line.unit);
 }
 
@@ -33,6 +51,7 @@ export function formatLineDiscount({discountPct}: PricedLine, {formatNumber}: Fo
 }
 
 /** A pack size as it is typed: with no digit grouping. */
-export function formatPackInput({quantity, unit}: PackSize, {decimalSeparator}: Formatters): string {
+export function formatPackInput(pack: PackSize, {decimalSeparator}: Formatters): string {
+  const {quantity, unit} = toDisplayPack(pack);
   return `${formatDecimalInput(quantity, decimalSeparator)} ${getUnitLabel(unit, quantity)}`;
 }

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {Decimal} from '../../domain/decimal.ts';
 import {LINE_FIELDS, type LineField} from '../../domain/invoiceChecks.ts';
+import {arePackSizesEqual, parsePackSize} from '../../domain/packSize.ts';
 import type {LineInput} from './lineSchemas.ts';
 import type {InvoiceChanges} from './schemas.ts';
 import type {InvoiceKey, StoredInvoice, StoredLine} from './types.ts';
@@ -62,10 +63,15 @@ function getProductFields(input: LineInput, stored?: StoredLine): ProductFields 
   return {productId, newProduct: productId ? null : newProduct, isProductPending};
 }
 
-/** A stored pack size is the content of the stored unit, so it does not outlast a change of unit. */
+function isDescribedSizeUnchanged(input: LineInput, stored: StoredLine): boolean {
+  return arePackSizesEqual(parsePackSize(stored.rawDescription), parsePackSize(input.rawDescription));
+}
+
+/** A stored pack size does not outlast a change of the unit, or of the size in the description. */
 function getPackFields(input: LineInput, stored?: StoredLine): PackFields {
   const isOmitted = input.packQuantity === undefined;
-  const retained = isOmitted && stored?.unit === input.unit ? stored : undefined;
+  const retained =
+    isOmitted && stored?.unit === input.unit && isDescribedSizeUnchanged(input, stored) ? stored : undefined;
   const {packQuantity = null, packUnit = null} = retained ?? input;
   return {packQuantity, packUnit, isPackPending: retained?.isPackPending ?? isOmitted};
 }
@@ -83,7 +89,7 @@ function applyLineInput(input: LineInput, stored?: StoredLine): StoredLine {
     lineTotal,
     ...getProductFields(input, stored),
     ...getPackFields(input, stored),
-    extractedPack: stored?.rawDescription === rawDescription ? stored.extractedPack : null,
+    extractedPack: stored && isDescribedSizeUnchanged(input, stored) ? stored.extractedPack : null,
     fieldConfidence: getLineConfidence(input, stored),
     pageNumber: stored?.pageNumber ?? null,
     boundingBox: stored?.boundingBox ?? null,
