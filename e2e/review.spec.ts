@@ -60,6 +60,20 @@ test('a future date blocks Confirm with a message beside the field', async ({pag
   expect((await api.get(`/invoices/${id}`)).status).toBe('review');
 });
 
+test('Confirm scrolls to an invalid total that is below the fold', async ({page, api, signIn}) => {
+  const lines = Array.from({length: 10}, () => buildTomatoLine());
+  await api.post('/invoices', buildInvoice({lines, total: null}));
+  await page.setViewportSize({width: 320, height: 420});
+  await signIn();
+  await openInvoice(page, /Hartley/);
+  await page.getByLabel('Total', {exact: true}).fill('1.2.3');
+  await getButton(page, 'Hide invoice details').click();
+
+  await getButton(page, 'Confirm').click();
+
+  await expect(page.getByText('Enter a number, such as 12.50.')).toBeInViewport();
+});
+
 test('edits survive a restart', async ({page, api, signIn}) => {
   await api.post('/invoices', buildInvoice());
   await signIn();
@@ -224,7 +238,7 @@ test.describe('after a colleague changed the invoice', () => {
   test('the user can keep their own version', async ({page}) => {
     await getButton(page, 'Confirm').click();
 
-    await page.getByText('Keep my version').click();
+    await page.getByText('Keep mine').click();
 
     await expect(page.getByText('Invoice confirmed')).toBeVisible();
     await expect(getLineCard(page, 'Tomatoes')).toContainText('12 kg');
@@ -233,7 +247,7 @@ test.describe('after a colleague changed the invoice', () => {
   test('the user can take the other version', async ({page}) => {
     await getButton(page, 'Confirm').click();
 
-    await page.getByText('Use their version').click();
+    await page.getByText('Keep theirs').click();
 
     await expect(getLineCard(page, 'Tomatoes')).toContainText('5 kg');
   });

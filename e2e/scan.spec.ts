@@ -49,7 +49,7 @@ test('acceptance 2: a clear invoice shows its 3 lines with quantities and prices
   await scanPhoto(page, device, SAMPLE_PHOTOS.produce);
   await waitForReviewForm(page);
 
-  await expect(getButton(page, 'All 3')).toBeVisible();
+  await expect(page.getByRole('heading', {name: '3 lines'})).toBeVisible();
   await expect(getLineCard(page, 'Tomatoes')).toContainText('10 kg × £2.00');
   await expect(getLineCard(page, 'Red onions')).toContainText('5 kg × £1.20');
   await expect(getLineCard(page, 'Iceberg lettuce')).toContainText('12 × £0.85');
@@ -156,5 +156,5 @@ test('a refused upload is read once its pages are replaced', async ({page, devic
   await getButton(page, 'Done (1)').click();
   await waitForReviewForm(page);
 
-  await expect(getButton(page, 'All 3')).toBeVisible();
+  await expect(page.getByRole('heading', {name: '3 lines'})).toBeVisible();
 });

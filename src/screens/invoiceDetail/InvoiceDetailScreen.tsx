@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {DetailSkeleton} from '../../components/Skeleton';
+import {ListSkeleton} from '../../components/Skeleton';
 import {getSupplierName} from '../../features/invoiceDrafts/invoiceDraft';
 import {useDeleteInvoice} from '../../features/invoiceDrafts/useDeleteInvoice';
 import {getInvoiceName} from '../../features/invoices/describeInvoice';
@@ -35,24 +35,16 @@ export function InvoiceDetailScreen({navigation, route}: ScreenProps<'InvoiceDet
               action={{label: 'Review it', onPress: () => navigation.replace('ReviewInvoice', {invoiceId})}}
             />
           )}
-          {!isUnconfirmed && (query.error ? <QueryErrorState query={query} /> : <DetailSkeleton />)}
+          {!isUnconfirmed && (query.error ? <QueryErrorState query={query} /> : <ListSkeleton />)}
         </ScrollContent>
       </Screen>
     );
   }
 
   const confirmDeletion = async (): Promise<void> => {
-    if (
-      await deleteInvoice({
-        name: getInvoiceName({
-          number: invoice.number,
-          supplierName: getSupplierName(invoice) ?? null,
-          pageCount: invoice.files.length,
-        }),
-        isConfirmed: true,
-      })
-    )
-      navigation.goBack();
+    const supplierName = getSupplierName(invoice) ?? null;
+    const name = getInvoiceName({number: invoice.number, supplierName, pageCount: invoice.files.length});
+    if (await deleteInvoice({name, isConfirmed: true})) navigation.goBack();
   };
   return (
     <Screen

@@ -113,11 +113,11 @@ it('restores a deleted line with Undo', async () => {
   await user.press(await findButton(/Tomatoes/));
   await user.press(await findButton('Delete line'));
   await waitForEditorToClose();
-  await findButton('All 1');
+  await screen.findByText('1 line');
 
   await user.press(await findButton('Undo'));
 
-  expect(await findButton('All 2')).toBeOnTheScreen();
+  expect(await screen.findByText('2 lines')).toBeOnTheScreen();
 });
 
 it('keeps the edits and names the field when the server refuses them', async () => {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {DetailSkeleton} from '../../components/Skeleton';
+import {ListSkeleton} from '../../components/Skeleton';
 import {CurrencyContext} from '../../hooks/useFormatters';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
@@ -28,7 +28,7 @@ function Review({invoiceId}: {invoiceId: string | undefined}): ReactElement {
   if (draft === undefined) {
     return (
       <Screen header={<ScreenHeader title="Review invoice" />}>
-        <ScrollContent>{query.error ? <QueryErrorState query={query} /> : <DetailSkeleton />}</ScrollContent>
+        <ScrollContent>{query.error ? <QueryErrorState query={query} /> : <ListSkeleton />}</ScrollContent>
       </Screen>
     );
   }

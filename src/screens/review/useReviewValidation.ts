@@ -22,6 +22,8 @@ interface ReviewValidation {
   headerErrors: HeaderErrors;
   /** Undefined before the first Confirm. */
   problem: DraftProblem | undefined;
+  /** What blocked the last Confirm, as a new object for each press. A header field scrolls itself into view. */
+  scrollTarget: DraftProblem | undefined;
   /** Shows the errors and scrolls to the first. The list must show every line by the next render. */
   validate(): DraftProblem | undefined;
 }
@@ -42,9 +44,7 @@ export function useReviewValidation(
         viewPosition: SCROLL_VIEW_POSITION,
         animated: true,
       });
-    } else if (scrollTarget?.area === 'header') {
-      listRef.current?.scrollToTop({animated: true});
-    } else if (scrollTarget) {
+    } else if (scrollTarget?.area === 'noLines') {
       listRef.current?.scrollToEnd({animated: true});
     }
   }, [scrollTarget]);
@@ -70,6 +70,7 @@ export function useReviewValidation(
     today,
     headerErrors: scrollTarget ? errors : earlyErrors,
     problem: scrollTarget && findDraftProblem(draft, today),
+    scrollTarget,
     validate,
   };
 }

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {Badge} from '../../../components/Badge';
+import {CardSegment} from '../../../components/CardSegment';
 import {DataList} from '../../../components/DataList';
 import {ListRow} from '../../../components/ListRow';
-import {Badge} from '../../../components/Badge';
 import {PriceChangeBadge} from '../../../components/PriceChangeBadge';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {
@@ -32,6 +33,7 @@ function LineRow({line, changePct}: {line: InvoiceLine; changePct: string | unde
   const {productId, kind} = line;
   return (
     <ListRow
+      variant="plain"
       title={getLineName(line)}
       titleBadge={kind !== 'product' && <Badge label={LINE_KIND_LABELS[kind]} />}
       subtitle={`${formatLineQuantity(line, formatters)} × ${formatters.formatUnitPrice(line.unitPrice)}${formatLineDiscount(line, formatters)}`}
@@ -50,11 +52,14 @@ export function InvoiceContent({invoice, isJustConfirmed, onRefresh}: InvoiceCon
     <DataList
       data={invoice.lines}
       keyExtractor={line => line.id}
-      renderItem={({item}) => (
-        <LineRow
-          line={item}
-          changePct={alerts.find(alert => alert.productId === item.productId)?.changePct}
-        />
+      hasSeparators={false}
+      renderItem={({item, index}) => (
+        <CardSegment isFirst={index === 0} isLast={index === invoice.lines.length - 1}>
+          <LineRow
+            line={item}
+            changePct={alerts.find(alert => alert.productId === item.productId)?.changePct}
+          />
+        </CardSegment>
       )}
       onRefresh={onRefresh}
       emptyState={<></>}

@@ -58,6 +58,7 @@ export const LineCard = memo(function LineCardView({
   const warnings = getDraftLineWarnings(line);
   const flag = warnings[0] && describeLineWarning(warnings[0], line, formatters);
   const isMarked = (...fields: string[]): boolean => warnings.some(({field}) => fields.includes(field));
+  const hasPackOffer = warnings[0]?.code === 'pack_size_required' && Boolean(warnings[0].proposedPack);
   const title = getLineName(line);
 
   return (
@@ -100,7 +101,7 @@ export const LineCard = memo(function LineCardView({
               {formatters.formatMoney(amounts.lineTotal)}
             </Text>
             {priceIncreasePct !== null && <PriceChangeBadge changePct={priceIncreasePct} />}
-            {flag && !error && <Badge tone="warning" label={flag.label} />}
+            {flag && !error && !hasPackOffer && <Badge tone="warning" label={flag.label} />}
           </View>
         </View>
         <FieldMessage error={error} warning={flag?.reason} />

@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {formatCount} from '../../../utils/formatCount';
 
 interface LineFilterBarProps {
   lineCount: number;
@@ -18,6 +20,14 @@ export function LineFilterBar({
   onFlaggedOnlyChange,
   onAddLine,
 }: LineFilterBarProps): ReactElement {
+  if (flaggedLineCount === 0 && !isFlaggedOnly) {
+    return (
+      <SectionHeader
+        title={formatCount(lineCount, 'line')}
+        action={{label: 'Add line', icon: 'add', onPress: onAddLine}}
+      />
+    );
+  }
   return (
     <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
       <Chip
@@ -25,13 +35,11 @@ export function LineFilterBar({
         isSelected={!isFlaggedOnly}
         onPress={() => onFlaggedOnlyChange(false)}
       />
-      {(flaggedLineCount > 0 || isFlaggedOnly) && (
-        <Chip
-          label={`To check ${flaggedLineCount}`}
-          isSelected={isFlaggedOnly}
-          onPress={() => onFlaggedOnlyChange(true)}
-        />
-      )}
+      <Chip
+        label={`To check ${flaggedLineCount}`}
+        isSelected={isFlaggedOnly}
+        onPress={() => onFlaggedOnlyChange(true)}
+      />
       <Button
         variant="text"
         size="small"

@@ -1,13 +1,12 @@
-import {useContext, useEffect, useRef, type ReactElement} from 'react';
-import {View} from 'react-native';
+import type {ReactElement} from 'react';
 import {DecimalField} from '../../../components/form/DecimalField';
-import {ScrollIntoViewContext} from '../../../components/ScrollContent';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {LINE_KINDS} from '../../../domain';
 import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
 import type {DraftLine} from '../../../features/invoiceDrafts/invoiceDraft';
 import {setDiscount, setKind} from '../../../features/invoiceDrafts/lineEdits';
 import {LINE_KIND_LABELS} from '../../../features/invoiceDrafts/lineText';
+import {ScrollTarget} from './ScrollTarget';
 
 const KIND_OPTIONS = LINE_KINDS.map(kind => ({value: kind, label: LINE_KIND_LABELS[kind]}));
 
@@ -25,14 +24,8 @@ export function LineTermsFields({
   isScrolledIntoView,
   onEdit,
 }: LineTermsFieldsProps): ReactElement {
-  const scrollIntoView = useContext(ScrollIntoViewContext);
-  const viewRef = useRef<View>(null);
-  useEffect(() => {
-    if (isScrolledIntoView && viewRef.current) scrollIntoView?.(viewRef.current);
-  }, [isScrolledIntoView, scrollIntoView]);
-
   return (
-    <View ref={viewRef} collapsable={false} className="gap-3">
+    <ScrollTarget trigger={isScrolledIntoView} className="gap-3">
       <SegmentedControl
         label="Type of line"
         options={KIND_OPTIONS}
@@ -47,6 +40,6 @@ export function LineTermsFields({
         error={error}
         onChangeText={value => onEdit(current => setDiscount(current, value))}
       />
-    </View>
+    </ScrollTarget>
   );
 }

@@ -133,11 +133,13 @@ export const PageStrip = memo(function PageStripView({
           outline={outline}
         />
       )}
-      <View className="absolute right-2 top-2 flex-row items-center gap-1 rounded-lg bg-toast px-2 py-1">
+      <View className="absolute right-1.5 top-1.5 h-6 flex-row items-center gap-1 rounded-lg bg-toast px-1.5">
         <Icon name="expand-outline" size={13} tone="on-fill" />
-        <Text variant="caption" weight="700" tone="on-fill" allowFontScaling={false}>
-          {pageNumber}/{sources.length}
-        </Text>
+        {sources.length > 1 && (
+          <Text variant="caption" weight="700" tone="on-fill" allowFontScaling={false}>
+            {pageNumber}/{sources.length}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

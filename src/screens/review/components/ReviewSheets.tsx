@@ -69,13 +69,13 @@ export function ConflictSheet({review, submission}: ReviewSheetProps): ReactElem
       onClose={() => submission.setIsConflictOpen(false)}
       actions={[
         {
-          label: 'Keep my version',
+          label: 'Keep mine',
           description: 'Saves your edits over theirs.',
           icon: 'person-outline',
           onPress: submission.overwrite,
         },
         {
-          label: 'Use their version',
+          label: 'Keep theirs',
           description: 'Discards your edits.',
           icon: 'people-outline',
           onPress: review.discardEdits,
