@@ -19,7 +19,7 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runAdminQuery(sql: string, values: unknown[] = []): Promise<pg.QueryResult> {
+export async function runAdminQuery(sql: string, values: unknown[] = []): Promise<pg.QueryResult> {
   const url = getAdminUrl();
   const client = new pg.Client({connectionString: url.href, connectionTimeoutMillis: 10_000});
   try {

@@ -63,3 +63,4 @@ CREATE TABLE idempotency_keys (
   PRIMARY KEY (business_id, user_id, key)
 );
 CREATE INDEX ON idempotency_keys (user_id);
+CREATE INDEX ON idempotency_keys (created_at) WHERE result IS NOT NULL;

@@ -11,6 +11,10 @@ const pool = createPool(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
 const extractor = createExtractor(error => logger.error({err: error}, 'extraction process failed'));
 const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 
+// graphile-worker does not await the query that releases a finished job, so a dropped connection would end the
+// process. The job's invoice is stored or times out without that query.
+process.on('unhandledRejection', error => logger.error({err: error}, 'unhandled rejection'));
+
 await extractor.waitUntilReady();
 const worker = await startWorker({pool, extractor, logger});
 logger.info('worker is waiting for jobs');

@@ -2,7 +2,7 @@ import type {PoolClient} from 'pg';
 import {runInTransaction} from '../../db/transaction.ts';
 import type {BusinessScope} from '../../http/access.ts';
 import {ApiError} from '../../http/errors.ts';
-import {insertStoredResult, selectStoredResult} from './idempotencyQueries.ts';
+import {insertStoredResult, RESULT_LIFETIME_DAYS, selectStoredResult} from './idempotencyQueries.ts';
 import {lockBusiness, selectBusinessForMember} from './queries.ts';
 import type {Business} from './schemas.ts';
 
@@ -18,9 +18,39 @@ export function runWithBusinessLock<Result>(
     await lockBusiness(client, scope.business.id);
     const business = await selectBusinessForMember(client, scope.business.id, scope.user.id);
     if (!business)
-      throw new ApiError('business_not_found', 'business or membership was deleted during the request');
+      throw new ApiError(
+        'business_not_found',
+        `business ${scope.business.id} or its membership was deleted during the request`,
+      );
     return callback(client, business);
   });
+}
+
+/** Returns null for an unused Idempotency-Key. Throws for one of another request, or one whose result has expired. */
+export async function findStoredResult<Result>(
+  client: PoolClient,
+  {idempotency, business, user}: BusinessScope,
+): Promise<{result: Result} | null> {
+  if (!idempotency) return null;
+  const {key, requestTarget} = idempotency;
+  const stored = await selectStoredResult<Result>(client, {
+    ...idempotency,
+    businessId: business.id,
+    userId: user.id,
+  });
+  if (stored && stored.requestTarget !== requestTarget) {
+    throw new ApiError(
+      'idempotency_key_reused',
+      `Idempotency-Key ${key} was first used for ${stored.requestTarget}`,
+    );
+  }
+  if (stored?.isExpired) {
+    throw new ApiError(
+      'id_conflict',
+      `Idempotency-Key ${key} took effect over ${RESULT_LIFETIME_DAYS} days ago`,
+    );
+  }
+  return stored;
 }
 
 /**
@@ -32,18 +62,16 @@ export function runBusinessWrite<Result>(
   callback: WriteCallback<Result>,
 ): Promise<Result> {
   return runWithBusinessLock(scope, async (client, business) => {
-    if (!scope.idempotency) return callback(client, business);
-    const key = {...scope.idempotency, businessId: business.id, userId: scope.user.id};
-    const stored = await selectStoredResult<Result>(client, key);
-    if (stored && stored.requestTarget !== key.requestTarget) {
-      throw new ApiError(
-        'idempotency_key_reused',
-        `Idempotency-Key was first used for ${stored.requestTarget}`,
-      );
-    }
+    const stored = await findStoredResult<Result>(client, scope);
     if (stored) return stored.result;
     const result = await callback(client, business);
-    await insertStoredResult(client, key, result);
+    if (scope.idempotency) {
+      await insertStoredResult(
+        client,
+        {...scope.idempotency, businessId: business.id, userId: scope.user.id},
+        result,
+      );
+    }
     return result;
   });
 }

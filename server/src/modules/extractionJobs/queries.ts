@@ -6,14 +6,12 @@ import type {InvoiceKey} from '../invoices/types.ts';
 
 export const EXTRACTION_TASK = 'extractInvoice';
 
-/** A job is run again only when it throws, which a failed extraction does not. */
-const MAX_JOB_RUN_COUNT = 3;
-
 export interface ExtractionJob extends InvoiceKey {
   attempt: number;
 }
 
 const JOB_IS_CURRENT = "business_id = $1 AND id = $2 AND extraction_attempt = $3 AND status = 'processing'";
+const JOB_KEY = "concat_ws('/', i.business_id, i.id, i.extraction_attempt)";
 
 /** Sets status processing and adds the job, which workers see at COMMIT. */
 export async function enqueueExtraction(db: Database, {businessId, invoiceId}: InvoiceKey): Promise<void> {
@@ -22,10 +20,10 @@ export async function enqueueExtraction(db: Database, {businessId, invoiceId}: I
        UPDATE invoices SET status = 'processing', failure_reason = NULL, extraction_attempt = extraction_attempt + 1,
          extraction_queued_at = clock_timestamp(), extraction_started_at = NULL
        WHERE business_id = $1 AND id = $2 RETURNING business_id, id, extraction_attempt)
-     SELECT graphile_worker.add_job($3, max_attempts => $4,
+     SELECT graphile_worker.add_job($3, max_attempts => 1, job_key => ${JOB_KEY},
        payload => json_build_object('businessId', business_id, 'invoiceId', id, 'attempt', extraction_attempt))
-     FROM queued`,
-    [businessId, invoiceId, EXTRACTION_TASK, MAX_JOB_RUN_COUNT],
+     FROM queued i`,
+    [businessId, invoiceId, EXTRACTION_TASK],
   );
 }
 
@@ -44,6 +42,17 @@ export async function failTimedOutInvoices(db: Database, businessId: string | nu
              ) <= now() - $2 * interval '1 millisecond'
        FOR NO KEY UPDATE SKIP LOCKED)`,
     [businessId, EXTRACTION_TIMEOUT_MS],
+  );
+}
+
+/**
+ * Records the start of each job that a worker took from the queue but did not mark as started, because it lost its
+ * connection or was killed. Its invoice would otherwise wait for as long as other jobs start.
+ */
+export async function markTakenJobsStarted(db: Database): Promise<void> {
+  await db.query(
+    `UPDATE invoices i SET extraction_started_at = coalesce(job.locked_at, now()) FROM graphile_worker.jobs job
+     WHERE i.status = 'processing' AND i.extraction_started_at IS NULL AND job.key = ${JOB_KEY} AND job.attempts > 0`,
   );
 }
 

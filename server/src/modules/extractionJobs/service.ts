@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import pRetry from 'p-retry';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import {runInTransaction} from '../../db/transaction.ts';
@@ -23,6 +24,8 @@ import {sanitizeExtraction} from './sanitizeExtraction.ts';
 
 /** The next job must start within EXTRACTION_TIMEOUT_MS of this one, or the waiting invoices time out too. */
 const JOB_HANDOVER_MS = 2000;
+/** Once a second for 20 s, which outlasts a restart of PostgreSQL. */
+const DATABASE_RETRY_OPTIONS = {retries: 20, minTimeout: 1000, factor: 1};
 
 export interface WorkerDependencies {
   pool: Pool;
@@ -110,17 +113,38 @@ function storeResult(pool: Pool, job: ExtractionJob, result: ExtractionResult): 
   });
 }
 
+/** Returns null when the invoice no longer waits for the job. */
+async function startJob(
+  pool: Pool,
+  job: ExtractionJob,
+): Promise<{files: Buffer[]; hints: ExtractionHints} | null> {
+  const business = await markJobStarted(pool, job);
+  if (!business) return null;
+  return {
+    files: await selectFileContents(pool, job),
+    hints: {
+      today: getLocalDate(new Date(), business.timeZone),
+      businessName: business.name,
+      businessCurrency: business.currency,
+      knownSuppliers: await selectKnownSuppliers(pool, job.businessId),
+    },
+  };
+}
+
+/** Retries its database steps itself: the queue cannot schedule a retry while the database is unreachable. */
 export async function runExtractionJob(dependencies: WorkerDependencies, job: ExtractionJob): Promise<void> {
   const {pool, logger} = dependencies;
-  const business = await markJobStarted(pool, job);
-  if (!business) return;
-  const result = await runExtractor(dependencies, await selectFileContents(pool, job), {
-    today: getLocalDate(new Date(), business.timeZone),
-    businessName: business.name,
-    businessCurrency: business.currency,
-    knownSuppliers: await selectKnownSuppliers(pool, job.businessId),
-  });
-  await storeResult(pool, job, result);
+  const runWithRetries = <Result>(step: () => Promise<Result>): Promise<Result> =>
+    pRetry(step, {
+      ...DATABASE_RETRY_OPTIONS,
+      onFailedAttempt: ({error, retriesLeft}) =>
+        logger.warn({...job, err: error, retriesLeft}, 'database step of the job failed'),
+    });
+
+  const input = await runWithRetries(() => startJob(pool, job));
+  if (!input) return;
+  const result = await runExtractor(dependencies, input.files, input.hints);
+  await runWithRetries(() => storeResult(pool, job, result));
   logger.info(
     {...job, outcome: result.status === 'failed' ? result.failureReason : 'review'},
     'extraction finished',

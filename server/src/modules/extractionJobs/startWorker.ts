@@ -2,8 +2,8 @@ import {Logger as JobLogger, parseCronItems, run} from 'graphile-worker';
 import type {Logger} from 'pino';
 import {z} from 'zod';
 import {idSchema} from '../../http/fieldSchemas.ts';
-import {deleteExpiredAuthRows} from '../auth/queries.ts';
-import {EXTRACTION_TASK, failTimedOutInvoices} from './queries.ts';
+import {runMaintenance} from './maintenance.ts';
+import {EXTRACTION_TASK} from './queries.ts';
 import {runExtractionJob, type WorkerDependencies} from './service.ts';
 
 export interface Worker {
@@ -35,10 +35,7 @@ export async function startWorker(dependencies: WorkerDependencies): Promise<Wor
     ]),
     taskList: {
       [EXTRACTION_TASK]: payload => runExtractionJob(dependencies, extractionJobSchema.parse(payload)),
-      [MAINTENANCE_TASK]: async () => {
-        await failTimedOutInvoices(pool, null);
-        await deleteExpiredAuthRows(pool);
-      },
+      [MAINTENANCE_TASK]: () => runMaintenance(pool),
     },
   });
   return {stop: () => runner.stop(), completion: runner.promise};
