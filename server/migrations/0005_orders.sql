@@ -43,7 +43,7 @@ CREATE TABLE order_lines (
   FOREIGN KEY (business_id, order_id) REFERENCES purchase_orders ON DELETE CASCADE,
   FOREIGN KEY (business_id, product_id) REFERENCES products DEFERRABLE
 );
-CREATE INDEX ON order_lines (business_id, product_id);
+CREATE INDEX ON order_lines (business_id, product_id) INCLUDE (order_id);
 
 ALTER TABLE invoices ADD FOREIGN KEY (business_id, order_id) REFERENCES purchase_orders DEFERRABLE;
 CREATE INDEX ON invoices (business_id, order_id) WHERE order_id IS NOT NULL;
@@ -54,6 +54,8 @@ CREATE TABLE email_attempts (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   user_id uuid REFERENCES users ON DELETE SET NULL,
   idempotency_key text,
+  -- The order whose email is waiting for SMTP. Cleared with the outcome.
+  pending_order_id uuid,
   is_accepted boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
   PRIMARY KEY (business_id, id),

@@ -1,6 +1,7 @@
 import type {OrderStatus} from '../../src/domain/orderStatus.ts';
 import type {BusinessScope} from '../../src/http/access.ts';
-import {createOrder, sendOrderEmail, updateOrder} from '../../src/modules/orders/service.ts';
+import {sendOrderEmail} from '../../src/modules/orders/emailService.ts';
+import {createOrder, updateOrder} from '../../src/modules/orders/service.ts';
 import {DEMO_SUPPLIERS, type DemoSupplier} from './demoSuppliers.ts';
 import type {DemoCatalog} from './seedCatalog.ts';
 

@@ -97,6 +97,14 @@ describe('emailing an order', () => {
     expect((await getBody(business.get(`/orders/${order.id}`))).status).toBe('draft');
   });
 
+  it('sends nothing with the Idempotency-Key of another request', async () => {
+    const {business, sendEmail, getMessages} = await createDraft();
+    await getBody(business.post('/categories', {name: 'Dairy'}).set('Idempotency-Key', 'key-1'));
+
+    expect((await sendEmail()).body.code).toBe('idempotency_key_reused');
+    expect(getMessages()).toEqual([]);
+  });
+
   it('refuses a supplier without an email', async () => {
     const {sendEmail} = await createDraft({supplierFields: {email: null}});
 

@@ -1,6 +1,7 @@
 import {idParamsSchema} from '../../http/fieldSchemas.ts';
 import {createJsonResponse, emptyResponse} from '../../http/responses.ts';
 import {defineMemberRoute, type Route} from '../../http/route.ts';
+import {sendOrderEmail} from './emailService.ts';
 import {
   orderCreationSchema,
   orderEmailRequestSchema,
@@ -10,15 +11,7 @@ import {
   orderSchema,
   orderUpdateSchema,
 } from './schemas.ts';
-import {
-  createOrder,
-  deleteOrder,
-  getOrder,
-  getOrderGuide,
-  listOrders,
-  sendOrderEmail,
-  updateOrder,
-} from './service.ts';
+import {createOrder, deleteOrder, getOrder, getOrderGuide, listOrders, updateOrder} from './service.ts';
 
 export const orderRoutes: Route[] = [
   defineMemberRoute({

@@ -2,15 +2,15 @@ import {randomUUID} from 'node:crypto';
 import type {Database} from '../../db/query.ts';
 import {estimateOrder, getPriceInUnit} from '../../domain/orderEstimate.ts';
 import {applyStatusUpdate, isOrderTransitionAllowed, type OrderStatus} from '../../domain/orderStatus.ts';
-import {composeOrderText} from '../../domain/orderText.ts';
 import type {BusinessScope} from '../../http/access.ts';
 import {ApiError, assertVersionCurrent, createValidationError, requireRecord} from '../../http/errors.ts';
 import {createPage, decodeCursor, type Page} from '../../http/pagination.ts';
 import {runBusinessWrite} from '../businesses/businessWrite.ts';
 import type {Business} from '../businesses/schemas.ts';
 import {selectResolvedProducts} from '../products/queries.ts';
-import {deliverSupplierEmail} from '../supplierEmails/delivery.ts';
+import {isOrderEmailPending} from '../supplierEmails/queries.ts';
 import {selectSupplierById} from '../suppliers/queries.ts';
+import {getSupplier} from '../suppliers/service.ts';
 import {selectLastPurchases, selectOrderGuide} from './orderGuideQueries.ts';
 import {
   deleteOrderRow,
@@ -51,11 +51,19 @@ export async function getOrder(db: Database, businessId: string, id: string): Pr
   };
 }
 
+/** Refuses an order whose email is waiting for SMTP, so that a sent order holds what the supplier received. */
+export async function getOrderForWrite(db: Database, businessId: string, id: string): Promise<PurchaseOrder> {
+  if (await isOrderEmailPending(db, businessId, id)) {
+    throw new ApiError('version_conflict', `order ${id} is being sent by email`);
+  }
+  return getOrder(db, businessId, id);
+}
+
 export async function getOrderGuide(
   {pool, business}: BusinessScope,
   supplierId: string,
 ): Promise<{items: OrderGuideItem[]}> {
-  requireRecord(await selectSupplierById(pool, business.id, supplierId), 'supplier', supplierId);
+  await getSupplier(pool, business.id, supplierId);
   return {items: await selectOrderGuide(pool, business, supplierId)};
 }
 
@@ -118,14 +126,18 @@ export function createOrder(scope: BusinessScope, creation: OrderCreation): Prom
   });
 }
 
+function assertOrderIsDraft({id, status}: PurchaseOrder): void {
+  if (status !== 'draft')
+    throw new ApiError('invalid_status', `order ${id} has status ${status}, expected draft`);
+}
+
 async function saveDraftContent(
   db: Database,
   business: Business,
   order: PurchaseOrder,
   changes: Partial<OrderCreation>,
 ): Promise<void> {
-  if (order.status !== 'draft')
-    throw new ApiError('invalid_status', `order has status ${order.status}, expected draft`);
+  assertOrderIsDraft(order);
   const content = {...order, ...changes};
   const lines = await priceOrderLines(db, business, content);
   await updateOrderContent(db, business.id, {
@@ -136,7 +148,7 @@ async function saveDraftContent(
   await replaceOrderLines(db, business.id, order.id, lines);
 }
 
-function assertTransitionAllowed(
+export function assertTransitionAllowed(
   currentStatus: OrderStatus,
   nextStatus: OrderStatus,
   lineCount: number,
@@ -155,7 +167,7 @@ export function updateOrder(
   {version, status, channel, ...changes}: OrderUpdate,
 ): Promise<PurchaseOrder> {
   return runBusinessWrite(scope, async (client, business) => {
-    const order = await getOrder(client, business.id, id);
+    const order = await getOrderForWrite(client, business.id, id);
     const nextStatus = status ?? order.status;
     assertVersionCurrent(order.version, version);
     assertTransitionAllowed(order.status, nextStatus, (changes.lines ?? order.lines).length);
@@ -170,50 +182,7 @@ export function updateOrder(
 
 export function deleteOrder(scope: BusinessScope, id: string): Promise<void> {
   return runBusinessWrite(scope, async (client, business) => {
-    const {status} = requireRecord(await selectOrderById(client, business.id, id), 'order', id);
-    if (status !== 'draft')
-      throw new ApiError('invalid_status', `order has status ${status}, expected draft`);
+    assertOrderIsDraft(await getOrderForWrite(client, business.id, id));
     await deleteOrderRow(client, business.id, id);
-  });
-}
-
-export function sendOrderEmail(
-  scope: BusinessScope,
-  id: string,
-  version: number | undefined,
-): Promise<PurchaseOrder> {
-  const {business} = scope;
-  return deliverSupplierEmail(scope, {
-    async composeEmail(client) {
-      const order = await getOrder(client, business.id, id);
-      assertVersionCurrent(order.version, version ?? order.version);
-      if (order.status === 'received') throw new ApiError('invalid_status', 'order has status received');
-      assertTransitionAllowed(order.status, 'sent', order.lines.length);
-      const {supplierId} = order;
-      const {email, contactName} = requireRecord(
-        await selectSupplierById(client, business.id, supplierId),
-        'supplier',
-        supplierId,
-      );
-      return {
-        to: email,
-        subject: `Order ${order.number} from ${business.name}`,
-        text: composeOrderText({
-          ...order,
-          contactName,
-          businessName: business.name,
-          deliveryAddress: business.deliveryAddress,
-        }),
-      };
-    },
-    async recordDelivery(client) {
-      await updateOrderStatus(client, business.id, {
-        id,
-        status: 'sent',
-        channel: 'email',
-        sentAt: new Date().toISOString(),
-      });
-      return getOrder(client, business.id, id);
-    },
   });
 }

@@ -1,5 +1,7 @@
 import {queryOptionalRow, queryRow, type Database} from '../../db/query.ts';
 
+const PENDING_EMAIL_LIFETIME = '60 seconds';
+
 export interface AttemptKey {
   businessId: string;
   userId: string;
@@ -39,20 +41,40 @@ export async function countRecentEmailAttempts(db: Database, businessId: string)
 export async function insertEmailAttempt(
   db: Database,
   {businessId, userId, idempotencyKey}: AttemptKey,
+  orderId?: string,
 ): Promise<string> {
   const {id} = await queryRow<{id: string}>(
     db,
-    'INSERT INTO email_attempts (business_id, user_id, idempotency_key) VALUES ($1, $2, $3) RETURNING id',
-    [businessId, userId, idempotencyKey],
+    `INSERT INTO email_attempts (business_id, user_id, idempotency_key, pending_order_id)
+     VALUES ($1, $2, $3, $4) RETURNING id`,
+    [businessId, userId, idempotencyKey, orderId],
   );
   return id;
 }
 
-export async function markEmailAttemptAccepted(db: Database, businessId: string, id: string): Promise<void> {
-  await db.query('UPDATE email_attempts SET is_accepted = true WHERE business_id = $1 AND id = $2', [
-    businessId,
-    id,
-  ]);
+/** An attempt whose process died stops counting after PENDING_EMAIL_LIFETIME. */
+export async function isOrderEmailPending(
+  db: Database,
+  businessId: string,
+  orderId: string,
+): Promise<boolean> {
+  const {rowCount} = await db.query(
+    'SELECT FROM email_attempts WHERE business_id = $1 AND pending_order_id = $2 AND created_at > now() - $3::interval',
+    [businessId, orderId, PENDING_EMAIL_LIFETIME],
+  );
+  return Boolean(rowCount);
+}
+
+/** isAccepted is false for an unknown outcome. */
+export async function finishEmailAttempt(
+  db: Database,
+  businessId: string,
+  {id, isAccepted}: Pick<EmailAttempt, 'id' | 'isAccepted'>,
+): Promise<void> {
+  await db.query(
+    'UPDATE email_attempts SET is_accepted = $3, pending_order_id = NULL WHERE business_id = $1 AND id = $2',
+    [businessId, id, isAccepted],
+  );
 }
 
 export async function deleteEmailAttempt(db: Database, businessId: string, id: string): Promise<void> {

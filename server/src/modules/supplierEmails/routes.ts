@@ -1,10 +1,9 @@
 import {z} from 'zod';
 import {MAX_NOTE_LENGTH} from '../../domain/limits.ts';
-import {requireRecord} from '../../http/errors.ts';
 import {createTextSchema, idParamsSchema} from '../../http/fieldSchemas.ts';
 import {emptyResponse} from '../../http/responses.ts';
 import {defineMemberRoute, type Route} from '../../http/route.ts';
-import {selectSupplierById} from '../suppliers/queries.ts';
+import {getSupplier} from '../suppliers/service.ts';
 import {deliverSupplierEmail} from './delivery.ts';
 
 const priceInquirySchema = z
@@ -23,11 +22,7 @@ export const supplierEmailRoutes: Route[] = [
     handle: (scope, {params: {id}, body: {text}}) =>
       deliverSupplierEmail(scope, {
         async composeEmail(client) {
-          const supplier = requireRecord(
-            await selectSupplierById(client, scope.business.id, id),
-            'supplier',
-            id,
-          );
+          const supplier = await getSupplier(client, scope.business.id, id);
           return {to: supplier.email, subject: `A question about a price, from ${scope.business.name}`, text};
         },
         recordDelivery: async () => null,
