@@ -17,3 +17,4 @@ export * from '../server/src/domain/orderStatus.ts';
 export * from '../server/src/domain/orderText.ts';
 export * from '../server/src/domain/months.ts';
 export * from '../server/src/domain/priceWindows.ts';
+export * from '../server/src/domain/supplierChannel.ts';

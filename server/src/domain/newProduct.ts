@@ -1,7 +1,7 @@
 import {MAX_NAME_LENGTH} from './limits.ts';
 import {arePackSizesEqual, getPackSize, removePackSize, type PackFields, type PackSize} from './packSize.ts';
 import {normalizeText} from './text.ts';
-import {getDisplayUnit, isCountUnit, type Unit} from './units.ts';
+import {areUnitsConvertible, getDisplayUnit, isCountUnit, type Unit} from './units.ts';
 
 export interface NewProduct {
   name: string;
@@ -37,6 +37,11 @@ function truncateName(name: string, maxLength: number): string {
     .trim();
 }
 
+function appendPackSize(name: string, pack: PackSize): string {
+  const suffix = ` ${pack.quantity} ${pack.unit}`;
+  return truncateName(name, MAX_NAME_LENGTH - suffix.length) + suffix;
+}
+
 function getNameWithoutSize(line: ProposalLine): string {
   const name = getEffectivePack(line) ? formatProductName(removePackSize(line.rawDescription)) : '';
   return name || formatProductName(line.rawDescription);
@@ -45,9 +50,7 @@ function getNameWithoutSize(line: ProposalLine): string {
 function getNameWithSize(line: ProposalLine): string {
   const pack = getEffectivePack(line);
   const name = formatProductName(line.rawDescription);
-  if (!pack || removePackSize(name) !== name) return name;
-  const suffix = ` ${pack.quantity} ${pack.unit}`;
-  return truncateName(name, MAX_NAME_LENGTH - suffix.length) + suffix;
+  return pack && removePackSize(name) === name ? appendPackSize(name, pack) : name;
 }
 
 /**
@@ -74,4 +77,24 @@ export function proposeNewProducts(lines: readonly ProposalLine[]): (NewProduct 
 
 export function proposeNewProduct(line: ProposalLine): NewProduct | null {
   return proposeNewProducts([line])[0] ?? null;
+}
+
+/**
+ * A product that is priced per case or unit cannot hold two pack sizes, whose prices would be averaged. Lines that
+ * name one such newProduct with different sizes get a product each, with the size in its name.
+ */
+export function separateNewProductsByPackSize<Line extends ProposalLine & {newProduct: NewProduct | null}>(
+  lines: readonly Line[],
+): Line[] {
+  const entries = lines.map(line => {
+    const {newProduct, unit} = line;
+    const pack = getEffectivePack(line);
+    const isPricedPerPack = pack && newProduct?.baseUnit === unit && !areUnitsConvertible(pack.unit, unit);
+    return {line, pack, key: isPricedPerPack ? `${unit} ${normalizeText(newProduct.name)}` : null};
+  });
+  return entries.map(({line, pack, key}) => {
+    if (!key || !pack || !line.newProduct) return line;
+    if (entries.every(other => other.key !== key || arePackSizesEqual(other.pack, pack))) return line;
+    return {...line, newProduct: {...line.newProduct, name: appendPackSize(line.newProduct.name, pack)}};
+  });
 }

@@ -13,6 +13,12 @@ describe('getPriceInUnit', () => {
   ])('prices a 15 kg case at 27.00 per %s as %s', (unit, expectedPrice) => {
     expect(getPriceInUnit(caseOf15Kg, unit)).toBe(expectedPrice);
   });
+
+  it('prices a unit as it was billed when it is a pack of 500 pieces', () => {
+    const packOf500 = {unit: 'unit', unitPrice: '20', baseUnit: 'unit', normalizedPrice: '0.04'};
+
+    expect(getPriceInUnit(packOf500, 'unit')).toBe('20');
+  });
 });
 
 describe('estimateOrder', () => {

@@ -1,5 +1,5 @@
 import {AMOUNT_SCALE, Decimal, NORMALIZED_PRICE_SCALE, sumDecimals} from './decimal.ts';
-import {convertQuantity, type Unit} from './units.ts';
+import {convertQuantity, isCountUnit, type Unit} from './units.ts';
 
 /** A supplier's latest net price for a product: per billed unit, and per the product's base unit. */
 export interface LastPurchase {
@@ -11,11 +11,13 @@ export interface LastPurchase {
 
 /** Returns null when `unit` is neither the billed unit nor convertible to the base unit. */
 export function getPriceInUnit(lastPurchase: LastPurchase, unit: Unit): string | null {
+  // A billed `unit` can be a pack of many base units, and the supplier reads an ordered `unit` the same way.
+  if (unit === lastPurchase.unit && isCountUnit(unit)) return lastPurchase.unitPrice;
   const baseQuantity = convertQuantity('1', unit, lastPurchase.baseUnit);
-  if (baseQuantity) {
-    return baseQuantity.times(lastPurchase.normalizedPrice).toDecimalPlaces(NORMALIZED_PRICE_SCALE).toFixed();
-  }
-  return unit === lastPurchase.unit ? lastPurchase.unitPrice : null;
+  return (
+    baseQuantity?.times(lastPurchase.normalizedPrice).toDecimalPlaces(NORMALIZED_PRICE_SCALE).toFixed() ??
+    null
+  );
 }
 
 export function estimateOrder(lines: readonly {quantity: string; lastKnownPrice: string | null}[]): {

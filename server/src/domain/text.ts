@@ -1,3 +1,6 @@
+/** Unicode decomposition can expand a text past the 2,704 bytes of an index entry. A code point has up to 4. */
+const MAX_ALIAS_KEY_LENGTH = 500;
+
 /** Folds case, accents and runs of white space, for matching, searching and sorting. */
 export function normalizeText(text: string): string {
   return text
@@ -10,5 +13,5 @@ export function normalizeText(text: string): string {
 
 /** Like normalizeText, without any spaces: OCR often drops or adds one. */
 export function getAliasKey(text: string): string {
-  return normalizeText(text).replace(/ /g, '');
+  return Array.from(normalizeText(text).replace(/ /g, '')).slice(0, MAX_ALIAS_KEY_LENGTH).join('');
 }

@@ -1,3 +1,4 @@
+import {getDefaultChannel} from '../../domain';
 import type {Category, Product, Supplier} from '../../services/generatedApi';
 import {findName, type Overlay} from './overlay';
 
@@ -29,7 +30,7 @@ export const supplierOverlay: Overlay<Supplier> = {
         contactName: null,
         phone: null,
         taxId: null,
-        preferredChannel: !body.phone && body.email ? 'email' : 'whatsapp',
+        preferredChannel: getDefaultChannel(body),
         categoryIds: [],
         archived: false,
         lastInvoiceDate: null,

@@ -105,6 +105,19 @@ describe('products', () => {
       ],
       ['4', '1'],
     ],
+    [
+      'pack sizes, priced per case',
+      [
+        {packQuantity: '6', unitPrice: '3.00'},
+        {packQuantity: '24', unitPrice: '10.00'},
+      ].map(line => ({
+        ...line,
+        unit: 'case',
+        packUnit: 'unit',
+        newProduct: {name: 'Cola', baseUnit: 'case'},
+      })),
+      ['3', '10'],
+    ],
     ['units', [{unit: 'kg'}, {unit: 'unit', unitPrice: '0.30'}], ['2', '0.3']],
   ])('are separate for lines with one name and different %s', async (_case, lines, expectedPrices) => {
     const {pricePoints} = await confirmInvoice(await createBusiness(), {lines: lines.map(buildLine)});

@@ -6,8 +6,6 @@ import type {LineProduct} from '../invoices/lineSchemas.ts';
 import type {MatchedLine} from '../invoices/types.ts';
 
 const MAX_SUGGESTION_COUNT = 3;
-/** Unicode decomposition can expand a description past the 2,704 bytes of a B-tree entry. */
-const MAX_ALIAS_KEY_BYTES = 2000;
 
 export interface KnownSupplier {
   id: string;
@@ -118,7 +116,7 @@ export async function upsertAliases(
      SELECT DISTINCT ON ("aliasKey") $1::uuid, $2::uuid, *
      FROM jsonb_to_recordset($3) AS line("aliasKey" text, "rawDescription" text, "productId" uuid,
        "packQuantity" numeric, "packUnit" text, unit text, "printedQuantity" numeric, "printedUnit" text)
-     WHERE octet_length("aliasKey") BETWEEN 1 AND ${MAX_ALIAS_KEY_BYTES}
+     WHERE "aliasKey" <> ''
      ORDER BY "aliasKey", "packQuantity" IS NULL, unit
      ON CONFLICT (business_id, alias_key, supplier_id) DO UPDATE SET product_id = excluded.product_id,
        pack_quantity = excluded.pack_quantity, pack_unit = excluded.pack_unit, billed_unit = excluded.billed_unit,

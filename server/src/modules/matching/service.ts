@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Database} from '../../db/query.ts';
-import {proposeNewProducts, type NewProduct} from '../../domain/newProduct.ts';
+import {proposeNewProducts, separateNewProductsByPackSize, type NewProduct} from '../../domain/newProduct.ts';
 import {arePackSizesEqual, getPackSize, proposePackSize, type PackSize} from '../../domain/packSize.ts';
 import {getAliasKey, normalizeText} from '../../domain/text.ts';
 import {areUnitsConvertible} from '../../domain/units.ts';
@@ -95,7 +95,7 @@ export async function matchInvoice(
         line.isProductPending ? getAlias(line)?.product : products.get(line.productId ?? ''),
       ),
     );
-  const proposedLines = addProposals(aliasedLines, options);
+  const proposedLines = separateNewProductsByPackSize(addProposals(aliasedLines, options));
   const newNames = proposedLines.flatMap(line => line.newProduct?.name ?? []);
   const namedProducts = await selectProductsByName(db, businessId, newNames);
   const lines = proposedLines

@@ -1,4 +1,5 @@
 import {queryOptionalRow, queryRow, queryRows, type Database} from '../../db/query.ts';
+import {getDefaultChannel} from '../../domain/supplierChannel.ts';
 import {normalizeText} from '../../domain/text.ts';
 import type {Business} from '../businesses/schemas.ts';
 import {createWordPatterns, type NameSortKey} from '../products/nameSearch.ts';
@@ -37,7 +38,7 @@ export function selectSupplierById(db: Database, businessId: string, id: string)
 
 function getSupplierValues(businessId: string, supplier: SupplierFields): unknown[] {
   const {id, name, contactName, phone, email, taxId, archived = false} = supplier;
-  const preferredChannel = supplier.preferredChannel ?? (email && !phone ? 'email' : 'whatsapp');
+  const preferredChannel = supplier.preferredChannel ?? getDefaultChannel(supplier);
   const optionalTexts = [contactName, phone, email, taxId].map(text => text || null);
   return [businessId, id, name, normalizeText(name), ...optionalTexts, preferredChannel, archived];
 }
