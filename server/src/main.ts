@@ -6,6 +6,9 @@ import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
 import {createSignInCodes} from './modules/auth/signInCodes.ts';
 
+/** Node's default of 5 minutes would cut off a 20 MB upload below 70 kB/s. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
 const config = loadConfig(apiConfigSchema);
 const logger = createLogger(config.LOG_LEVEL);
 const pool = createPool(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
@@ -22,10 +25,13 @@ const app = createApp({
   trustedProxyCount: config.TRUSTED_PROXY_COUNT,
 });
 const server = app.listen(config.PORT, config.HOST);
+server.requestTimeout = REQUEST_TIMEOUT_MS;
 await once(server, 'listening');
 logger.info({address: server.address()}, 'API server is listening');
 
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 logger.info('draining requests');
+// close() leaves a busy keep-alive connection open, on which a proxy could send requests indefinitely.
+server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
 await once(server.close(), 'close');
 await pool.end();

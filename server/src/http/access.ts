@@ -12,6 +12,7 @@ import {parseInput} from './validation.ts';
 
 export interface UserScope extends Dependencies {
   user: User;
+  idempotency?: {key: string; requestTarget: string};
 }
 
 /** The first argument of every service function that reads or writes business data. */
@@ -19,10 +20,12 @@ export interface BusinessScope extends UserScope {
   business: Business;
   /** The current date (YYYY-MM-DD) in the business's time zone. */
   today: string;
-  idempotency?: {key: string; requestTarget: string};
 }
 
-export const idempotencyKeySchema = z.string().min(1).max(200).optional();
+const IDEMPOTENCY_HEADER = 'Idempotency-Key';
+export const idempotencyHeaderSchema = z.object({
+  [IDEMPOTENCY_HEADER]: z.string().min(1).max(200).optional(),
+});
 
 export async function authenticateUser(dependencies: Dependencies, request: Request): Promise<UserScope> {
   const accessToken = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
@@ -30,7 +33,11 @@ export async function authenticateUser(dependencies: Dependencies, request: Requ
   // The session is read on every request, so that signing out or deleting the account takes effect at once.
   const user = sessionId && (await selectUserBySession(dependencies.pool, sessionId));
   if (!user) throw new ApiError('unauthenticated', 'access token is missing, invalid or expired');
-  return {...dependencies, user};
+  const {[IDEMPOTENCY_HEADER]: key} = parseInput(idempotencyHeaderSchema, {
+    [IDEMPOTENCY_HEADER]: request.get(IDEMPOTENCY_HEADER),
+  });
+  const idempotency = key ? {key, requestTarget: `${request.method} ${request.path}`} : undefined;
+  return {...dependencies, user, idempotency};
 }
 
 /** A route with a {businessId} path parameter takes the business from there, and the others from the header. */
@@ -45,15 +52,12 @@ export async function authenticateMember(
   const {data: businessId} = idSchema.safeParse(requestedId);
   const business = businessId && (await selectBusinessForMember(scope.pool, businessId, scope.user.id));
   if (!business)
-    throw new ApiError('business_not_found', 'business does not exist or the caller is not a member');
+    throw new ApiError(
+      'business_not_found',
+      `business ${requestedId} does not exist or the caller is not a member`,
+    );
   if (isOwnerRequired && business.role !== 'owner') {
     throw new ApiError('owner_required', `operation requires role owner, caller has role ${business.role}`);
   }
-  const key = parseInput(idempotencyKeySchema, request.get('Idempotency-Key'));
-  return {
-    ...scope,
-    business,
-    today: getLocalDate(new Date(), business.timeZone),
-    idempotency: key ? {key, requestTarget: `${request.method} ${request.path}`} : undefined,
-  };
+  return {...scope, business, today: getLocalDate(new Date(), business.timeZone)};
 }

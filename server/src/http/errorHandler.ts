@@ -22,7 +22,7 @@ export const problemSchema = z
   .meta({id: 'Problem', description: 'An RFC 9457 problem document.'});
 
 /** Express and its body parser reject a request with an error that has a 4xx `status`. */
-const requestErrorSchema = z.object({status: z.int().min(400).max(499), name: z.string()});
+const requestErrorSchema = z.object({status: z.int().min(400).max(499), message: z.string()});
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
@@ -36,7 +36,7 @@ function convertToApiError(error: unknown): ApiError {
   const {data: requestError} = requestErrorSchema.safeParse(error);
   if (requestError?.status === 413) return new ApiError('body_too_large', 'request body exceeds 1 MB');
   if (requestError)
-    return new ApiError('malformed_request', `request could not be parsed: ${requestError.name}`);
+    return new ApiError('malformed_request', `request could not be parsed: ${requestError.message}`);
   return new ApiError('internal_error', 'unexpected server error', {cause: error});
 }
 

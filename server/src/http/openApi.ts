@@ -1,6 +1,6 @@
 import {OpenApiGeneratorV3, OpenAPIRegistry, type RouteConfig} from '@asteasolutions/zod-to-openapi';
 import {z} from 'zod';
-import {idempotencyKeySchema} from './access.ts';
+import {idempotencyHeaderSchema} from './access.ts';
 import {problemSchema} from './errorHandler.ts';
 import {idSchema} from './fieldSchemas.ts';
 import type {Route} from './route.ts';
@@ -9,7 +9,7 @@ function describeHeaders({access, method, path}: Route): z.ZodObject | undefined
   if (access === 'public' || access === 'user') return undefined;
   return z.object({
     ...(!path.includes('{businessId}') && {'X-Business-Id': idSchema}),
-    ...(method !== 'get' && {'Idempotency-Key': idempotencyKeySchema}),
+    ...(method !== 'get' && idempotencyHeaderSchema.shape),
   });
 }
 

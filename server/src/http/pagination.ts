@@ -27,7 +27,7 @@ export function decodeCursor<SortKey>(
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new ApiError('malformed_request', 'cursor is not a nextCursor of this list');
+    throw new ApiError('malformed_request', `cursor ${cursor} is not a nextCursor of this list`);
   }
 }
 

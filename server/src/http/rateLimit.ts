@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import ipaddr from 'ipaddr.js';
 import type {Pool} from 'pg';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {ApiError} from './errors.ts';
@@ -7,6 +8,13 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
+}
+
+/** The subject of a limit by IP address. An IPv6 client can use any address of its /64 prefix, so that counts as one. */
+export function getAddressSubject(ipAddress: string): string {
+  if (!ipaddr.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.process(ipAddress);
+  return address instanceof ipaddr.IPv6 ? `${address.parts.slice(0, 4).join(':')}/64` : address.toString();
 }
 
 /**

@@ -7,7 +7,7 @@ import {ApiError} from './errors.ts';
 import type {ResponseType} from './responses.ts';
 import {parseInput} from './validation.ts';
 
-export type Access = 'public' | 'user' | 'member' | 'owner';
+type Access = 'public' | 'user' | 'member' | 'owner';
 type ObjectSchema<Value> = z.ZodObject & z.ZodType<Value>;
 
 interface RouteDescription<Params, Query, Body, Result> {
@@ -49,8 +49,9 @@ type RouteFactory<Scope> = <Params, Query, Body, Result>(
 
 function parseParams<Params>(schema: z.ZodType<Params>, request: Request): Params {
   const result = schema.safeParse(request.params);
-  if (!result.success) throw new ApiError('not_found', `path ${request.path} has an invalid parameter`);
-  return result.data;
+  if (result.success) return result.data;
+  const names = result.error.issues.map(issue => issue.path.join('.')).join(', ');
+  throw new ApiError('not_found', `path ${request.path} has an invalid parameter: ${names}`);
 }
 
 function createRouteFactory<Scope>(

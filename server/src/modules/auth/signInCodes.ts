@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import type {Pool} from 'pg';
 import {ApiError} from '../../http/errors.ts';
-import {consumeRateLimit, type RateLimit} from '../../http/rateLimit.ts';
+import {consumeRateLimit, getAddressSubject, type RateLimit} from '../../http/rateLimit.ts';
 import {createMailBody} from '../../mail/mailBody.ts';
 import type {Mailer, MailMessage} from '../../mail/mailer.ts';
 import {deleteSignInCode, incrementAttemptCount, upsertSignInCode} from './queries.ts';
@@ -43,7 +43,7 @@ export function createSignInCodes({
     createSignature(jwtSecret, 'sign-in-code', `${email} ${code}`);
   return {
     async sendCode(email, ipAddress) {
-      await consumeRateLimit(pool, IP_RATE_LIMIT, ipAddress);
+      await consumeRateLimit(pool, IP_RATE_LIMIT, getAddressSubject(ipAddress));
       await consumeRateLimit(pool, EMAIL_RATE_LIMIT, email);
       const code = String(randomInt(1_000_000)).padStart(6, '0');
       await upsertSignInCode(pool, {

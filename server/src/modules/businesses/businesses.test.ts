@@ -21,6 +21,14 @@ describe('creating a business', () => {
     expect((await getBody(user.get('/businesses'))).items).toHaveLength(1);
   });
 
+  it('creates one business when a request with an Idempotency-Key is repeated', async () => {
+    const user = await createUser();
+    const sendCreation = () =>
+      getBody(user.post('/businesses', {name: 'Bar Sol', currency: 'EUR'}).set('Idempotency-Key', 'key-1'));
+
+    expect(await sendCreation()).toEqual(await sendCreation());
+  });
+
   it("refuses the id of another user's business", async () => {
     const {id} = await createBusiness();
     const user = await createUser();

@@ -38,7 +38,7 @@ async function assertNameAvailable(
   const category = await selectCategoryByName(db, businessId, name);
   if (category && category.id !== id) {
     throw createValidationError([
-      {path: 'name', code: 'duplicate', message: `category ${category.id} has the same name`},
+      {path: 'name', code: 'duplicate', message: `category ${category.id} already has name "${name}"`},
     ]);
   }
 }

@@ -1,4 +1,3 @@
-import {getLocalDate} from '../../domain/calendar.ts';
 import {getSameDayOfPreviousMonth} from '../../domain/months.ts';
 import type {BusinessScope} from '../../http/access.ts';
 import {listAlerts} from '../alerts/service.ts';
@@ -11,8 +10,7 @@ const RECENT_INVOICE_COUNT = 5;
 const ZERO_SPEND = {total: '0.00', previousTotal: '0.00', changePct: null};
 
 export async function getHome(scope: BusinessScope): Promise<Home> {
-  const {pool, business} = scope;
-  const today = getLocalDate(new Date(), business.timeZone);
+  const {pool, business, today} = scope;
   const comparisonDate = getSameDayOfPreviousMonth(today);
   const [spend, priceIncreaseCosts, alertPage, recentInvoices] = await Promise.all([
     selectMonthSpend(pool, business.id, {today, comparisonDate}),

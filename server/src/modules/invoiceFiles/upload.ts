@@ -38,24 +38,28 @@ const parseMultipartBody = promisify(
   ),
 );
 
-function createPageLimitError(): ApiError {
-  return new ApiError('too_many_pages', `an invoice has at most ${MAX_PAGE_COUNT} pages`);
+function createPageLimitError(received: string): ApiError {
+  return new ApiError('too_many_pages', `expected at most ${MAX_PAGE_COUNT} pages, received ${received}`);
 }
 
-function createFileSizeError(): ApiError {
-  return new ApiError('file_too_large', `a file has at most ${MAX_FILE_BYTES / 1024 / 1024} MB`);
+function createFileSizeError(received: string): ApiError {
+  return new ApiError(
+    'file_too_large',
+    `expected files of at most ${MAX_FILE_BYTES / 1024 / 1024} MB, received ${received}`,
+  );
 }
 
 function convertUploadError(error: unknown): ApiError {
   const code = error instanceof multer.MulterError ? error.code : null;
-  if (code === 'LIMIT_FILE_COUNT') return createPageLimitError();
-  if (code === 'LIMIT_FILE_SIZE') return createFileSizeError();
+  if (code === 'LIMIT_FILE_COUNT') return createPageLimitError(`over ${MAX_PAGE_COUNT} files`);
+  if (code === 'LIMIT_FILE_SIZE') return createFileSizeError(`one of over ${MAX_FILE_BYTES} bytes`);
   return new ApiError('malformed_request', `expected a multipart body with files named ${FILE_FIELD_NAME}`);
 }
 
 /** Buffers at most MAX_PAGE_COUNT files of MAX_FILE_BYTES; bytes past a limit are discarded. */
 export async function parseUpload(request: Request, response: Response): Promise<void> {
-  if (Number(request.get('Content-Length')) > MAX_UPLOAD_BYTES) throw createFileSizeError();
+  const contentLength = Number(request.get('Content-Length'));
+  if (contentLength > MAX_UPLOAD_BYTES) throw createFileSizeError(`Content-Length ${contentLength}`);
   try {
     await parseMultipartBody(request, response);
   } catch (error) {
@@ -77,6 +81,7 @@ export async function inspectUpload(contents: Buffer[]): Promise<UploadedFile[]>
     }
     files.push({content, mimeType: inspection.mimeType, pageCount: inspection.pageCount});
   }
-  if (files.reduce((sum, file) => sum + file.pageCount, 0) > MAX_PAGE_COUNT) throw createPageLimitError();
+  const pageCount = files.reduce((sum, file) => sum + file.pageCount, 0);
+  if (pageCount > MAX_PAGE_COUNT) throw createPageLimitError(String(pageCount));
   return files;
 }

@@ -36,9 +36,13 @@ export async function inviteMember(scope: BusinessScope, email: string): Promise
   await consumeRateLimit(scope.pool, INVITATION_RATE_LIMIT, scope.user.id);
   return runBusinessWrite(scope, async (client, business) => {
     const membership = await insertMembership(client, business.id, {userId: null, email, role: 'staff'});
-    if (!membership) throw new ApiError('already_member', 'email is already a member or invited');
+    if (!membership) throw new ApiError('already_member', `email ${email} is already a member or invited`);
     await scope.mailer.sendMail(composeInvitationMessage(scope, email)).catch((cause: unknown) => {
-      throw new ApiError('email_refused', 'SMTP server did not accept the invitation', {cause});
+      throw new ApiError(
+        'email_refused',
+        `SMTP server did not accept the invitation to business ${business.id}`,
+        {cause},
+      );
     });
     return membership;
   });

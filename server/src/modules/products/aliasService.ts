@@ -24,7 +24,9 @@ export function createAlias(
     const product = await getProductRow(client, business.id, productId);
     const alias = await insertAlias(client, business.id, product.id, {id, text});
     if (!alias)
-      throw createValidationError([{path: 'text', code: 'duplicate', message: 'a product has this alias'}]);
+      throw createValidationError([
+        {path: 'text', code: 'duplicate', message: `a product already has alias "${text}"`},
+      ]);
     return alias;
   });
 }

@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import type {Database} from '../../db/query.ts';
-import {getLocalDate} from '../../domain/calendar.ts';
 import {findCheapestPrice} from '../../domain/cheapestPrice.ts';
 import {AMOUNT_SCALE} from '../../domain/decimal.ts';
 import type {BusinessScope} from '../../http/access.ts';
@@ -70,9 +69,8 @@ export async function listProductPrices(
 }
 
 async function listSupplierPrices(
-  {pool, business}: BusinessScope,
+  {pool, business, today}: BusinessScope,
   productId: string,
-  today: string,
 ): Promise<SupplierPrice[]> {
   const prices = await selectSeriesPrices(pool, business.id, productId, today);
   const cheapest = findCheapestPrice(prices, today);
@@ -85,13 +83,12 @@ async function listSupplierPrices(
 }
 
 export async function getProductDetail(scope: BusinessScope, id: string): Promise<ProductDetail> {
-  const {pool, business} = scope;
-  const today = getLocalDate(new Date(), business.timeZone);
+  const {pool, business, today} = scope;
   const product = await getProduct(pool, business.id, id);
   const [isInUse, monthlyQuantity, supplierPrices, priceHistory, latestAlert] = await Promise.all([
     isProductInUse(pool, business.id, product.id),
     selectMonthlyQuantity(pool, business.id, product.id, today),
-    listSupplierPrices(scope, product.id, today),
+    listSupplierPrices(scope, product.id),
     getPricePage(scope, product.id, {limit: DETAIL_HISTORY_SIZE}),
     selectLatestAlert(pool, business, product.id),
   ]);

@@ -4,7 +4,7 @@ import type {BusinessScope} from '../../http/access.ts';
 import {ApiError, createValidationError} from '../../http/errors.ts';
 import {runBusinessWrite} from '../businesses/businessWrite.ts';
 import {assertCategoriesExist} from '../categories/service.ts';
-import {recomputeProductPrices} from '../prices/service.ts';
+import {recomputeMergedPrices, recomputeProductPrices} from '../prices/service.ts';
 import {
   deleteProductRow,
   insertProducts,
@@ -35,7 +35,7 @@ export function updateProduct(scope: BusinessScope, id: string, update: ProductU
       await assertCategoriesExist(client, business.id, [update.categoryId], 'categoryId');
     await updateProductRow(client, business.id, {...product, ...update});
     if (update.baseUnit && update.baseUnit !== product.baseUnit) {
-      await recomputeProductPrices(client, business.id, [product.id]);
+      await recomputeProductPrices(client, business.id, product.id);
     }
     return getProduct(client, business.id, product.id);
   });
@@ -71,12 +71,20 @@ export function assignCategory(
   });
 }
 
-function assertMergeable(source: ProductRow, target: ProductRow | null): asserts target is ProductRow {
+function assertMergeable(
+  source: ProductRow,
+  target: ProductRow | null,
+  targetId: string,
+): asserts target is ProductRow {
   if (!target) {
-    throw createValidationError([{path: 'targetId', code: 'not_found', message: 'product does not exist'}]);
+    throw createValidationError([
+      {path: 'targetId', code: 'not_found', message: `product ${targetId} does not exist`},
+    ]);
   }
   if (target.id === source.id) {
-    throw createValidationError([{path: 'targetId', code: 'duplicate', message: 'is the source product'}]);
+    throw createValidationError([
+      {path: 'targetId', code: 'duplicate', message: `product ${targetId} is the source product`},
+    ]);
   }
   if (!areUnitsConvertible(source.baseUnit, target.baseUnit)) {
     const message = `baseUnit ${source.baseUnit} does not convert to ${target.baseUnit}`;
@@ -88,14 +96,14 @@ export function mergeProduct(scope: BusinessScope, sourceId: string, targetId: s
   return runBusinessWrite(scope, async (client, business) => {
     const source = await getProductRow(client, business.id, sourceId);
     const target = await selectProductById(client, business.id, targetId);
-    assertMergeable(source, target);
+    assertMergeable(source, target, targetId);
     await moveProductReferences(client, business.id, source.id, target.id);
     await updateProductRow(client, business.id, {
       ...target,
       categoryId: target.categoryId ?? source.categoryId,
       archived: target.archived && source.archived,
     });
-    await recomputeProductPrices(client, business.id, [source.id, target.id]);
+    await recomputeMergedPrices(client, business.id, {sourceId: source.id, targetId: target.id});
     return getProduct(client, business.id, target.id);
   });
 }

@@ -1,4 +1,3 @@
-import {getLocalDate} from '../../domain/calendar.ts';
 import {AMOUNT_SCALE, sumDecimals} from '../../domain/decimal.ts';
 import {addMonths, getMonth} from '../../domain/months.ts';
 import type {BusinessScope} from '../../http/access.ts';
@@ -12,8 +11,11 @@ const SPEND_MONTH_COUNT = 12;
 const PRODUCT_PAGE_SIZE = 50;
 const RECENT_INVOICE_COUNT = 5;
 
-async function getSupplierSpend({pool, business}: BusinessScope, id: string): Promise<SupplierSpend[]> {
-  const firstMonth = addMonths(getMonth(getLocalDate(new Date(), business.timeZone)), 1 - SPEND_MONTH_COUNT);
+async function getSupplierSpend(
+  {pool, business, today}: BusinessScope,
+  id: string,
+): Promise<SupplierSpend[]> {
+  const firstMonth = addMonths(getMonth(today), 1 - SPEND_MONTH_COUNT);
   const months = Array.from({length: SPEND_MONTH_COUNT}, (_, index) => addMonths(firstMonth, index));
   const allRows = await selectSupplierSpendByMonth(pool, business, id, `${firstMonth}-01`);
   return [...new Set(allRows.map(row => row.currency))].map(currency => {
