@@ -23,10 +23,16 @@ function getHeadingRoles(row: Row): Set<ColumnRole> {
   const hasValue =
     /\d[.,]\d\d|\d{4}/.test(row.text.replace(/1[.,]?000/, '')) ||
     (row.phrases.length < 5 && row.phrases.some(({text}) => /^\d+$/.test(text)));
-  if (hasValue) return new Set();
+  const isNameWithSize = row.phrases.length === 1 && /\d/.test(row.text) && row.words.length < 4;
+  if (hasValue || isNameWithSize) return new Set();
   const wordRoles = row.words.filter(word => word.text.length > 2).map(word => classifyHeading(word.text));
   const phraseRoles = row.phrases
-    .filter(phrase => phrase.text.length <= 30 && !phrase.text.endsWith(':'))
+    .filter(
+      phrase =>
+        phrase.text.length <= 30 &&
+        (row.phrases.length > 1 || phrase.words.length <= 2) &&
+        !phrase.text.endsWith(':'),
+    )
     .map(phrase => classifyHeading(phrase.text));
   const hasHeadingWords = getFraction(wordRoles, role => role !== null) >= MIN_HEADING_WORD_FRACTION;
   const hasHeadingPhrases = phraseRoles.filter(role => role !== null).length > row.phrases.length / 2;
@@ -51,7 +57,10 @@ export function findHeadingBlocks(rows: Row[]): Row[][] {
     if (roles.size === 0) return;
     const block = blocks.at(-1);
     const previousRow = rows[index - 1];
+    // `Service A` under a complete heading is the first item's name.
+    const isName = row.phrases.length === 1 && roles.has('description') && block?.roles.has('description');
     const isStacked =
+      !isName &&
       previousRow !== undefined &&
       block?.rows.at(-1) === previousRow &&
       getCenterY(row) - getCenterY(previousRow) < MAX_STACKED_ROW_PITCH * row.textHeight;

@@ -276,3 +276,14 @@ it('keeps an item that costs as much as the items before it', async () => {
 
   expect(lines).toEqual(['LIMES | 2 unit x 1.00 = 2.00', 'BREAD | 1 unit x 2.00 = 2.00']);
 });
+
+it('takes the whole number beside a multiplication sign for the quantity', async () => {
+  const lines = await readLineSummaries(`
+    Item               Qty  Price   Amount
+    1KG SUGAR
+        9555  2.00 x 2.85             5.70
+    COCOA 1KG
+        9556  1.00 x 16.90           16.90`);
+
+  expect(lines).toEqual(['1KG SUGAR | 2 unit x 2.85 = 5.70', 'COCOA 1KG | 1 unit x 16.90 = 16.90']);
+});

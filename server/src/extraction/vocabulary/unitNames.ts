@@ -21,5 +21,6 @@ export const UNIT_NAMES: Record<Unit, string> = {
     tubs jar jars tin tins can cans lata latas dose dosen blik pot bote tarro glas drum pail bucket seau eimer emmer
     cubo bidon kanister punnet punnets pun barquette bqt bandeja schale vaschetta bak pack packs pk pkt pck packet pkg
     paq paquete paquet pak packung pckg pacco conf cf pacote pct emb roll rolls rl rollo rouleau rolle rol rotolo
-    loaf loaves head block wheel sleeve pair set doz dz dozen docena docenas dna douzaine dzn dutzend dtz duzia bib`,
+    loaf loaves head block wheel sleeve pair set doz dz dozen docena docenas dna douzaine dzn dutzend dtz duzia bib
+    hour hours hrs hr std stunden horas heures ore uur m2 m3`,
 };

@@ -33,6 +33,7 @@ const ADJUSTMENT_COSTS: Record<AdjustmentKind, {cost: number; roleCosts: RoleCos
   lineSurcharge: {cost: 4, roleCosts: {tax: -1, total: 0}},
   taxRate: {cost: 4, roleCosts: {tax: -1}},
 };
+const SIGNED_FACTOR_COST = -4;
 const MULTIPLIER_COST = 3;
 const DIVISOR_COST = 5;
 const ROUNDED_PRICE_COST = 2;
@@ -59,10 +60,14 @@ export function hasMultiplicationSign({quantity, price}: Pick<Equation, 'quantit
 
 function getQuantityCost(quantity: Operand): number {
   const unit = findAdjacentUnit(quantity);
-  const hasCurrencyMark = quantity.token.currencyMark !== '' || quantity.token.suffix.startsWith('/');
+  const {token, row} = quantity;
+  const hasPriceMark =
+    token.currencyMark !== '' ||
+    token.suffix.startsWith('/') ||
+    row.words.some(({text}) => text === `/${token.text}` || text === `@${token.text}`);
   return (
     getRoleCost(quantity, QUANTITY_ROLE_COSTS) +
-    (hasCurrencyMark ? 3 : 0) +
+    (hasPriceMark ? 3 : 0) +
     (quantity.scale === 2 && !Number.isInteger(quantity.value) && !(unit && isMassOrVolume(unit)) ? 0.5 : 0) +
     (unit ? -0.25 : 0)
   );
@@ -119,13 +124,18 @@ function getFormulaCost(equation: Equation): number {
   return cost;
 }
 
+/** A sign between two numbers makes them factors whatever heading is above them. Their shapes tell which is the price. */
+function getSignedFactorCost({quantity, price}: Equation): number {
+  const isUnlikelyQuantity =
+    quantity.token.currencyMark !== '' || (!Number.isInteger(quantity.value) && !findAdjacentUnit(quantity));
+  return SIGNED_FACTOR_COST + (price.scale < 2 ? 2.5 : 0) + (isUnlikelyQuantity ? 1 : 0);
+}
+
 /** How implausible `equation` is, judged by its row and the column headings alone. */
 export function getEquationCost(equation: Equation): number {
   const {quantity, price} = equation;
-  const factorCost = getQuantityCost(quantity) + getPriceCost(price);
-  // The sign states the roles, whatever heading is above them.
-  const signedFactorCost = hasMultiplicationSign(equation)
-    ? Math.min(factorCost, price.scale < 2 ? 2.5 : 0) - 2
-    : factorCost;
-  return signedFactorCost + getOrderCost(equation) + getFormulaCost(equation);
+  const factorCost = hasMultiplicationSign(equation)
+    ? getSignedFactorCost(equation)
+    : getQuantityCost(quantity) + getPriceCost(price);
+  return factorCost + getOrderCost(equation) + getFormulaCost(equation);
 }

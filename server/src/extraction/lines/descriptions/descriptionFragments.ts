@@ -46,7 +46,7 @@ export function isNote({words}: Fragment): boolean {
   const text = joinWords(words);
   return (
     isNoteText(text) ||
-    (isCountText(words) && /^\D/.test(text)) ||
+    (isCountText(words) && /^\p{L}/u.test(text)) ||
     isReferenceText(text) ||
     NOTE_PATTERN.test(text)
   );

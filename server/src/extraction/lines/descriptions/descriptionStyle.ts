@@ -20,6 +20,8 @@ export interface DescriptionStyle {
 const MIN_WRAPPED_LENGTH = 10;
 /** Rows of one item are closer than this fraction of the item pitch, unless the table has a uniform pitch. */
 const TIGHT_PITCH_RATIO = 0.87;
+/** In text heights. */
+const MAX_TIGHT_PITCH = 1.8;
 
 function measureItemPitch(table: Table, groups: FragmentGroup[]): number {
   const centers = table.rows.map(({row}) => getMedian(row.words.map(getCenterY)));
@@ -63,7 +65,9 @@ export function detectStyle(table: Table, groups: FragmentGroup[], zone: Descrip
     itemPitch: measureItemPitch(table, groups),
     isNameBelow: detectNameBelow(groups),
     hasHeading: table.hasHeading,
-    codeColumn: table.columns.find(column => column.role === 'code' && column.right <= zone.span.left),
+    codeColumn: table.columns.find(
+      column => (column.role === 'code' || column.role === 'other') && column.right <= zone.span.left,
+    ),
   };
 }
 
@@ -77,7 +81,10 @@ export function isWrapped(upper: Fragment, lower: Fragment, style: DescriptionSt
 }
 
 export function isTight(first: Fragment, second: Fragment, style: DescriptionStyle): boolean {
-  return getPitch(first, second) < TIGHT_PITCH_RATIO * style.itemPitch;
+  return (
+    getPitch(first, second) <
+    Math.min(TIGHT_PITCH_RATIO * style.itemPitch, MAX_TIGHT_PITCH * first.row.textHeight)
+  );
 }
 
 export function hasItemCode({row}: Fragment, {codeColumn}: DescriptionStyle): boolean {

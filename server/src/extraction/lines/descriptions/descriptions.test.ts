@@ -164,3 +164,16 @@ it('separates a size that touches the description', async () => {
     'OKRA BREADED | 1 unit x 31.95 = 31.95',
   ]);
 });
+
+it('starts a description at its position number', async () => {
+  const lines = await readLineSummaries(`
+    Pos.  Artikel           Menge    Preis    Gesamt
+    1     Rinderfilet       3 Stk
+          Argentinien    6,420 kg    39,90    256,16
+    2     Butter           40 Stk     2,10     84,00`);
+
+  expect(lines).toEqual([
+    'Rinderfilet Argentinien | 6.42 kg x 39.90 = 256.16',
+    'Butter | 40 unit x 2.10 = 84.00',
+  ]);
+});

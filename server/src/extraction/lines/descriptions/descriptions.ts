@@ -30,10 +30,7 @@ function findMarkedFragments(
   const codeIndex = above.findIndex(fragment => hasItemCode(fragment, style) && isName(fragment));
   if (codeIndex < 0 || hasItemCode(own, style)) return null;
   const fragments = above.slice(0, codeIndex + 1);
-  const wrapsOntoOwn = fragments.every(
-    (fragment, index) => !isNote(fragment) && isWrapped(fragment, fragments[index - 1] ?? own, style),
-  );
-  return !hasName(own) || wrapsOntoOwn ? fragments : null;
+  return !hasName(own) || (amountRow.amounts.equation && !fragments.some(isNote)) ? fragments : null;
 }
 
 /** True when this item and the previous one both end with a row of amounts, so the rows between are this item's. */
@@ -64,7 +61,7 @@ function selectLeadingFragments(
     const lower = leading[0] ?? own;
     // Amounts that are centred on two rows of text lie less than a row from each.
     const isCentered = getPitch(fragment, own) < 0.9 * own.row.textHeight;
-    if (![own, ...leading].some(isName)) return isCentered || !style.isNameBelow;
+    if (!hasName(own) && !leading.some(isName)) return isCentered || !style.isNameBelow;
     if (isNote(fragment)) return false;
     if (ownsRowsAbove(group, previous, style)) return isWrapped(fragment, lower, style);
     if (previous && getPitch(fragment, previous.own) < getPitch(fragment, lower)) return false;

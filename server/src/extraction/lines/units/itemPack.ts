@@ -1,3 +1,4 @@
+import {Decimal} from '../../../domain/decimal.ts';
 import {joinWords} from '../../layout/buildRows.ts';
 import {getFraction} from '../../layout/collections.ts';
 import {findColumn, selectWordsInSpan, type Column} from '../../layout/columns.ts';
@@ -6,6 +7,13 @@ import {classifyHeading} from '../../layout/headings.ts';
 import type {Row, Word} from '../../layout/types.ts';
 import type {Item, Table} from '../types.ts';
 import {readPack, type PrintedPack} from './packSize.ts';
+
+const LITRES_PER_IMPERIAL_GALLON = '4.54609';
+
+/** The `gal` unit is the US gallon. An invoice that charges VAT or prints £ means the imperial one. */
+export function usesImperialGallon({page}: Table): boolean {
+  return page.rows.some(row => /£|\bV\.?A\.?T\b/.test(row.text));
+}
 
 /** The x between adjacent `Pack` and `Size` headings. */
 function findPackDivider({columns}: Table): number | undefined {
@@ -42,7 +50,13 @@ export function readItemPack({table, tableRow: {row}, descriptionWords, amounts}
   const repairedText = table.numberFormat.isOcr
     ? packText.replace(/^((?:\d+[x×])?\d+(?:[.,]\d+)?)1$/, '$1l')
     : packText;
-  return readPack(repairedText) ?? readPack(joinWords(descriptionWords));
+  const pack = readPack(repairedText) ?? readPack(joinWords(descriptionWords));
+  if (pack?.unit !== 'gal' || !usesImperialGallon(table)) return pack;
+  return {
+    ...pack,
+    quantity: new Decimal(pack.quantity).times(LITRES_PER_IMPERIAL_GALLON).toFixed(),
+    unit: 'l',
+  };
 }
 
 /** Gives the pack role to a column of `6x1kg` and `4/10 LB` whose heading is missing or unknown. */

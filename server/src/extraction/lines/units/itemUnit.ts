@@ -1,7 +1,8 @@
 import {getDisplayUnit, type Unit} from '../../../domain/units.ts';
 import {getFraction} from '../../layout/collections.ts';
+import {DOZEN_NAMES} from '../../vocabulary/packNotations.ts';
 import type {Equation, Item, Operand} from '../types.ts';
-import {readItemPack} from './itemPack.ts';
+import {readItemPack, usesImperialGallon} from './itemPack.ts';
 import {getPiece, getPricedContent, type PrintedPack} from './packSize.ts';
 import {findUsualUnit, isUnitUnread, listCellUnits} from './unitCells.ts';
 import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume} from './units.ts';
@@ -14,6 +15,8 @@ export interface ItemUnit {
 }
 
 const MIN_GRAM_QUANTITY = 50;
+const DOZEN_PATTERN = new RegExp(`^(${DOZEN_NAMES})\\.?$`, 'i');
+const DOZEN_PACK: PrintedPack = {quantity: '12', unit: 'unit', pieceCount: 1};
 
 /** For a weight without a unit: the one that the page mentions most. */
 function inferWeightUnit({table, amounts}: Item): ItemUnit {
@@ -105,6 +108,15 @@ function isInWeightColumn({table, amounts}: Item): boolean {
   return (quantity?.scale ?? 0) > 0 && getFraction(cells, ({value}) => !Number.isInteger(value * 2)) >= 0.5;
 }
 
+function isBilledByDozen({
+  amounts: {
+    operands: {quantity},
+  },
+}: Item): boolean {
+  const nextWord = quantity?.row.words.find(word => word.left > quantity.token.right);
+  return DOZEN_PATTERN.test(quantity?.token.suffix || (nextWord?.text ?? ''));
+}
+
 export function findItemUnit(item: Item): ItemUnit {
   const {quantity, equation, packCount} = item.amounts;
   const pack = readItemPack(item);
@@ -119,11 +131,12 @@ export function findItemUnit(item: Item): ItemUnit {
   }
   if (equation?.multiplier) return findMultipliedUnit(item, equation, pack);
   const unit = findPrintedUnit(item);
-  if (unit && isMassOrVolume(unit)) return {unit, isCertain: true, pack: null};
+  if (unit && isMassOrVolume(unit))
+    return {unit, isCertain: unit !== 'gal' || !usesImperialGallon(item.table), pack: null};
   if (!unit && (!Number.isInteger(quantity) || isInWeightColumn(item))) return inferWeightUnit(item);
   if (pack && unit !== 'case' && isPieceQuantity(item, pack))
     return {unit: 'unit', isCertain: true, pack: getPiece(pack)};
-  if (unit) return {unit, isCertain: true, pack};
+  if (unit) return {unit, isCertain: true, pack: isBilledByDozen(item) ? DOZEN_PACK : pack};
   const usualUnit = item.amounts.operands.price ? findUsualUnit(item.table) : null;
   const inferredUnit = usualUnit ?? (pack && pack.pieceCount > 1 ? 'case' : 'unit');
   return {

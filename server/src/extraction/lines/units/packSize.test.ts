@@ -47,3 +47,28 @@ it('gives no pack size to goods that are billed by weight', async () => {
 
   expect(line).toMatchObject({unit: 'kg', packQuantity: null});
 });
+
+it('takes the count on a wrapped row, not the size of one piece', async () => {
+  const [line] = await readLines(`
+    Description               Qty   Price   Amount
+    Leakproof food box 46oz     2   42.00    84.00
+    (300 per case)`);
+
+  expect(line).toMatchObject({packQuantity: '300', packUnit: 'unit'});
+});
+
+it('reads gallons as imperial on an invoice with VAT', async () => {
+  const [line] = await readLines(`
+    Description         Qty   Price   Amount   VAT
+    Bitter 9 gal cask     1   82.00    82.00   20%`);
+
+  expect(line).toMatchObject({packQuantity: '40.9148', packUnit: 'l'});
+});
+
+it('gives a quantity in dozens a pack of twelve', async () => {
+  const [line] = await readLines(`
+    Description     Qty   Price   Amount
+    Eggs          15 DZ    3.20    48.00`);
+
+  expect(line).toMatchObject({quantity: '15', packQuantity: '12', packUnit: 'unit'});
+});
