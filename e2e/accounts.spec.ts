@@ -12,7 +12,7 @@ function readStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
-test('an invited person signs in, joins, and sees no owner controls', async ({page, business, signIn}) => {
+test('an invited person signs in and joins as staff', async ({page, business, signIn}) => {
   const email = createEmailAddress();
   await signIn();
   await openSettings(page, 'Members');
@@ -29,6 +29,13 @@ test('an invited person signs in, joins, and sees no owner controls', async ({pa
   await openSettings(page);
 
   await expect(page.getByText('Staff · GBP')).toBeVisible();
+});
+
+test('staff see no owner controls', async ({page, api, openApp}) => {
+  await openApp(await createStaffMember(api));
+
+  await openSettings(page);
+
   for (const title of ['Members', 'Alert threshold', 'Delete business']) {
     await expect(getRow(page, title)).toHaveCount(0);
   }

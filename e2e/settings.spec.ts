@@ -1,8 +1,13 @@
+import type {ApiClient} from './support/ApiClient';
 import {getRow} from './support/catalogFlows';
 import {expect, test} from './support/fixtures';
 import {getButton, getDate} from './support/invoiceFlows';
 import {confirmPurchase, createAlert} from './support/purchases';
 import {openSettings} from './support/settingsFlows';
+
+async function fetchCategoryNames(api: ApiClient) {
+  return (await api.get('/categories')).items.map(({name}: {name: string}) => name);
+}
 
 test('a new threshold applies to later invoices and keeps earlier alerts', async ({page, api, signIn}) => {
   await createAlert(api, {product: 'Butter'});
@@ -51,25 +56,36 @@ test('a currency that locks during an edit is refused, and the form is kept', as
   await expect(getButton(page, /^Currency, EUR/)).toBeEnabled();
 });
 
-test('categories are added, renamed and deleted', async ({page, api, signIn}) => {
-  await signIn();
-  await openSettings(page, 'Categories');
-  await getButton(page, 'Add the usual set').click();
+test.describe('categories', () => {
+  test.beforeEach(async ({page, api, signIn}) => {
+    await api.post('/categories', {name: 'Bakery'});
+    await signIn();
+    await openSettings(page, 'Categories');
+  });
 
-  await getButton(page, 'New category').click();
-  await page.getByLabel('Category name').fill('Coffee');
-  await getButton(page, 'Add category').click();
-  await expect(page.getByText('Coffee added')).toBeVisible();
-  await getRow(page, 'Bakery').click();
-  await page.getByRole('dialog', {name: 'Edit category'}).getByLabel('Category name').fill('Bread');
-  await getButton(page, 'Save category').click();
-  await getRow(page, 'Cleaning').click();
-  await getButton(page, 'Delete category').click();
-  await getButton(page, 'Delete').click();
-  await expect(page.getByText('Cleaning deleted')).toBeVisible();
+  test('a category is added', async ({page, api}) => {
+    await getButton(page, 'New category').click();
+    await page.getByLabel('Category name').fill('Coffee');
+    await getButton(page, 'Add category').click();
 
-  const names = (await api.get('/categories')).items.map(({name}: {name: string}) => name);
-  expect(names.slice(0, 3)).toEqual(['Bread', 'Coffee', 'Dairy and eggs']);
+    await expect.poll(() => fetchCategoryNames(api)).toEqual(['Bakery', 'Coffee']);
+  });
+
+  test('a category is renamed', async ({page, api}) => {
+    await getRow(page, 'Bakery').click();
+    await page.getByLabel('Category name').fill('Bread');
+    await getButton(page, 'Save category').click();
+
+    await expect.poll(() => fetchCategoryNames(api)).toEqual(['Bread']);
+  });
+
+  test('a category is deleted', async ({page, api}) => {
+    await getRow(page, 'Bakery').click();
+    await getButton(page, 'Delete category').click();
+    await getButton(page, 'Delete').click();
+
+    await expect.poll(() => fetchCategoryNames(api)).toEqual([]);
+  });
 });
 
 test('the theme is kept after a restart', async ({page, signIn}) => {

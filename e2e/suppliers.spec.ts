@@ -58,7 +58,7 @@ test('an edit keeps a field that someone else changed meanwhile', async ({page, 
   expect(await api.get(`/suppliers/${id}`)).toMatchObject({contactName: 'Priya', phone: '+447700900123'});
 });
 
-test('a supplier in use can be archived and restored, not deleted', async ({page, api, signIn}) => {
+test('a supplier in use can be archived, but not deleted', async ({page, api, signIn}) => {
   await confirmPurchase(api);
   await signIn();
   await openRecord(page, 'Suppliers', 'Dale Dairy');
@@ -69,8 +69,18 @@ test('a supplier in use can be archived and restored, not deleted', async ({page
   await expect(getRow(page, 'Delete')).toBeHidden();
   await getRow(page, 'Archive').click();
   await expect.poll(async () => (await api.get('/suppliers')).items).toHaveLength(0);
+});
+
+test('an archived supplier can be restored', async ({page, api, signIn}) => {
+  const {id} = await api.post('/suppliers', {name: 'Moor Farm'});
+  await api.patch(`/suppliers/${id}`, {archived: true});
+  await signIn();
+  await openDrawerItem(page, 'Suppliers');
+  await getButton(page, 'Archived 1').click();
+  await getRow(page, 'Moor Farm').click();
 
   await getButton(page, 'Restore').click();
+
   await expect.poll(async () => (await api.get('/suppliers')).items).toHaveLength(1);
 });
 

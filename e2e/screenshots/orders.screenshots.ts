@@ -108,7 +108,19 @@ test('empty, loading and error', async ({page, api, signIn, captureScreen}) => {
   await captureScreen('state-no-supplier');
   await getButton(page, 'Choose a supplier').click();
   await page.getByRole('radio', {name: 'Moor Farm'}).click();
+  await page.getByText('What do you need?').waitFor();
   await captureScreen('state-new-supplier');
+});
+
+test('an empty account’s first order', async ({page, signIn, captureScreen}) => {
+  await signIn();
+  await openDrawerItem(page, 'Orders');
+  await getButton(page, 'New order').click();
+  await captureScreen('empty-supplier-picker');
+  await page.getByRole('dialog').getByRole('searchbox').fill('Moor Farm');
+  await getButton(page, /^Add .Moor Farm/).click();
+  await getButton(page, 'Add a product').click();
+  await captureScreen('empty-product-picker');
 });
 
 test('extremes', async ({page, api, signIn, captureScreen}) => {

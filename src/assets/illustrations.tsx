@@ -144,16 +144,6 @@ export const ILLUSTRATIONS = {
       {drawMarker(colors, colors['danger-fill'], 'M0-8v9M0 7.5v.5')}
     </>
   ),
-  cameraDenied: colors => (
-    <>
-      <Path
-        d="M46 56h13l7-10h28l7 10h13a9 9 0 0 1 9 9v38a9 9 0 0 1-9 9H46a9 9 0 0 1-9-9V65a9 9 0 0 1 9-9z"
-        fill={colors.surface}
-      />
-      <Circle cx={80} cy={82} r={16} fill={colors['accent-soft']} />
-      {drawMarker(colors, colors['danger-fill'], 'M-6-6L6 6M6-6L-6 6')}
-    </>
-  ),
 } satisfies Record<string, (colors: Colors) => ReactElement>;
 
 export type IllustrationName = keyof typeof ILLUSTRATIONS;

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {Channel, Supplier} from '../../services/generatedApi';
 import {listUsableChannels} from './channels';
 
@@ -63,6 +64,7 @@ export function SendButtons({
 }: SendButtonsProps): ReactElement {
   const {width, fontScale} = useWindowDimensions();
   const isWide = width >= FULL_LABEL_MIN_WIDTH * fontScale;
+  const {isLargeText} = useLayoutSize();
   const usableChannels = supplier ? listUsableChannels(supplier) : [];
   const mainChannel = usableChannels[0] ?? supplier?.preferredChannel ?? 'whatsapp';
 
@@ -72,7 +74,7 @@ export function SendButtons({
     const isOtherSending = sendingChannel !== null && sendingChannel !== channel;
     return (
       <Button
-        icon={icon}
+        icon={isLargeText ? undefined : icon}
         variant={isMain ? variant : 'secondary'}
         label={isMain && isWide ? label : shortLabel}
         aria-label={label}

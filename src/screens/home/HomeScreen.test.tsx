@@ -28,6 +28,14 @@ it('compares the spend with the same day of last month', async () => {
   expect(await screen.findByText('3% less than by 10 Dec')).toBeOnTheScreen();
 });
 
+it('makes no comparison before the first invoice of the month', async () => {
+  const monthSpend = {currency: 'GBP', total: '0.00', previousTotal: '4450.00', changePct: '-100'};
+
+  await renderApp({server: new StubServer().on('getHome', createHome({monthSpend}))});
+
+  expect(await screen.findByText('so far this month')).toBeOnTheScreen();
+});
+
 it('gives spend in another currency apart', async () => {
   const otherCurrencySpend = [{currency: 'EUR', total: '70.00', previousTotal: '0', changePct: null}];
 

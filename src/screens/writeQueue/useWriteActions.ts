@@ -15,11 +15,11 @@ const ORDER_OPERATIONS = ['updateOrder', 'sendOrderEmail'];
 
 interface WriteActions {
   /** Undefined when no screen edits this write, or it belongs to another business. */
-  edit: (() => void) | undefined;
-  retry(): Promise<void>;
+  editWrite: (() => void) | undefined;
+  retryWrite(): Promise<void>;
   /** Resolves a version conflict by sending the write over the server's current version. */
-  overwrite(): Promise<void>;
-  discard(): Promise<void>;
+  overwriteRecord(): Promise<void>;
+  discardWrite(): Promise<void>;
 }
 
 export function useWriteActions(write: Write): WriteActions {
@@ -39,7 +39,7 @@ export function useWriteActions(write: Write): WriteActions {
     }
   }
 
-  async function overwrite(): Promise<void> {
+  async function overwriteRecord(): Promise<void> {
     const args = {id: getRecordId(write) ?? '', businessId: write.businessId};
     const {data, error} = await sendOperation(
       ORDER_OPERATIONS.includes(write.operation) ? 'getOrder' : 'getInvoice',
@@ -49,7 +49,7 @@ export function useWriteActions(write: Write): WriteActions {
     else showToast({tone: 'danger', message: getErrorMessage(error)});
   }
 
-  async function discard(): Promise<void> {
+  async function discardWrite(): Promise<void> {
     const {title, details} = describeWrite(write);
     const consequence =
       write.operation === 'uploadInvoice'
@@ -69,9 +69,10 @@ export function useWriteActions(write: Write): WriteActions {
   }
 
   return {
-    edit: editRoute && (() => navigation.dispatch(CommonActions.navigate(editRoute.name, editRoute.params))),
-    retry: () => changeQueue(() => writeQueue.retry(write.id)),
-    overwrite: () => changeQueue(overwrite),
-    discard: () => changeQueue(discard),
+    editWrite:
+      editRoute && (() => navigation.dispatch(CommonActions.navigate(editRoute.name, editRoute.params))),
+    retryWrite: () => changeQueue(() => writeQueue.retry(write.id)),
+    overwriteRecord: () => changeQueue(overwriteRecord),
+    discardWrite: () => changeQueue(discardWrite),
   };
 }

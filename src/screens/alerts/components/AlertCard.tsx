@@ -52,7 +52,11 @@ export const AlertCard = memo(function AlertCardView({alert, onPress}: AlertCard
     <Card isPadded={false} onPress={() => onPress(alert)} className="gap-0.5 px-4 py-3.5">
       <View className="flex-row items-start gap-2">
         {!alert.read && (
-          <View role="img" aria-label="Unread" className="mt-[7px] h-2 w-2 rounded-full bg-accent" />
+          <View
+            role="img"
+            aria-label="Unread"
+            className={`h-2 w-2 rounded-full bg-accent ${isLargeText ? 'self-center' : 'mt-[7px]'}`}
+          />
         )}
         <Text variant="section" weight={alert.read ? '600' : '800'} tone={tone} className="flex-1">
           {alert.productName}

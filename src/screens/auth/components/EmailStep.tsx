@@ -15,7 +15,6 @@ const SIGN_OUT_NOTICES = {
   accountDeleted: {
     tone: 'success',
     message: 'Your account has been deleted',
-    detail: 'Thank you for using Pricelark.',
   },
 } as const;
 

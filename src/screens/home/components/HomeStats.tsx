@@ -11,7 +11,7 @@ import type {Formatters} from '../../../utils/formatters';
 import {preventLineBreaks} from '../../../utils/text';
 
 function describeSpendChange({monthSpend, comparisonDate}: Home, formatters: Formatters): string {
-  if (monthSpend.changePct === null) return 'so far this month';
+  if (monthSpend.changePct === null || new Decimal(monthSpend.total).isZero()) return 'so far this month';
   const date = preventLineBreaks(formatters.formatDayAndMonth(comparisonDate));
   const changePct = new Decimal(monthSpend.changePct).round();
   if (changePct.isZero()) return `same as by ${date}`;

@@ -10,6 +10,7 @@ import {CHANNEL_LABELS} from '../../../features/orders/orderLabels';
 import {OrderStatusBadge} from '../../../features/orders/OrderStatusBadge';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {PurchaseOrder} from '../../../services/generatedApi';
+import {preventLineBreaks} from '../../../utils/text';
 import {EstimateRow} from './EstimateRow';
 
 const CHANNEL_ICONS = {whatsapp: 'logo-whatsapp', email: 'mail-outline'} as const;
@@ -46,7 +47,7 @@ export function OrderSummaryCard({order}: {order: PurchaseOrder}): ReactElement 
         ) : (
           <DetailLine
             icon={channel ? CHANNEL_ICONS[channel] : 'paper-plane-outline'}
-            text={`Sent${channelText} on ${formatShortDate(sentAt)}, ${formatTime(sentAt)}`}
+            text={`Sent${channelText} on ${preventLineBreaks(formatShortDate(sentAt))}, ${formatTime(sentAt)}`}
           />
         )}
         {deliveryDate !== null && (

@@ -6,7 +6,7 @@ import {SupplierPickerSheet, type PickedSupplier} from '../../../features/catalo
 import type {OrderDraft} from '../../../features/orderDrafts/orderDraft';
 import {CHANNEL_LABELS} from '../../../features/orders/orderLabels';
 import type {Supplier} from '../../../services/generatedApi';
-import {joinDetails} from '../../../utils/text';
+import {joinDetails, preventLineBreaks} from '../../../utils/text';
 
 interface SupplierCardProps {
   draft: OrderDraft;
@@ -17,7 +17,10 @@ interface SupplierCardProps {
 export function SupplierCard({draft, supplier, onChange}: SupplierCardProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const name = supplier?.name ?? draft.supplierName;
-  const details = [draft.number, supplier && `Prefers ${CHANNEL_LABELS[supplier.preferredChannel]}`];
+  const details = [
+    draft.number,
+    supplier && preventLineBreaks(`Prefers ${CHANNEL_LABELS[supplier.preferredChannel]}`),
+  ];
   return (
     <>
       <ListRow

@@ -8,7 +8,7 @@ import {useRecordActions} from '../../../features/catalog/useRecordActions';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Supplier} from '../../../services/generatedApi';
 import type {Overlaid} from '../../../sync/overlays/overlay';
-import {joinDetails} from '../../../utils/text';
+import {joinDetails, preventLineBreaks} from '../../../utils/text';
 
 /** Each swipe action is also on Supplier detail. */
 export function SupplierRow({supplier}: {supplier: Overlaid<Supplier>}): ReactElement {
@@ -40,7 +40,9 @@ export function SupplierRow({supplier}: {supplier: Overlaid<Supplier>}): ReactEl
         titleBadge={<SyncBadge syncState={syncState} />}
         subtitle={joinDetails([
           contactName,
-          lastInvoiceDate ? `Last invoice ${formatShortDate(lastInvoiceDate)}` : 'No invoices yet',
+          lastInvoiceDate
+            ? `Last invoice ${preventLineBreaks(formatShortDate(lastInvoiceDate))}`
+            : 'No invoices yet',
         ])}
         hasChevron
         onPress={() => navigation.navigate('SupplierDetail', {supplierId})}

@@ -23,12 +23,12 @@ interface WriteCardProps {
 }
 
 function RejectionActions({write}: {write: Write}): ReactElement {
-  const {edit, retry, overwrite, discard} = useWriteActions(write);
+  const {editWrite, retryWrite, overwriteRecord, discardWrite} = useWriteActions(write);
   const [isOverwriting, setIsOverwriting] = useState(false);
 
   async function handleOverwrite(): Promise<void> {
     setIsOverwriting(true);
-    await overwrite();
+    await overwriteRecord();
     setIsOverwriting(false);
   }
 
@@ -41,13 +41,13 @@ function RejectionActions({write}: {write: Write}): ReactElement {
         size="small"
         label={isConflict ? 'Keep theirs' : 'Discard'}
         className="mr-auto"
-        onPress={discard}
+        onPress={discardWrite}
       />
-      {edit && <Button variant="secondary" size="small" label="Edit" onPress={edit} />}
+      {editWrite && <Button variant="secondary" size="small" label="Edit" onPress={editWrite} />}
       {isConflict ? (
         <Button size="small" label={overwriteLabel} isLoading={isOverwriting} onPress={handleOverwrite} />
       ) : (
-        <Button size="small" icon="refresh" label="Retry" onPress={retry} />
+        <Button size="small" icon="refresh" label="Retry" onPress={retryWrite} />
       )}
     </View>
   );
@@ -55,7 +55,7 @@ function RejectionActions({write}: {write: Write}): ReactElement {
 
 export function WriteCard({write, businessName, isSending, isBlocked}: WriteCardProps): ReactElement {
   const {formatShortDate, formatTime} = useFormatters();
-  const {discard} = useWriteActions(write);
+  const {discardWrite} = useWriteActions(write);
   const {title, icon, details} = describeWrite(write);
   const {rejection} = write;
   const timestamp = getQueuedTimestamp(write);
@@ -77,7 +77,7 @@ export function WriteCard({write, businessName, isSending, isBlocked}: WriteCard
         </View>
         {isSending && <Badge tone="primary" label="Sending" />}
         {!isSending && !rejection && (
-          <IconButton icon="trash-outline" tone="muted" label={`Discard ${title}`} onPress={discard} />
+          <IconButton icon="trash-outline" tone="muted" label={`Discard ${title}`} onPress={discardWrite} />
         )}
       </View>
       {rejection && <Banner tone="danger" {...describeRejection(rejection.error)} />}
