@@ -54,7 +54,7 @@ CREATE TABLE products (
 CREATE INDEX ON products (business_id, normalized_name, id);
 CREATE INDEX ON products (business_id, category_id, normalized_name, id);
 CREATE INDEX ON products (business_id, merged_into_id) WHERE merged_into_id IS NOT NULL;
-CREATE INDEX ON products USING gin (business_id, normalized_name gin_trgm_ops);
+CREATE INDEX ON products USING gist (business_id, normalized_name gist_trgm_ops (siglen = 64));
 
 -- supplier_id is null for an alias that the user typed on the product.
 CREATE TABLE product_aliases (

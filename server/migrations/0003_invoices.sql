@@ -44,7 +44,8 @@ CREATE TABLE invoices (
 CREATE INDEX ON invoices (business_id, sort_date, created_at, id);
 CREATE INDEX ON invoices (business_id, status, sort_date, created_at, id);
 CREATE INDEX ON invoices (business_id, supplier_id, date);
-CREATE INDEX ON invoices (business_id, currency, date) INCLUDE (total) WHERE status = 'confirmed';
+CREATE INDEX ON invoices (business_id, date, id) INCLUDE (currency, supplier_id, total, line_total_sum)
+  WHERE status = 'confirmed';
 CREATE INDEX ON invoices (business_id, normalized_number);
 CREATE INDEX ON invoices (business_id) WHERE status = 'processing';
 CREATE INDEX ON invoices (created_by);

@@ -20,11 +20,13 @@ CREATE TABLE price_points (
   FOREIGN KEY (business_id, product_id) REFERENCES products DEFERRABLE,
   FOREIGN KEY (business_id, supplier_id) REFERENCES suppliers DEFERRABLE
 );
-CREATE INDEX ON price_points (business_id, supplier_id, product_id, currency, includes_tax, date, confirmed_at, invoice_id)
-  INCLUDE (normalized_price, base_quantity);
+-- currency and includes_tax are not keys, so that this also orders a supplier's prices across series.
+CREATE INDEX ON price_points (business_id, supplier_id, product_id, date, confirmed_at, invoice_id)
+  INCLUDE (currency, includes_tax, normalized_price, base_quantity);
 CREATE INDEX ON price_points (business_id, product_id, date, confirmed_at, invoice_id)
   INCLUDE (supplier_id, currency, includes_tax, normalized_price);
 
+-- An alert repeats the series and the position of its price point, so that lists need no lookup of the point.
 CREATE TABLE price_alerts (
   business_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -32,6 +34,9 @@ CREATE TABLE price_alerts (
   product_id uuid NOT NULL,
   supplier_id uuid NOT NULL,
   date date NOT NULL,
+  confirmed_at timestamptz(3) NOT NULL,
+  currency text NOT NULL,
+  includes_tax boolean NOT NULL,
   previous_price numeric NOT NULL,
   new_price numeric NOT NULL,
   change_pct numeric NOT NULL,

@@ -11,7 +11,12 @@ function convertToCamelCase(columnName: string): string {
 export async function queryRows<Row>(db: Database, sql: string, values: unknown[] = []): Promise<Row[]> {
   const {fields, rows} = await db.query<unknown[]>({text: sql, values, rowMode: 'array'});
   const keys = fields.map(field => convertToCamelCase(field.name));
-  return rows.map(row => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
+  // Assigning the properties is several times faster than Object.fromEntries, which matters in exports.
+  return rows.map(columnValues => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, index) => (row[key] = columnValues[index]));
+    return row as Row;
+  });
 }
 
 export async function queryOptionalRow<Row>(

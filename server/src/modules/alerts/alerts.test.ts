@@ -39,6 +39,20 @@ describe('an alert', () => {
     ]);
   });
 
+  it('follows its invoice into another currency and tax basis', async () => {
+    const {business, read, confirmPurchase} = await createCatalogFixture();
+    const otherSeries = {currency: 'EUR', pricesIncludeTax: true};
+    await confirmPurchase('1.90', {daysAgo: 2, ...otherSeries});
+    await confirmPurchase('2.00', {daysAgo: 1});
+    const {invoice} = await confirmPurchase('2.10');
+
+    await getBody(business.patch(`/invoices/${invoice.id}`, {version: invoice.version, ...otherSeries}));
+
+    expect((await read('/alerts')).items).toMatchObject([
+      {currency: 'EUR', includesTax: true, previousPrice: '1.9'},
+    ]);
+  });
+
   it('ends recentPrices at its own price', async () => {
     const {read, confirmPurchase} = await createAlertFixture();
     await confirmPurchase('2.00', {daysAgo: 2});

@@ -25,18 +25,14 @@ export type DateSortKey = [string, string];
 /** currency, monthly cost and id. */
 export type CostSortKey = [string, string, string];
 
-/**
- * The alerts of the business $1, with their positions in a price series. OFFSET 0 keeps the planner from scanning
- * all price points for a hash join.
- */
-export const BUSINESS_ALERTS = `
-  SELECT * FROM price_alerts alert, LATERAL (
-    SELECT currency, includes_tax, confirmed_at FROM price_points
-    WHERE business_id = $1 AND invoice_id = alert.invoice_id AND product_id = alert.product_id OFFSET 0) point
-  WHERE business_id = $1`;
+const BUSINESS_ALERTS = 'SELECT * FROM price_alerts WHERE business_id = $1';
 
-const MONTHLY_COST = `round((a.new_price - a.previous_price)
-  * ${buildMonthlyQuantity(buildSeriesSource('a'), '$2')}, ${AMOUNT_SCALE})`;
+/** The monthly quantity of the series of the row `a`. */
+const MONTHLY_QUANTITY = buildMonthlyQuantity(buildSeriesSource('a'), '$2');
+
+function buildMonthlyCost(monthlyQuantity: string): string {
+  return `round((a.new_price - a.previous_price) * ${monthlyQuantity}, ${AMOUNT_SCALE})`;
+}
 
 /** The last recent price of each series of the products in `alerts`, read once for each product. */
 const CURRENT_PRICES = `
@@ -57,7 +53,7 @@ const CHEAPER_SUPPLIER = `(
     AND includes_tax = a.includes_tax AND normalized_price < a.new_price
   ORDER BY normalized_price, date DESC LIMIT 1)`;
 
-/** Selects a PriceAlert for each row of the query `alerts`, which extends BUSINESS_ALERTS. */
+/** Selects a PriceAlert for each row of the query `alerts`, which has the columns of price_alerts. */
 function buildAlertQuery(alerts: string, order: string): string {
   return `
     WITH alerts AS (${alerts}), current_prices AS MATERIALIZED (${CURRENT_PRICES})
@@ -68,7 +64,7 @@ function buildAlertQuery(alerts: string, order: string): string {
       (SELECT number FROM invoices WHERE business_id = $1 AND id = previous.invoice_id) AS previous_invoice_number,
       trim_scale(a.previous_price) AS previous_price, trim_scale(a.new_price) AS new_price, a.change_pct,
       a.read, a.created_at, ${buildRecentPrices('a')} AS recent_prices,
-      ${MONTHLY_COST} AS monthly_cost, ${CHEAPER_SUPPLIER} AS cheaper_supplier
+      ${buildMonthlyCost(MONTHLY_QUANTITY)} AS monthly_cost, ${CHEAPER_SUPPLIER} AS cheaper_supplier
     FROM alerts a
     JOIN products p ON p.business_id = $1 AND p.id = a.product_id
     JOIN suppliers s ON s.business_id = $1 AND s.id = a.supplier_id
@@ -141,11 +137,13 @@ export function selectAlertsByCost(
   return queryRows(
     db,
     buildAlertQuery(
-      `WITH recent AS MATERIALIZED (
-         SELECT a.*, ${MONTHLY_COST} AS cost
-         FROM (${BUSINESS_ALERTS} AND date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT read)
-           AND ($9::timestamptz IS NULL OR created_at > $9)) a)
-       SELECT * FROM recent
+      `WITH series AS MATERIALIZED (
+         SELECT array_agg(a) AS series_alerts, ${MONTHLY_QUANTITY} AS monthly_quantity FROM price_alerts a
+         WHERE business_id = $1 AND date > $2::date - ${QUANTITY_WINDOW_DAYS} AND (NOT $3 OR NOT read)
+           AND ($9::timestamptz IS NULL OR created_at > $9)
+         GROUP BY supplier_id, product_id, currency, includes_tax)
+       SELECT * FROM (
+         SELECT a.*, ${buildMonthlyCost('monthly_quantity')} AS cost FROM series, unnest(series_alerts) a) recent
        WHERE $4::text IS NULL OR (currency = $8, currency, cost, id) < ($4 = $8, $4, $5, $6)
        ORDER BY currency = $8 DESC, currency DESC, cost DESC, id DESC LIMIT $7`,
       'a.currency = $8 DESC, a.currency DESC, a.cost DESC, a.id DESC',

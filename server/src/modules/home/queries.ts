@@ -1,7 +1,6 @@
 import {queryRow, queryRows, type Database} from '../../db/query.ts';
 import {AMOUNT_SCALE} from '../../domain/decimal.ts';
 import {RECENT_INCREASE_WINDOW_DAYS} from '../../domain/priceWindows.ts';
-import {BUSINESS_ALERTS} from '../alerts/queries.ts';
 import type {Business} from '../businesses/schemas.ts';
 import {buildMonthlyQuantity, buildSeriesSource, NEWEST_FIRST} from '../products/seriesSql.ts';
 import type {Home, MonthSpend, PriceIncreaseCost} from './schemas.ts';
@@ -55,7 +54,7 @@ export function selectPriceIncreaseCosts(
     `WITH series AS (
        SELECT supplier_id, product_id, currency, includes_tax,
          min(previous_price) AS lowest_price, max(new_price) AS highest_price
-       FROM (${BUSINESS_ALERTS} AND date > $2::date - ${RECENT_INCREASE_WINDOW_DAYS}) alerts
+       FROM price_alerts WHERE business_id = $1 AND date > $2::date - ${RECENT_INCREASE_WINDOW_DAYS}
        GROUP BY supplier_id, product_id, currency, includes_tax)
      SELECT series.currency, series.includes_tax, count(DISTINCT series.product_id)::integer AS product_count,
        sum(round((least(latest.normalized_price, highest_price) - lowest_price)

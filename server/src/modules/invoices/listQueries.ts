@@ -95,11 +95,13 @@ export function selectMonthTotals(
   {firstDate, lastDate}: {firstDate: string; lastDate: string},
 ): Promise<MonthTotal[]> {
   const {condition, values} = createCondition(filter, [businessId, firstDate, lastDate]);
+  const isInMonths = `BETWEEN date_trunc('month', $2::timestamp)::date
+    AND (date_trunc('month', $3::timestamp) + interval '1 month')::date - 1`;
+  // The condition on date is implied by that on sort_date; it bounds the scan of a supplier's invoices.
   return queryRows(
     db,
     `SELECT to_char(i.date, 'YYYY-MM') AS month, i.currency, sum(i.total) AS total FROM invoices i
-     WHERE ${condition} AND i.sort_date >= date_trunc('month', $2::timestamp)::date
-       AND i.sort_date < (date_trunc('month', $3::timestamp) + interval '1 month')::date
+     WHERE ${condition} AND i.sort_date ${isInMonths} AND i.date ${isInMonths}
      GROUP BY month, i.currency ORDER BY i.currency`,
     values,
   );

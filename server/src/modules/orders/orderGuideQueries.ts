@@ -1,6 +1,7 @@
 import {queryRows, type Database} from '../../db/query.ts';
 import type {LastPurchase} from '../../domain/orderEstimate.ts';
 import type {Business} from '../businesses/schemas.ts';
+import {buildSupplierProductIds} from '../products/seriesSql.ts';
 import type {OrderGuideItem} from './schemas.ts';
 
 /** The number of the supplier's latest invoices from which usual products and quantities are taken. */
@@ -56,7 +57,7 @@ export function selectOrderGuide(
      FROM products p ${JOIN_LAST_PURCHASE}
      LEFT JOIN purchase_statistics s ON s.product_id = p.id AND s.unit = last_purchase.unit
      LEFT JOIN purchase_counts c ON c.product_id = p.id
-     WHERE p.business_id = $1 AND NOT p.archived
+     WHERE p.business_id = $1 AND p.id = ANY (${buildSupplierProductIds('$2')}) AND NOT p.archived
      ORDER BY c.invoice_count DESC NULLS LAST, p.normalized_name, p.id`,
     [business.id, supplierId, business.currency, RECENT_INVOICE_COUNT],
   );

@@ -16,14 +16,18 @@ type OrderContent = Pick<
   'id' | 'supplierId' | 'note' | 'deliveryDate' | 'currency' | 'estimatedTotal'
 >;
 
+/** Reads the names once. As a join, the planner would compare each order with each supplier. */
+const NORMALIZED_SUPPLIER_NAME = `(
+  (SELECT jsonb_object_agg(id, normalized_name) FROM suppliers WHERE business_id = $1) ->> o.supplier_id::text)`;
+
 const SELECT_ORDER = `
-  SELECT o.id, o.business_id, o.supplier_id, s.name AS supplier_name, o.number, o.status, o.channel, o.note,
-    o.delivery_date, o.currency, o.estimated_total, o.version, o.sent_at, o.created_by, o.created_at,
+  SELECT o.id, o.business_id, o.supplier_id, o.number, o.status, o.channel, o.note, o.delivery_date, o.currency,
+    o.estimated_total, o.version, o.sent_at, o.created_by, o.created_at,
+    (SELECT name FROM suppliers WHERE business_id = $1 AND id = o.supplier_id) AS supplier_name,
     (SELECT count(*)::int FROM order_lines WHERE business_id = $1 AND order_id = o.id) AS line_count,
     (SELECT count(*)::int FROM order_lines
      WHERE business_id = $1 AND order_id = o.id AND last_known_price IS NULL) AS unpriced_line_count
-  FROM purchase_orders o JOIN suppliers s ON s.business_id = $1 AND s.id = o.supplier_id
-  WHERE o.business_id = $1`;
+  FROM purchase_orders o WHERE o.business_id = $1`;
 
 /** Returns up to limit + 1 rows, newest first. */
 export function selectOrders(
@@ -41,7 +45,7 @@ export function selectOrders(
        AND ($2::text IS NULL OR o.status = $2)
        AND ($3::uuid IS NULL OR o.supplier_id = $3)
        AND ($4::timestamptz IS NULL OR (o.created_at, o.id) < ($4, $5))
-       AND (lower(o.number) || ' ' || s.normalized_name LIKE ALL ($6)
+       AND (lower(o.number) || ' ' || ${NORMALIZED_SUPPLIER_NAME} LIKE ALL ($6)
          OR ($7 <> '' AND starts_with(o.estimated_total::text, $7))
          OR o.id IN (SELECT l.order_id FROM products p JOIN order_lines l ON l.business_id = $1 AND l.product_id = p.id
                      WHERE p.business_id = $1 AND p.normalized_name LIKE ALL ($6)))

@@ -10,8 +10,16 @@ export interface PointKey {
   productId: string;
 }
 
-/** The price points of one invoice, or of some products on all invoices. */
-export type PointFilter = {invoiceId: string; productIds?: never} | {invoiceId?: never; productIds: string[]};
+/** The price points of these products on these invoices. An absent list matches all. */
+export interface PointFilter {
+  invoiceIds?: string[];
+  productIds?: string[];
+}
+
+export interface ProductMerge {
+  sourceId: string;
+  targetId: string;
+}
 
 /** A position in each price series of a supplier. `confirmedAt` is null for an invoice that is not confirmed yet. */
 export interface SeriesPosition extends InvoiceKey {
@@ -31,7 +39,7 @@ export const SAME_SERIES = `other.business_id = point.business_id AND other.supp
   AND other.product_id = point.product_id AND other.currency = point.currency
   AND other.includes_tax = point.includes_tax`;
 
-const POINT_FILTER = `business_id = $1 AND ($2::uuid IS NULL OR invoice_id = $2)
+const POINT_FILTER = `business_id = $1 AND ($2::uuid[] IS NULL OR invoice_id = ANY ($2))
   AND ($3::uuid[] IS NULL OR product_id = ANY ($3))`;
 
 export function selectPurchaseLines(
@@ -47,7 +55,7 @@ export function selectPurchaseLines(
      JOIN invoices i ON i.business_id = $1 AND i.id = l.invoice_id AND i.status = 'confirmed'
      JOIN products p ON p.business_id = $1 AND p.id = l.product_id
      ORDER BY l.line_index`,
-    [businessId, filter.invoiceId, filter.productIds],
+    [businessId, filter.invoiceIds, filter.productIds],
   );
 }
 
@@ -59,7 +67,7 @@ export function deletePricePoints(
 ): Promise<PointKey[]> {
   return queryRows(db, `DELETE FROM price_points WHERE ${POINT_FILTER} RETURNING invoice_id, product_id`, [
     businessId,
-    filter.invoiceId,
+    filter.invoiceIds,
     filter.productIds,
   ]);
 }
@@ -80,18 +88,21 @@ export async function insertPricePoints(
   );
 }
 
-/** For each price point of the invoice, the next point of its series. */
-export function selectSuccessorKeys(db: Database, {businessId, invoiceId}: InvoiceKey): Promise<PointKey[]> {
+/** For each price point of the filter, the next point of its series. */
+export function selectSuccessorKeys(
+  db: Database,
+  businessId: string,
+  filter: PointFilter,
+): Promise<PointKey[]> {
   return queryRows(
     db,
-    `SELECT successor.invoice_id, point.product_id FROM price_points point
+    `SELECT successor.invoice_id, point.product_id FROM (SELECT * FROM price_points WHERE ${POINT_FILTER}) point
      CROSS JOIN LATERAL (
        SELECT other.invoice_id FROM price_points other
        WHERE ${SAME_SERIES}
          AND (other.date, other.confirmed_at, other.invoice_id) > (point.date, point.confirmed_at, point.invoice_id)
-       ORDER BY other.date, other.confirmed_at, other.invoice_id LIMIT 1) successor
-     WHERE point.business_id = $1 AND point.invoice_id = $2`,
-    [businessId, invoiceId],
+       ORDER BY other.date, other.confirmed_at, other.invoice_id LIMIT 1) successor`,
+    [businessId, filter.invoiceIds, filter.productIds],
   );
 }
 
@@ -128,16 +139,17 @@ export async function selectPreviousPrices(
   return new Map(rows.map(({productId, ...price}) => [productId, price]));
 }
 
-/** Replaces the ids of merged products in invoices.product_ids, which search reads. */
+/** Replaces sourceId in invoices.product_ids, which search reads, and returns the ids of those invoices. */
 export async function updateMergedProductIds(
   db: Database,
   businessId: string,
-  productIds: string[],
-): Promise<void> {
-  await db.query(
-    `UPDATE invoices i SET product_ids = array_replace(i.product_ids, p.id, p.merged_into_id) FROM products p
-     WHERE p.business_id = $1 AND p.id = ANY ($2) AND p.merged_into_id IS NOT NULL
-       AND i.business_id = $1 AND i.product_ids @> ARRAY[p.id]`,
-    [businessId, productIds],
+  {sourceId, targetId}: ProductMerge,
+): Promise<string[]> {
+  const rows = await queryRows<{id: string}>(
+    db,
+    `UPDATE invoices SET product_ids = array_replace(product_ids, $2, $3)
+     WHERE business_id = $1 AND product_ids @> ARRAY[$2::uuid] RETURNING id`,
+    [businessId, sourceId, targetId],
   );
+  return rows.map(row => row.id);
 }

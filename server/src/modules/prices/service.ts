@@ -11,6 +11,7 @@ import {
   updateMergedProductIds,
   type PointFilter,
   type PointKey,
+  type ProductMerge,
   type PurchaseLine,
 } from './queries.ts';
 
@@ -65,29 +66,57 @@ async function recomputeAlerts(
   await upsertAlerts(client, businessId, increases, options);
 }
 
-/** Call after saving a confirmed invoice. Only its own alerts and those of its old and new successors can change. */
-export async function recomputeInvoicePrices(client: PoolClient, key: InvoiceKey): Promise<void> {
-  const oldSuccessorKeys = await selectSuccessorKeys(client, key);
-  const ownKeys = await rebuildPricePoints(client, key.businessId, {invoiceId: key.invoiceId});
-  const newSuccessorKeys = await selectSuccessorKeys(client, key);
-  await recomputeAlerts(client, key.businessId, [...ownKeys, ...oldSuccessorKeys, ...newSuccessorKeys]);
+/** Rebuilds the filter's points. Returns the keys whose alerts can change: theirs, and their old and new successors'. */
+async function rebuildPartialSeries(
+  client: PoolClient,
+  businessId: string,
+  filter: PointFilter,
+): Promise<PointKey[]> {
+  const oldSuccessorKeys = await selectSuccessorKeys(client, businessId, filter);
+  const ownKeys = await rebuildPricePoints(client, businessId, filter);
+  const newSuccessorKeys = await selectSuccessorKeys(client, businessId, filter);
+  return [...ownKeys, ...oldSuccessorKeys, ...newSuccessorKeys];
+}
+
+/** Call after saving a confirmed invoice. */
+export async function recomputeInvoicePrices(
+  client: PoolClient,
+  {businessId, invoiceId}: InvoiceKey,
+): Promise<void> {
+  const keys = await rebuildPartialSeries(client, businessId, {invoiceIds: [invoiceId]});
+  await recomputeAlerts(client, businessId, keys);
 }
 
 /** Call before deleting an invoice. */
-export async function removeInvoicePrices(client: PoolClient, key: InvoiceKey): Promise<void> {
-  const successorKeys = await selectSuccessorKeys(client, key);
-  await deletePricePoints(client, key.businessId, {invoiceId: key.invoiceId});
-  await recomputeAlerts(client, key.businessId, successorKeys);
+export async function removeInvoicePrices(
+  client: PoolClient,
+  {businessId, invoiceId}: InvoiceKey,
+): Promise<void> {
+  const filter = {invoiceIds: [invoiceId]};
+  const successorKeys = await selectSuccessorKeys(client, businessId, filter);
+  await deletePricePoints(client, businessId, filter);
+  await recomputeAlerts(client, businessId, successorKeys);
 }
 
-/** Call after changing a base unit, or after a merge with the ids of both products. */
+/** Call after changing a base unit. */
 export async function recomputeProductPrices(
   client: PoolClient,
   businessId: string,
-  productIds: string[],
+  productId: string,
 ): Promise<void> {
-  await updateMergedProductIds(client, businessId, productIds);
-  const movedKeys = await moveMergedAlerts(client, businessId, productIds);
-  const keys = await rebuildPricePoints(client, businessId, {productIds});
+  const keys = await rebuildPricePoints(client, businessId, {productIds: [productId]});
+  await recomputeAlerts(client, businessId, keys, {isUnitChangeAllowed: true});
+}
+
+/** Call after moving the source's lines to the target. The target's points on other invoices do not change. */
+export async function recomputeMergedPrices(
+  client: PoolClient,
+  businessId: string,
+  merge: ProductMerge,
+): Promise<void> {
+  const invoiceIds = await updateMergedProductIds(client, businessId, merge);
+  const movedKeys = await moveMergedAlerts(client, businessId, merge);
+  const productIds = [merge.sourceId, merge.targetId];
+  const keys = await rebuildPartialSeries(client, businessId, {invoiceIds, productIds});
   await recomputeAlerts(client, businessId, [...movedKeys, ...keys], {isUnitChangeAllowed: true});
 }

@@ -42,6 +42,16 @@ describe('merging products', () => {
     ]);
   });
 
+  it("raises the alert of the remaining product's next invoice", async () => {
+    const {source, read, confirmPurchase, merge} = await createMergeFixture();
+    await confirmPurchase('2.00', {productId: source.id, daysAgo: 1});
+    const {invoice} = await confirmPurchase('2.10');
+
+    await getBody(merge());
+
+    expect((await read('/alerts')).items).toMatchObject([{invoiceId: invoice.id, previousPrice: '2'}]);
+  });
+
   it('gives one weighted price to an invoice that had both products', async () => {
     const {product, source, read, confirmInvoice, merge} = await createMergeFixture();
     await confirmInvoice([

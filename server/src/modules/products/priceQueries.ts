@@ -80,7 +80,8 @@ export function selectSeriesPrices(
     db,
     buildEntryQuery(
       `SELECT latest.*
-       FROM (SELECT DISTINCT product_id, supplier_id, currency, includes_tax ${PRODUCT_POINTS}) series,
+       FROM (SELECT product_id, supplier_id, currency, includes_tax ${PRODUCT_POINTS}
+             GROUP BY product_id, supplier_id, currency, includes_tax) series,
          LATERAL (SELECT * ${buildSeriesSource('series')} ORDER BY ${NEWEST_FIRST} LIMIT 1) latest`,
       `s.archived AS is_supplier_archived,
        ${buildMonthlyQuantity(buildSeriesSource('point'), '$3')} AS monthly_quantity`,

@@ -3,6 +3,7 @@ import {normalizeText} from '../../domain/text.ts';
 import {UNCATEGORIZED_KEY} from '../categories/schemas.ts';
 import {createWordPatterns, type NameSortKey} from './nameSearch.ts';
 import type {Product, ProductCreation, ProductListQuery} from './schemas.ts';
+import {buildSupplierProductIds} from './seriesSql.ts';
 
 export type ProductRow = Omit<Product, 'lastPrice'> & {normalizedName: string};
 export type ResolvedProduct = Pick<Product, 'id' | 'name' | 'baseUnit'>;
@@ -26,8 +27,7 @@ export function selectProducts(
     db,
     `${SELECT_PRODUCT} AND p.archived = $2 AND p.normalized_name LIKE ALL ($3)
        AND ($4::text IS NULL OR coalesce(p.category_id::text, '${UNCATEGORIZED_KEY}') = $4)
-       AND ($5::uuid IS NULL OR (SELECT true FROM price_points
-            WHERE business_id = $1 AND supplier_id = $5 AND product_id = p.id LIMIT 1))
+       AND ($5::uuid IS NULL OR p.id = ANY (${buildSupplierProductIds('$5')}))
        AND ($6::text IS NULL OR (p.normalized_name, p.id) > ($6, $7))
      ORDER BY p.normalized_name, p.id LIMIT $8`,
     [

@@ -14,6 +14,18 @@ export function buildSeriesSource(point: string): string {
       AND currency = ${point}.currency AND includes_tax = ${point}.includes_tax`;
 }
 
+/** A uuid[] of the products that have a price from the supplier, with one index lookup for each. */
+export function buildSupplierProductIds(supplierId: string): string {
+  const source = `FROM price_points WHERE business_id = $1 AND supplier_id = ${supplierId}`;
+  return `ARRAY(
+    WITH RECURSIVE priced (id) AS (
+      (SELECT product_id ${source} ORDER BY product_id LIMIT 1)
+      UNION ALL
+      SELECT product_id FROM priced,
+        LATERAL (SELECT product_id ${source} AND product_id > priced.id ORDER BY product_id LIMIT 1) successor)
+    SELECT id FROM priced)`;
+}
+
 function buildHistoryClause(point: string, operator: '<' | '<='): string {
   return `${buildSeriesSource(point)}
     AND (date, confirmed_at, invoice_id) ${operator} (${point}.date, ${point}.confirmed_at, ${point}.invoice_id)

@@ -37,7 +37,7 @@ export function selectInvoiceKeys(
   return queryRows(
     db,
     `SELECT date, id FROM invoices i
-     WHERE ${INVOICE_CONDITION} AND ($6::date IS NULL OR (date >= $6 AND (date, id) > ($6, $7)))
+     WHERE ${INVOICE_CONDITION} AND ($6::date IS NULL OR (date, id) > ($6, $7))
      ORDER BY date, id LIMIT ${INVOICE_BATCH_SIZE}`,
     [...getInvoiceValues(businessId, filter), after?.date, after?.id],
   );

@@ -6,8 +6,11 @@ export const INVOICE_CONDITION = `i.business_id = $1 AND i.status = 'confirmed'
   AND ($2::date IS NULL OR i.date >= $2) AND ($3::date IS NULL OR i.date <= $3)
   AND ($4::uuid IS NULL OR i.supplier_id = $4) AND ($5::text IS NULL OR i.currency = $5)`;
 
-/** Selects the products `p` of a ReportFilter; a row without a product is uncategorised. Uses $6 and $7. */
-export const CATEGORY_CONDITION = `($6::uuid IS NULL OR p.category_id = $6) AND (NOT $7 OR p.category_id IS NULL)`;
+/**
+ * Selects the products `p` of a ReportFilter; a row without a product is uncategorised. Uses $6 and $7. With `=`,
+ * the planner would start from the products and fetch each of their lines and invoices by index.
+ */
+export const CATEGORY_CONDITION = '(($6::uuid IS NULL AND NOT $7) OR p.category_id IS NOT DISTINCT FROM $6)';
 
 /** The values of $1 to $5. */
 export function getInvoiceValues(
