@@ -58,16 +58,17 @@ export function hasMultiplicationSign({quantity, price}: Pick<Equation, 'quantit
   );
 }
 
+/** The cost of counting with a number that is marked as a price: `$2.30`, `2.30/kg`, `@2.30`, `/2.30`. */
+function getPriceMarkCost({token, row}: Operand): number {
+  const isPrefixed = row.words.some(({text}) => text === `/${token.text}` || text === `@${token.text}`);
+  return token.currencyMark !== '' || token.suffix.startsWith('/') || isPrefixed ? 3 : 0;
+}
+
 function getQuantityCost(quantity: Operand): number {
   const unit = findAdjacentUnit(quantity);
-  const {token, row} = quantity;
-  const hasPriceMark =
-    token.currencyMark !== '' ||
-    token.suffix.startsWith('/') ||
-    row.words.some(({text}) => text === `/${token.text}` || text === `@${token.text}`);
   return (
     getRoleCost(quantity, QUANTITY_ROLE_COSTS) +
-    (hasPriceMark ? 3 : 0) +
+    getPriceMarkCost(quantity) +
     (quantity.scale === 2 && !Number.isInteger(quantity.value) && !(unit && isMassOrVolume(unit)) ? 0.5 : 0) +
     (unit ? -0.25 : 0)
   );
@@ -112,7 +113,10 @@ function getFormulaCost(equation: Equation): number {
   let cost = getDivisorCost(equation) + (isExact ? 0 : ROUNDED_PRICE_COST) + total.cost;
   if (multiplier) {
     cost +=
-      MULTIPLIER_COST + (multiplier.operand ? getRoleCost(multiplier.operand, MULTIPLIER_ROLE_COSTS) : -0.5);
+      MULTIPLIER_COST +
+      (multiplier.operand
+        ? getRoleCost(multiplier.operand, MULTIPLIER_ROLE_COSTS) + getPriceMarkCost(multiplier.operand)
+        : -0.5);
   }
   if (adjustment) {
     const {cost: kindCost, roleCosts} = ADJUSTMENT_COSTS[adjustment.kind];
