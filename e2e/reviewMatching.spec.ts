@@ -50,6 +50,42 @@ test('the next invoice takes the product and the pack size of a correction', asy
   await expect(getLineCard(page, 'Vine tomatoes')).toContainText(/2\scases of 5\skg.*10\.0%/);
 });
 
+test.describe('known products in new pack sizes', () => {
+  test.beforeEach(async ({page, api, signIn}) => {
+    const names = ['Tomatoes', 'Onions'];
+    await api.createConfirmedInvoice(
+      buildInvoice({total: '40.00', lines: names.map(rawDescription => buildTomatoLine({rawDescription}))}),
+    );
+    const invoice = buildInvoice({
+      number: 'HF-2',
+      date: getDate(),
+      total: '40.00',
+      lines: names.map(name => ({...CASE_LINE, rawDescription: `${name} 4kg`})),
+    });
+    const {lines} = await api.post('/invoices/preview', invoice);
+    await api.post('/invoices', {...invoice, lines});
+    await signIn();
+    await openInvoice(page, /HF-2/);
+  });
+
+  test('are compared after one tap on Accept all', async ({page}) => {
+    await getButton(page, 'Accept all').click();
+    await confirmInvoice(page);
+
+    await expect(page.getByText('2 price rises')).toBeVisible();
+  });
+
+  test('can be accepted from Invoice detail after Confirm', async ({page}) => {
+    await confirmInvoice(page);
+
+    await page.getByRole('button', {name: /2 prices couldn’t be compared/}).click();
+    await getButton(page, 'Accept all').click();
+    await getButton(page, 'Save').click();
+
+    await expect(page.getByText('2 price rises')).toBeVisible();
+  });
+});
+
 test('Confirm creates a supplier that was named in the picker', async ({page, api, signIn}) => {
   await api.post('/invoices', buildInvoice());
   await signIn();

@@ -7,6 +7,7 @@ import {
   parseTypedDecimal,
   sumDecimals,
   type LineWarning,
+  type PackSize,
 } from '../../domain';
 import type {TotalsAdjustment} from '../../services/generatedApi';
 import {toPricedLine} from './draftAmounts';
@@ -26,6 +27,14 @@ export function getDraftLineWarnings(line: DraftLine): LineWarning[] {
     ...warnings.filter(warning => !(isIncomplete && warning.code === 'total_mismatch')),
     ...line.lowConfidenceFields.map(field => ({code: 'low_confidence' as const, field})),
   ];
+}
+
+/** The printed pack size, while the line needs one. */
+export function getPackOffer(line: DraftLine): PackSize | null {
+  if (line.proposedPack === null || !isLineFlagged(line)) return null;
+  return (
+    getDraftLineWarnings(line).find(warning => warning.code === 'pack_size_required')?.proposedPack ?? null
+  );
 }
 
 export function isLineFlagged(line: DraftLine): boolean {

@@ -20,6 +20,7 @@ import {OrderSection} from './OrderSection';
 import {OutcomeBanner} from './OutcomeBanner';
 import {PriceIncreasesCard} from './PriceIncreasesCard';
 import {TotalsCard} from './TotalsCard';
+import {UncomparedLinesBanner} from './UncomparedLinesBanner';
 
 interface InvoiceContentProps {
   invoice: Overlaid<Invoice>;
@@ -66,6 +67,7 @@ export function InvoiceContent({invoice, isJustConfirmed, onRefresh}: InvoiceCon
       header={
         <>
           <OutcomeBanner invoice={invoice} isJustConfirmed={isJustConfirmed} />
+          <UncomparedLinesBanner invoice={invoice} />
           {alerts.length > 0 && <PriceIncreasesCard alerts={alerts} />}
           <InvoiceSummaryCard invoice={invoice} />
           <OrderSection invoice={invoice} />

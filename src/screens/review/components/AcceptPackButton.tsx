@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
-import type {LineWarning} from '../../../domain';
+import {getPackOffer} from '../../../features/invoiceDrafts/draftChecks';
 import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
 import type {DraftLine} from '../../../features/invoiceDrafts/invoiceDraft';
 import {acceptPack} from '../../../features/invoiceDrafts/lineEdits';
@@ -10,20 +10,14 @@ import {useFormatters} from '../../../hooks/useFormatters';
 
 interface AcceptPackButtonProps {
   line: DraftLine;
-  warnings: LineWarning[];
   className?: string;
   onEdit(edit: LineEdit): void;
 }
 
 /** Offers the printed pack size while the line needs one. */
-export function AcceptPackButton({
-  line,
-  warnings,
-  className = '',
-  onEdit,
-}: AcceptPackButtonProps): ReactElement | null {
+export function AcceptPackButton({line, className = '', onEdit}: AcceptPackButtonProps): ReactElement | null {
   const formatters = useFormatters();
-  const pack = warnings.find(warning => warning.code === 'pack_size_required')?.proposedPack;
+  const pack = getPackOffer(line);
   if (!pack) return null;
   const packText = formatPackInput(pack, formatters);
   return (

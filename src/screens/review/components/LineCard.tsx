@@ -106,12 +106,7 @@ export const LineCard = memo(function LineCardView({
         </View>
         <FieldMessage error={error} warning={flag?.reason} />
       </Pressable>
-      <AcceptPackButton
-        line={line}
-        warnings={warnings}
-        className="-mt-1 px-3.5 pb-3"
-        onEdit={edit => onEdit(line.id, edit)}
-      />
+      <AcceptPackButton line={line} className="-mt-1 px-3.5 pb-3" onEdit={edit => onEdit(line.id, edit)} />
     </Card>
   );
 });

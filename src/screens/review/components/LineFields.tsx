@@ -103,7 +103,7 @@ export function LineFields({line, errors, priceIncreasePct, onEdit}: LineFieldsP
           />
         )}
       </FieldRow>
-      <AcceptPackButton line={line} warnings={warnings} onEdit={onEdit} />
+      <AcceptPackButton line={line} onEdit={onEdit} />
       <FieldRow
         minFieldWidth={MIN_FIELD_WIDTH}
         error={errors.unitPrice ?? errors.lineTotal}

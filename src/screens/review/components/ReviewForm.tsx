@@ -24,6 +24,7 @@ import {LineCard} from './LineCard';
 import {LineEditorSheet} from './LineEditorSheet';
 import {LineFilterBar} from './LineFilterBar';
 import {NoLinesState} from './NoLinesState';
+import {PackOffersBanner} from './PackOffersBanner';
 import {DuplicateBanner, ExtractionBanner, SubmissionBanner} from './ReviewBanners';
 import {ReviewHeader} from './ReviewHeader';
 import {ReviewOrderCard} from './ReviewOrderCard';
@@ -133,6 +134,7 @@ export function ReviewForm({review}: {review: LoadedReview}): ReactElement {
                 onFieldFocus={setFocusedField}
               />
               <DifferenceBanner review={review} totalCheck={totalCheck} />
+              <PackOffersBanner review={review} />
               <ReviewOrderCard review={review} />
               {lines.length > 0 && (
                 <LineFilterBar
