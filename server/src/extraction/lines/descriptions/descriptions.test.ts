@@ -177,3 +177,17 @@ it('starts a description at its position number', async () => {
     'Butter | 40 unit x 2.10 = 84.00',
   ]);
 });
+
+it('joins a name that wraps above the factors of a receipt', async () => {
+  const lines = await readLineSummaries(`
+    Flour 25kg                    21.15
+    Beef sirloin, dry aged and
+    vacuum packed
+      2.111 kg x 28.69            60.56
+    Total                         81.71`);
+
+  expect(lines).toEqual([
+    'Flour 25kg | 1 unit x 21.15 = 21.15',
+    'Beef sirloin, dry aged and vacuum packed | 2.111 kg x 28.69 = 60.56',
+  ]);
+});

@@ -33,7 +33,7 @@ function findMarkedFragments(
   return !hasName(own) || (amountRow.amounts.equation && !fragments.some(isNote)) ? fragments : null;
 }
 
-/** True when this item and the previous one both end with a row of amounts, so the rows between are this item's. */
+/** True when the previous item ends with its amounts, as on a receipt, so the rows after them are this item's. */
 function ownsRowsAbove(
   {own}: FragmentGroup,
   previous: FragmentGroup | undefined,
@@ -42,7 +42,7 @@ function ownsRowsAbove(
   if (hasName(own)) return false;
   if (!previous) return style.hasHeading;
   return (
-    !hasName(previous.own) &&
+    (!style.hasHeading || !hasName(previous.own)) &&
     previous.below.every(fragment => getPitch(fragment, previous.own) > own.row.textHeight)
   );
 }
