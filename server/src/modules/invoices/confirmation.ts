@@ -52,7 +52,10 @@ export async function saveConfirmedInvoice(
 
   const matched = await matchInvoice(client, await resolveReferences(client, changed));
   const invoice = await createProposedRecords(client, matched);
-  await saveInvoice(client, markConfirmed(invoice, business));
+  // A newSupplier has an id only now, against which to check the linked order.
+  const {orderId} =
+    changed.newSupplier && invoice.orderId ? await resolveReferences(client, invoice) : invoice;
+  await saveInvoice(client, markConfirmed({...invoice, orderId}, business));
   if (invoice.supplierId)
     await upsertAliases(client, business.id, invoice.supplierId, getNewMatches(stored, invoice));
   await recomputeInvoicePrices(client, {businessId: business.id, invoiceId: invoice.id});

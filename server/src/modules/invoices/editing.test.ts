@@ -11,6 +11,7 @@ import {
   getInvoice,
   updateInvoice,
 } from '../../../test/support/invoices.ts';
+import {createOrderFixture} from '../../../test/support/orders.ts';
 import {getLocalDate} from '../../domain/calendar.ts';
 
 describe('manual entry', () => {
@@ -128,6 +129,15 @@ describe('saving', () => {
 });
 
 describe('confirming', () => {
+  it('removes the link to an order of a supplier other than newSupplier', async () => {
+    const {business, createOrder} = await createOrderFixture();
+    const order = await createOrder();
+
+    const {invoice} = await confirmPurchase(business, {newSupplier: {name: 'Dale Dairy'}, orderId: order.id});
+
+    expect(invoice.orderId).toBeNull();
+  });
+
   it.each([
     ['lines.0.quantity', 'too_small', {lines: [buildLine({quantity: '0'})]}],
     ['lines', 'required', {lines: []}],
