@@ -4,7 +4,7 @@ import {simpleParser, type ParsedMail} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 
 /** The inbox refuses every address at this domain, as a mail server refuses an unknown mailbox. */
-export const REFUSED_DOMAIN = 'refused.example';
+const REFUSED_DOMAIN = 'refused.example';
 
 export interface ReceivedMessage {
   /** The envelope's recipients. */

@@ -25,7 +25,6 @@ const ERROR_MESSAGES: Record<ErrorCode | ClientErrorCode, string> = {
   id_conflict: 'This has already been saved.',
   version_conflict: 'Someone else changed this while you were editing it.',
   already_member: 'That person is already a member, or has been invited.',
-  name_conflict: 'That name is already in use.',
   record_in_use: 'This is used on invoices or orders, so it can only be archived.',
   invalid_status: 'Its status has changed, so that can’t be done any more.',
   currency_locked: 'The currency can’t be changed once an invoice is confirmed.',

@@ -5,7 +5,6 @@ import type {ErrorCode} from './generatedApi';
 
 /** Errors that carry no path, although they concern one field. */
 const FIELDS_BY_ERROR_CODE: Record<string, string> = {
-  name_conflict: 'name',
   already_member: 'email',
   currency_locked: 'currency',
   invalid_code: 'code',

@@ -961,7 +961,6 @@ export type ErrorCode =
   | 'id_conflict'
   | 'version_conflict'
   | 'already_member'
-  | 'name_conflict'
   | 'record_in_use'
   | 'invalid_status'
   | 'currency_locked'

@@ -10,7 +10,6 @@ export const ERROR_STATUSES = {
   id_conflict: 409,
   version_conflict: 409,
   already_member: 409,
-  name_conflict: 409,
   record_in_use: 409,
   invalid_status: 409,
   currency_locked: 409,

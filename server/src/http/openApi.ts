@@ -5,7 +5,8 @@ import {problemSchema} from './errorHandler.ts';
 import {idSchema} from './fieldSchemas.ts';
 import type {Route} from './route.ts';
 
-function describeHeaders({access, method, path}: Route): z.ZodObject | undefined {
+function describeHeaders({access, method, path, operationId}: Route): z.ZodObject | undefined {
+  if (operationId === 'createBusiness') return idempotencyHeaderSchema;
   if (access === 'public' || access === 'user') return undefined;
   return z.object({
     ...(!path.includes('{businessId}') && {'X-Business-Id': idSchema}),

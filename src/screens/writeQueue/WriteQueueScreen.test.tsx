@@ -91,7 +91,7 @@ it('drops the deletion of a record that is already gone', async () => {
 });
 
 it('replaces a rejected write with its edit, under a new key', async () => {
-  const server = new StubServer().on('createSupplier', new StubProblem(409, 'name_conflict'));
+  const server = new StubServer().on('createSupplier', new StubProblem(422, 'validation_failed'));
   const {user} = await openWriteQueue([CREATE_SUPPLIER], server);
   server.on('createSupplier', createFixture<Supplier>('Supplier', {id: 'supplier-1'}));
 

@@ -20,7 +20,7 @@ function convertToE164(text: string): string | null {
 }
 
 /** An international number with any spacing, stored as E.164. */
-export const phoneSchema = createSingleLineSchema(MAX_PHONE_LENGTH)
+const phoneSchema = createSingleLineSchema(MAX_PHONE_LENGTH)
   .overwrite(text => convertToE164(text) ?? text)
   .refine(
     text => text === '' || convertToE164(text) !== null,
