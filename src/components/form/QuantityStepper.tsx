@@ -85,7 +85,8 @@ export function QuantityStepper({
       <View>
         <View pointerEvents="none" className="absolute inset-x-0 bottom-0.5 items-center">
           <Text variant="caption" tone="muted-strong" allowFontScaling={false}>
-            {getUnitLabel(unit, quantity)}
+            {/* A lone "l" below a number reads as a rule or a 1. */}
+            {unit === 'l' ? 'L' : getUnitLabel(unit, quantity)}
           </Text>
         </View>
         <BaseInput

@@ -31,7 +31,10 @@ export function PriceChangeRow({change, onPress}: PriceChangeRowProps): ReactEle
         {change.recentPrices && !isNarrow && (
           <Sparkline values={change.recentPrices} width={48} height={22} />
         )}
-        <PriceChangeBadge changePct={change.changePct} />
+        {/* The minimum width aligns the sparklines of neighbouring rows. */}
+        <View className="min-w-[72px] items-end">
+          <PriceChangeBadge changePct={change.changePct} />
+        </View>
       </View>
       <View className={isLargeText ? 'gap-1' : 'flex-row items-center justify-between gap-3'}>
         <Text variant="detail" tone="muted" numberOfLines={1} className="shrink">

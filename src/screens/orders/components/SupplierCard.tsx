@@ -5,8 +5,9 @@ import {ListRow} from '../../../components/ListRow';
 import {SupplierPickerSheet, type PickedSupplier} from '../../../features/catalog/SupplierPickerSheet';
 import type {OrderDraft} from '../../../features/orderDrafts/orderDraft';
 import {CHANNEL_LABELS} from '../../../features/orders/orderLabels';
+import {listUsableChannels} from '../../../features/supplierMessages/channels';
 import type {Supplier} from '../../../services/generatedApi';
-import {joinDetails, preventLineBreaks} from '../../../utils/text';
+import {joinDetails} from '../../../utils/text';
 
 interface SupplierCardProps {
   draft: OrderDraft;
@@ -17,10 +18,8 @@ interface SupplierCardProps {
 export function SupplierCard({draft, supplier, onChange}: SupplierCardProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const name = supplier?.name ?? draft.supplierName;
-  const details = [
-    draft.number,
-    supplier && preventLineBreaks(`Prefers ${CHANNEL_LABELS[supplier.preferredChannel]}`),
-  ];
+  const [channel] = supplier ? listUsableChannels(supplier) : [];
+  const details = [draft.number, channel && `Orders by ${CHANNEL_LABELS[channel]}`];
   return (
     <>
       <ListRow
