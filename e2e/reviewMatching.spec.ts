@@ -75,6 +75,12 @@ test.describe('known products in new pack sizes', () => {
     await expect(page.getByText('2 price rises')).toBeVisible();
   });
 
+  test('are not reported as free of rises while their sizes are missing', async ({page}) => {
+    await confirmInvoice(page);
+
+    await expect(page.getByText('No price rises to flag.')).toBeHidden();
+  });
+
   test('can be accepted from Invoice detail after Confirm', async ({page}) => {
     await confirmInvoice(page);
 

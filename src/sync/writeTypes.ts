@@ -21,7 +21,7 @@ export type WriteOperation = keyof WriteTypes;
 export type WriteArgs<Name extends WriteOperation> = WriteTypes[Name]['args'];
 export type WriteReply<Name extends WriteOperation> = WriteTypes[Name]['reply'];
 
-const storedFileSchema = z.object({relativePath: z.string(), name: z.string(), mimeType: z.string()});
+export const storedFileSchema = z.object({relativePath: z.string(), name: z.string(), mimeType: z.string()});
 
 export const storedWriteSchema = z.object({
   id: z.string(),

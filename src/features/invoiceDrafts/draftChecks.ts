@@ -58,8 +58,7 @@ export function getPriceIncreasePct(
   return isAlertRequired(changePct, thresholdPct) ? changePct.toFixed() : null;
 }
 
-export type DifferenceExplanation =
-  {cause: 'adjustments'; adjustments: TotalsAdjustment[]} | {cause: 'taxIncluded'};
+type DifferenceExplanation = {cause: 'adjustments'; adjustments: TotalsAdjustment[]} | {cause: 'taxIncluded'};
 
 /** Finds what accounts exactly for `difference`, the total less the lines and tax. */
 export function explainDifference(

@@ -1,9 +1,10 @@
 import {z} from 'zod';
 import type {StoredFile} from '../../device/Device';
+import {storedFileSchema} from '../../sync/writeTypes';
 import type {DraftsState} from '../drafts/draftsSlice';
 import type {DraftType} from '../drafts/useDrafts';
 
-const scanDraftSchema = z.array(z.object({relativePath: z.string(), name: z.string(), mimeType: z.string()}));
+const scanDraftSchema = z.array(storedFileSchema);
 
 /** The files of a scan whose upload is not queued yet. The draft owns them until it is. */
 export const SCAN_DRAFT_TYPE: DraftType<StoredFile[]> = {name: 'scan', version: 1, schema: scanDraftSchema};

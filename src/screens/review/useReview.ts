@@ -26,7 +26,7 @@ const FAST_POLLING_INTERVAL_MS = 400;
 const FAST_POLLING_DURATION_MS = 10_000;
 const SLOW_POLLING_INTERVAL_MS = 2000;
 
-export interface ReviewState extends Omit<DraftEditor, 'discardEdits'> {
+interface ReviewState extends Omit<DraftEditor, 'discardEdits'> {
   query: QueryState;
   /** Undefined for a manual entry, and while loading. */
   invoice: Invoice | undefined;

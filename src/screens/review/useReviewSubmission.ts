@@ -12,10 +12,11 @@ import {getErrorMessage} from '../../services/errorMessages';
 import {useApiRequest} from '../../services/useApiRequest';
 import {useWrite} from '../../sync/useWrite';
 import type {WriteResult} from '../../sync/writeTypes';
+import {joinDetails} from '../../utils/text';
 import type {LoadedReview} from './useReview';
 
 /** `saveForLater` stores an unfinished review on the server, for a colleague or another day. */
-export type SubmissionIntent = 'confirm' | 'saveForLater';
+type SubmissionIntent = 'confirm' | 'saveForLater';
 
 export interface ReviewSubmission {
   isSubmitting: boolean;
@@ -51,7 +52,7 @@ export function useReviewSubmission({
   const [isConflictOpen, setIsConflictOpen] = useState(false);
   const lastIntent = useRef<SubmissionIntent>('confirm');
   const isConfirmed = draft.baseStatus === 'confirmed';
-  const label = [getSupplierName(draft.header), draft.header.number].filter(Boolean).join(' · ') || undefined;
+  const label = joinDetails([getSupplierName(draft.header), draft.header.number]) || undefined;
 
   // An unconfirmed invoice keeps its draft. Edits to a confirmed one would otherwise seem saved.
   const allowLeaving = useLeaveGuard(

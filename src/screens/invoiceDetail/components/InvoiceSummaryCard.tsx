@@ -12,6 +12,7 @@ import {PagePicture} from '../../../features/invoicePages/PagePicture';
 import {getPageSources} from '../../../features/invoicePages/pageSources';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Invoice} from '../../../services/generatedApi';
+import {joinDetails} from '../../../utils/text';
 
 /** Showing every thumbnail also downloads every page, for viewing offline. */
 function PageButtons({invoice}: {invoice: Invoice}): ReactElement {
@@ -43,7 +44,7 @@ export function InvoiceSummaryCard({invoice}: {invoice: Invoice}): ReactElement 
       <ListRow
         variant="plain"
         title={supplierName}
-        subtitle={[number, date && formatDate(date)].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([number, date && formatDate(date)])}
         leading={<Avatar name={supplierName} />}
         hasChevron={supplierId !== null}
         onPress={supplierId === null ? undefined : () => navigation.navigate('SupplierDetail', {supplierId})}

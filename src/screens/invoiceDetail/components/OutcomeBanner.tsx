@@ -5,9 +5,10 @@ import {useInvoiceWrites} from '../../../features/invoiceDrafts/useInvoiceWrites
 import {getErrorMessage} from '../../../services/errorMessages';
 import type {Invoice} from '../../../services/generatedApi';
 import type {Overlaid} from '../../../sync/overlays/overlay';
+import {isLineUncompared} from '../isLineUncompared';
 
 function describePrices({lines, alerts}: Invoice): string | undefined {
-  if (alerts.length > 0) return undefined;
+  if (alerts.length > 0 || lines.some(isLineUncompared)) return undefined;
   if (lines.some(line => line.previousPrice !== null)) return 'No price rises to flag.';
   return lines.some(line => line.productId !== null)
     ? 'First prices recorded. You’ll get an alert when one goes up.'

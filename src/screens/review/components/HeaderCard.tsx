@@ -11,6 +11,7 @@ import {Text} from '../../../components/Text';
 import {parseTypedDecimal} from '../../../domain';
 import {getSupplierName, type DraftHeader} from '../../../features/invoiceDrafts/invoiceDraft';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../utils/text';
 import {HeaderFields, type HeaderFieldsProps} from './HeaderFields';
 
 interface HeaderCardProps extends HeaderFieldsProps {
@@ -39,7 +40,7 @@ function HeaderSummary({
     <ListRow
       title={supplierName ?? 'No supplier'}
       titleBadge={header.newSupplier && <Badge tone="primary" label="New" />}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       leading={supplierName ? <Avatar name={supplierName} /> : <IconTile icon="storefront-outline" />}
       trailing={<Icon name="create-outline" size={22} tone="primary" />}
       outline={hasErrors ? 'danger' : undefined}

@@ -25,7 +25,12 @@ export function RejectedUploadView({upload, error}: {upload: InvoiceUpload; erro
             icon: 'camera-outline',
             onPress: () => navigation.dispatch(StackActions.replace('Scan', {writeId: upload.id})),
           }}
-          secondaryAction={{label: 'Delete scan', icon: 'trash-outline', onPress: deleteScan}}
+          secondaryAction={{
+            variant: 'dangerText',
+            label: 'Delete scan',
+            icon: 'trash-outline',
+            onPress: deleteScan,
+          }}
         />
       </ScrollContent>
     </Screen>

@@ -9,6 +9,7 @@ import type {InvoiceDraft} from '../../../features/invoiceDrafts/invoiceDraft';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {getErrorMessage} from '../../../services/errorMessages';
 import {useWrite} from '../../../sync/useWrite';
+import {joinDetails} from '../../../utils/text';
 import {describeFailure, describeRejectedFields} from '../reviewMessages';
 import {useDeleteScan} from '../useDeleteScan';
 import type {LoadedReview} from '../useReview';
@@ -114,7 +115,7 @@ export function DuplicateBanner({duplicate}: Pick<InvoiceDraft, 'duplicate'>): R
     <Banner
       icon="copy-outline"
       message="You may already have this invoice"
-      detail={[number, date && formatDate(date), total && formatMoney(total)].filter(Boolean).join(' · ')}
+      detail={joinDetails([number, date && formatDate(date), total && formatMoney(total)])}
       onPress={() => navigation.dispatch(StackActions.push(routeName, {invoiceId: id}))}
     />
   );

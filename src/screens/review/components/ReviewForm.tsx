@@ -18,6 +18,7 @@ import {usePageFocus} from '../usePageFocus';
 import type {LoadedReview} from '../useReview';
 import {useReviewSubmission} from '../useReviewSubmission';
 import {useReviewValidation} from '../useReviewValidation';
+import {ConflictSheet} from './ConflictSheet';
 import {DifferenceBanner} from './DifferenceBanner';
 import {HeaderCard} from './HeaderCard';
 import {LineCard} from './LineCard';
@@ -28,7 +29,6 @@ import {PackOffersBanner} from './PackOffersBanner';
 import {DuplicateBanner, ExtractionBanner, SubmissionBanner} from './ReviewBanners';
 import {ReviewHeader} from './ReviewHeader';
 import {ReviewOrderCard} from './ReviewOrderCard';
-import {ConflictSheet} from './ReviewSheets';
 import {ScrollableListHeader} from './ScrollableListHeader';
 import {TotalsFooter} from './TotalsFooter';
 

@@ -7,7 +7,7 @@ import {ScreenHeader} from '../../../navigation/ScreenHeader';
 import type {LoadedReview} from '../useReview';
 import type {ReviewSubmission} from '../useReviewSubmission';
 import {PageStrip, type PageFocus} from './PageStrip';
-import {ReviewMenu} from './ReviewSheets';
+import {ReviewMenu} from './ReviewMenu';
 
 const TITLES: Partial<Record<InvoiceDraft['baseStatus'], string>> = {
   new: 'New invoice',

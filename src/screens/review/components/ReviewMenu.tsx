@@ -6,16 +6,14 @@ import {useDeleteInvoice} from '../../../features/invoiceDrafts/useDeleteInvoice
 import type {LoadedReview} from '../useReview';
 import type {ReviewSubmission} from '../useReviewSubmission';
 
-interface ReviewSheetProps {
+interface ReviewMenuProps {
   review: LoadedReview;
   submission: ReviewSubmission;
+  visible: boolean;
+  onClose(): void;
 }
 
-export function ReviewMenu({
-  review,
-  submission,
-  ...sheetProps
-}: ReviewSheetProps & {visible: boolean; onClose(): void}): ReactElement {
+export function ReviewMenu({review, submission, ...sheetProps}: ReviewMenuProps): ReactElement {
   const {draft, isEdited, rejectedSave, discardEdits} = review;
   const deleteInvoice = useDeleteInvoice(draft.id);
   const requestConfirmation = useConfirm();
@@ -56,31 +54,4 @@ export function ReviewMenu({
       onPress: confirmDeletion,
     });
   return <ActionMenuSheet {...sheetProps} title={supplierName ?? 'This invoice'} actions={actions} />;
-}
-
-export function ConflictSheet({review, submission}: ReviewSheetProps): ReactElement {
-  const isConfirmedMeanwhile =
-    review.invoice?.status === 'confirmed' && review.draft.baseStatus !== 'confirmed';
-  return (
-    <ActionMenuSheet
-      visible={submission.isConflictOpen}
-      title={`Someone else ${isConfirmedMeanwhile ? 'confirmed' : 'changed'} this invoice`}
-      subtitle="Your edits are kept until you choose."
-      onClose={() => submission.setIsConflictOpen(false)}
-      actions={[
-        {
-          label: 'Keep mine',
-          description: 'Saves your edits over theirs.',
-          icon: 'person-outline',
-          onPress: submission.overwrite,
-        },
-        {
-          label: 'Keep theirs',
-          description: 'Discards your edits.',
-          icon: 'people-outline',
-          onPress: review.discardEdits,
-        },
-      ]}
-    />
-  );
 }
