@@ -37,6 +37,25 @@ describe('composeOrderText', () => {
       expectedText,
     );
   });
+
+  it.each([
+    [
+      {unit: 'case', unitPrice: '27', baseUnit: 'kg', normalizedPrice: '1.8'},
+      '• 2 cases Rice (15 kg each)\n',
+    ],
+    [
+      {unit: 'case', unitPrice: '24', baseUnit: 'unit', normalizedPrice: '0.08'},
+      '• 2 cases Rice (pack of 300)\n',
+    ],
+    [{unit: 'case', unitPrice: '24', baseUnit: 'case', normalizedPrice: '24'}, '• 2 cases Rice\n'],
+    [{unit: 'kg', unitPrice: '1.8', baseUnit: 'kg', normalizedPrice: '1.8'}, '• 2 cases Rice\n'],
+  ])('takes the pack size from the last purchase %j', (lastPurchase, expectedText) => {
+    const lines = [{productId: 'rice', productName: 'Rice', quantity: '2', unit: 'case'}];
+
+    const text = composeOrderText({...order, lines, lastPurchases: new Map([['rice', lastPurchase]])});
+
+    expect(text).toContain(expectedText);
+  });
 });
 
 describe('createWhatsAppUrl', () => {

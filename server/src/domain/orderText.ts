@@ -1,22 +1,42 @@
 import {Decimal} from './decimal.ts';
-import type {Unit} from './units.ts';
+import type {LastPurchase} from './orderEstimate.ts';
+import {isCountUnit, type Unit} from './units.ts';
+
+/** A pack size is the quotient of two rounded prices, so further digits are noise. */
+const PACK_SIGNIFICANT_DIGITS = 3;
 
 export interface OrderTextInput {
   businessName: string;
   contactName: string | null;
   /** Null for an order that has not reached the server yet. */
   number: string | null;
-  lines: readonly {productName: string; quantity: string; unit: Unit}[];
+  lines: readonly {productId: string; productName: string; quantity: string; unit: Unit}[];
+  /** The supplier's last purchase of each product, by product id. */
+  lastPurchases?: ReadonlyMap<string, LastPurchase>;
   deliveryDate: string | null;
   deliveryAddress: string | null;
   note: string | null;
 }
 
-function formatOrderLine({productName, quantity, unit}: OrderTextInput['lines'][number]): string {
+/** Product names hold no pack size, so a case or unit is identified by the size that was last billed. */
+function formatPackSize(unit: Unit, lastPurchase: LastPurchase | undefined): string {
+  if (!isCountUnit(unit) || lastPurchase?.unit !== unit) return '';
+  const {unitPrice, normalizedPrice, baseUnit} = lastPurchase;
+  const packQuantity = new Decimal(unitPrice)
+    .dividedBy(normalizedPrice)
+    .toSignificantDigits(PACK_SIGNIFICANT_DIGITS);
+  if (!isCountUnit(baseUnit)) return ` (${packQuantity.toFixed()} ${baseUnit} each)`;
+  return packQuantity.round().gt(1) ? ` (pack of ${packQuantity.toFixed(0)})` : '';
+}
+
+function formatOrderLine(
+  {productId, productName, quantity, unit}: OrderTextInput['lines'][number],
+  lastPurchases: OrderTextInput['lastPurchases'],
+): string {
   const quantityText = new Decimal(quantity).toFixed();
-  if (unit === 'unit') return `• ${quantityText} × ${productName}`;
-  const unitText = unit === 'case' && quantityText !== '1' ? 'cases' : unit;
-  return `• ${quantityText} ${unitText} ${productName}`;
+  const pluralUnit = unit === 'case' && quantityText !== '1' ? 'cases' : unit;
+  const unitText = unit === 'unit' ? '×' : pluralUnit;
+  return `• ${quantityText} ${unitText} ${productName}${formatPackSize(unit, lastPurchases?.get(productId))}`;
 }
 
 /** The month is spelled out, so that the supplier cannot mistake it for the day. */
@@ -40,7 +60,7 @@ export function composeOrderText(order: OrderTextInput): string {
     [
       order.contactName ? `Hello ${order.contactName},` : 'Hello,',
       `Here is ${order.number ? `order ${order.number}` : 'an order'} from ${order.businessName}:`,
-      order.lines.map(formatOrderLine).join('\n'),
+      order.lines.map(line => formatOrderLine(line, order.lastPurchases)).join('\n'),
       joinNonEmpty(delivery, '\n'),
       order.note && `Note: ${order.note}`,
       'Thank you.',

@@ -3,6 +3,7 @@ import {useToast} from '../../components/overlay/ToastContext';
 import {useDevice} from '../../device/DeviceContext';
 import {composeOrderText, type OrderTextInput} from '../../domain';
 import {useBusiness} from '../../features/auth/useBusiness';
+import {useOrderGuide} from '../../features/orderDrafts/useOrderGuide';
 import {formatOrderLabel} from '../../features/orders/orderLabels';
 import {isRejectedEmail, useOrderWrites} from '../../features/orders/useOrderWrites';
 import {EMAIL_TIMEOUT_MS} from '../../features/supplierMessages/channels';
@@ -45,6 +46,7 @@ export function useSendOrder({order, saveOrder, onSent}: SendOrderOptions): Orde
   const {links} = useDevice();
   const {name: businessName, deliveryAddress} = useBusiness();
   const supplier = useSupplierContact(order.supplierId);
+  const {guide} = useOrderGuide(order.supplierId);
   const {discardWrites} = useOrderWrites(order.id);
   const submitWrite = useWrite();
   const showToast = useToast();
@@ -62,6 +64,7 @@ export function useSendOrder({order, saveOrder, onSent}: SendOrderOptions): Orde
       ...content,
       number: content.number || order.number || null,
       note: content.note?.trim() ?? null,
+      lastPurchases: guide,
       contactName: supplier?.contactName ?? null,
       businessName,
       deliveryAddress,

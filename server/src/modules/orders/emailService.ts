@@ -3,6 +3,7 @@ import type {BusinessScope} from '../../http/access.ts';
 import {ApiError, assertVersionCurrent} from '../../http/errors.ts';
 import {deliverSupplierEmail} from '../supplierEmails/delivery.ts';
 import {getSupplier} from '../suppliers/service.ts';
+import {selectLastPurchases} from './orderGuideQueries.ts';
 import {updateOrderStatus} from './queries.ts';
 import type {PurchaseOrder} from './schemas.ts';
 import {assertTransitionAllowed, getOrder, getOrderForWrite} from './service.ts';
@@ -22,11 +23,13 @@ export function sendOrderEmail(
         throw new ApiError('invalid_status', `order ${id} has status received, expected draft or sent`);
       assertTransitionAllowed(order.status, 'sent', order.lines.length);
       const {email, contactName} = await getSupplier(client, business.id, order.supplierId);
+      const productIds = order.lines.map(line => line.productId);
       return {
         to: email,
         subject: `Order ${order.number} from ${business.name}`,
         text: composeOrderText({
           ...order,
+          lastPurchases: await selectLastPurchases(client, business, order.supplierId, productIds),
           contactName,
           businessName: business.name,
           deliveryAddress: business.deliveryAddress,
