@@ -34,7 +34,12 @@ export default defineConfig(
   restrictImports(['src/**'], []),
   restrictImports(
     ['src/domain/**'],
-    [{regex: '^(?!\\./|decimal\\.js$)', message: 'domain/ runs on the phone too and imports only decimal.js.'}],
+    [
+      {
+        regex: '^(?!\\./|decimal\\.js$)',
+        message: 'domain/ runs on the phone too and imports only decimal.js.',
+      },
+    ],
   ),
   restrictImports(
     ['src/extraction/**'],
@@ -47,7 +52,12 @@ export default defineConfig(
   ),
   restrictImports(
     ['src/modules/**/{queries,*Queries}.ts'],
-    [{group: ['**/*service.ts', '**/*Service.ts', '**/routes.ts'], message: 'Queries do not call services or routes.'}],
+    [
+      {
+        group: ['**/*service.ts', '**/*Service.ts', '**/routes.ts'],
+        message: 'Queries do not call services or routes.',
+      },
+    ],
   ),
   {
     files: ['src/modules/**'],
@@ -56,7 +66,8 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: 'CallExpression[callee.property.name="query"], CallExpression[callee.name=/^query(Row|Rows|OptionalRow)$/]',
+          selector:
+            'CallExpression[callee.property.name="query"], CallExpression[callee.name=/^query(Row|Rows|OptionalRow)$/]',
           message: 'SQL belongs in queries.ts or a *Queries.ts file.',
         },
       ],

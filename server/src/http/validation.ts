@@ -26,12 +26,10 @@ export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Val
   const result = schema.safeParse(input, {reportInput: true});
   if (result.success) return result.data;
   throw createValidationError(
-    result.error.issues
-      .slice(0, MAX_REPORTED_ISSUE_COUNT)
-      .map(issue => ({
-        path: issue.path.join('.'),
-        code: getFieldErrorCode(issue),
-        message: describeIssue(issue),
-      })),
+    result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT).map(issue => ({
+      path: issue.path.join('.'),
+      code: getFieldErrorCode(issue),
+      message: describeIssue(issue),
+    })),
   );
 }

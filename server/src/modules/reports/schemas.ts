@@ -33,12 +33,10 @@ const localeSchema = z
   .optional()
   .describe('A BCP 47 tag. A locale with a decimal comma gives semicolons and decimal commas.');
 
-const filterSchema = z
-  .object(filterShape)
-  .refine(({from, to}) => !from || !to || from <= to, {
-    path: ['to'],
-    error: 'expected a date on or after from',
-  });
+const filterSchema = z.object(filterShape).refine(({from, to}) => !from || !to || from <= to, {
+  path: ['to'],
+  error: 'expected a date on or after from',
+});
 
 export const reportQuerySchema = filterSchema.safeExtend({
   group: reportGroupSchema.optional().describe('The default is month.'),
