@@ -191,3 +191,18 @@ it('joins a name that wraps above the factors of a receipt', async () => {
     'Beef sirloin, dry aged and vacuum packed | 2.111 kg x 28.69 = 60.56',
   ]);
 });
+
+it('joins a name that wraps onto its total after the factors of the previous item', async () => {
+  const lines = await readLineSummaries(`
+    Sourdough loaf                 5.50
+      2 x 2.75
+    Beef sirloin, dry aged and
+    vacuum packed                 60.56
+      2.111 kg x 28.69
+    Total                         66.06`);
+
+  expect(lines).toEqual([
+    'Sourdough loaf | 2 unit x 2.75 = 5.50',
+    'Beef sirloin, dry aged and vacuum packed | 2.111 kg x 28.69 = 60.56',
+  ]);
+});

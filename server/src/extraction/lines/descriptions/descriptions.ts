@@ -39,7 +39,8 @@ function ownsRowsAbove(
   previous: FragmentGroup | undefined,
   style: DescriptionStyle,
 ): boolean {
-  if (hasName(own)) return false;
+  const endsWithFactors = previous?.amountRow.rows.some(row => row.top > previous.own.row.top) ?? false;
+  if (hasName(own)) return endsWithFactors && !style.hasHeading;
   if (!previous) return style.hasHeading;
   return (
     (!style.hasHeading || !hasName(previous.own)) &&
