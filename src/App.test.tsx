@@ -138,6 +138,20 @@ describe('businesses', () => {
     await waitFor(async () => expect(await listCacheKeys(device, businessId)).toEqual([]));
   });
 
+  it("clears a removed member's cache at start, when the app was killed before deleting it", async () => {
+    const {server, device, goOffline, restart} = await renderWithUnreadAlerts();
+    const businessId = server.account.businesses[0].id;
+    await goOffline();
+    const [accountKey] = await listCacheKeys(device, 'getAccount');
+    const accountRecord = JSON.parse(await device.storage.getItem(accountKey));
+    accountRecord.value.data.businesses = [];
+    await device.storage.setItem(accountKey, JSON.stringify(accountRecord));
+
+    await restart();
+
+    await waitFor(async () => expect(await listCacheKeys(device, businessId)).toEqual([]));
+  });
+
   it('stays on the chosen business after a restart', async () => {
     const businesses = [createBusiness(), createBusiness({name: 'Harbour Café'})];
     const {user, restart, openDrawerItem} = await renderApp({

@@ -24,6 +24,8 @@ export function revokeBusinessAccess(businessId: string): AppThunk {
 /** Clears a business's cached data, page images and notifications when the account stops listing it. */
 export function watchMemberships(store: AppStore, device: Device): Unsubscribe {
   let previous = selectAccount(store.getState())?.businesses;
+  // The app can be killed after the account is stored and before the business's entries are deleted.
+  if (previous) store.dispatch(businessesRetained(previous.map(business => business.id)));
   return store.subscribe(() => {
     const businesses = selectAccount(store.getState())?.businesses;
     if (businesses === undefined || businesses === previous) return;
