@@ -209,7 +209,8 @@ test('edits to an invoice that a colleague deleted can be confirmed as a new one
   api,
   signIn,
 }) => {
-  const {id} = await api.post('/invoices', buildInvoice());
+  const lines = [buildTomatoLine({newProduct: {name: 'Tomatoes', baseUnit: 'kg'}})];
+  const {id} = await api.post('/invoices', buildInvoice({lines}));
   await signIn();
   await openInvoice(page, /Hartley/);
   await setTomatoField(page, 'Quantity', '12');
