@@ -23,7 +23,7 @@ async function setTomatoField(page, label: string, value: string) {
 }
 
 test('acceptance 7: quantity 0 blocks Confirm and highlights the line', async ({page, api, signIn}) => {
-  const {id} = await api.post('/invoices', buildInvoice());
+  const {id} = await api.createDraftInvoice(buildInvoice());
   await signIn();
   await openInvoice(page, /Hartley/);
   await setTomatoField(page, 'Quantity', '0');
@@ -75,7 +75,7 @@ test('Confirm scrolls to an invalid total that is below the fold', async ({page,
 });
 
 test('edits survive a restart', async ({page, api, signIn}) => {
-  await api.post('/invoices', buildInvoice());
+  await api.createDraftInvoice(buildInvoice());
   await signIn();
   await openInvoice(page, /Hartley/);
   await setTomatoField(page, 'Quantity', '12');
@@ -191,7 +191,7 @@ test('an invoice typed offline creates its supplier and product on reconnecting'
 });
 
 test('Save for later stores an unfinished review on the server', async ({page, api, signIn}) => {
-  const {id} = await api.post('/invoices', buildInvoice());
+  const {id} = await api.createDraftInvoice(buildInvoice());
   await signIn();
   await openInvoice(page, /Hartley/);
   await setTomatoField(page, 'Quantity', '0');
@@ -209,8 +209,7 @@ test('edits to an invoice that a colleague deleted can be confirmed as a new one
   api,
   signIn,
 }) => {
-  const lines = [buildTomatoLine({newProduct: {name: 'Tomatoes', baseUnit: 'kg'}})];
-  const {id} = await api.post('/invoices', buildInvoice({lines}));
+  const {id} = await api.createDraftInvoice(buildInvoice());
   await signIn();
   await openInvoice(page, /Hartley/);
   await setTomatoField(page, 'Quantity', '12');
@@ -226,7 +225,7 @@ test('edits to an invoice that a colleague deleted can be confirmed as a new one
 
 test.describe('after a colleague changed the invoice', () => {
   test.beforeEach(async ({page, api, signIn}) => {
-    const {id, version} = await api.post('/invoices', buildInvoice());
+    const {id, version} = await api.createDraftInvoice(buildInvoice());
     await signIn();
     await openInvoice(page, /Hartley/);
     await setTomatoField(page, 'Quantity', '12');

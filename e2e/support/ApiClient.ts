@@ -33,10 +33,15 @@ export class ApiClient {
     return this.sendRequest('DELETE', route);
   }
 
+  /** Saves a manual invoice with the products that the server matches or proposes, as the app does. */
+  async createDraftInvoice(invoice: object) {
+    const {lines} = await this.post('/invoices/preview', invoice);
+    return this.post('/invoices', {...invoice, lines});
+  }
+
   /** Enters an invoice manually and confirms it. Resolves with {invoice, pricePoints, alerts}. */
   async createConfirmedInvoice(invoice: object) {
-    const {lines} = await this.post('/invoices/preview', invoice);
-    const {id} = await this.post('/invoices', {...invoice, lines});
+    const {id} = await this.createDraftInvoice(invoice);
     return this.post(`/invoices/${id}/confirm`);
   }
 
