@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useLayoutSize} from '../hooks/useLayoutSize';
 import {TONE_COLORS, type Tone} from '../theme/tones';
 import {Button, type ButtonProps} from './Button';
@@ -39,15 +40,12 @@ export function Banner({
   const isStrip = variant === 'strip';
   const className = `flex-row items-center gap-2.5 px-4 ${isStrip ? 'min-h-11' : 'min-h-12 rounded-row'} ${tintClassName}`;
   const isActionStacked = useLayoutSize().isNarrow && Boolean(detail);
+  useAnnouncement(detail ? `${message}\n${detail}` : message);
   const children = (
     <>
       <Icon name={icon} size={isStrip ? 18 : 20} tone={content} />
       <View className="flex-1">
-        <View
-          accessible={!onPress}
-          role={onPress ? undefined : 'alert'}
-          aria-live="polite"
-          className="gap-0.5 py-3">
+        <View accessible={!onPress} role={onPress ? undefined : 'alert'} className="gap-0.5 py-3">
           <Text variant="detail" weight="700" tone={content}>
             {message}
           </Text>

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import type {FieldHandle} from './useFieldFocus';
@@ -28,8 +29,9 @@ export function getControlClassName({error, warning, disabled}: FieldProps, isFo
   return `${className} bg-surface ${isFocused ? 'border-accent' : 'border-border-strong'}`;
 }
 
-/** Shows the first of error, warning and hint that is set. */
+/** Shows the first of error, warning and hint that is set, and announces an error. */
 export function FieldMessage({error, warning, hint}: FieldMessageProps): ReactElement | null {
+  useAnnouncement(error);
   const problem = error || warning;
   if (!problem)
     return hint ? (
@@ -43,13 +45,7 @@ export function FieldMessage({error, warning, hint}: FieldMessageProps): ReactEl
       <View className="pt-0.5">
         <Icon name="alert-circle" size={14} tone={tone} />
       </View>
-      <Text
-        role={error ? 'alert' : undefined}
-        aria-live="polite"
-        variant="detail"
-        weight="600"
-        tone={tone}
-        className="shrink">
+      <Text role={error ? 'alert' : undefined} variant="detail" weight="600" tone={tone} className="shrink">
         {problem}
       </Text>
     </View>

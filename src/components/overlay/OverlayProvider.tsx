@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {announceMessage} from '../../utils/announceMessage';
 import {ConfirmContext, type ConfirmOptions, type RequestConfirmation} from './ConfirmContext';
 import {ConfirmDialog} from './ConfirmDialog';
 import {getTopLayerId, ROOT_LAYER_ID, type ModalLayer} from './modalStack';
@@ -27,7 +27,7 @@ export function OverlayProvider({children}: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const durationMs =
       toast.action || toast.tone === 'danger' ? LONG_TOAST_DURATION_MS : SHORT_TOAST_DURATION_MS;
     const timerId = setTimeout(() => setToast(null), durationMs);

@@ -18,6 +18,7 @@ import {Text} from '../../../components/Text';
 import type {InvoiceUpload} from '../../../features/invoiceDrafts/useInvoiceWrites';
 import {PagePicture} from '../../../features/invoicePages/PagePicture';
 import {getPageSources} from '../../../features/invoicePages/pageSources';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {ScreenHeader} from '../../../navigation/ScreenHeader';
 import type {Invoice} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store/hooks';
@@ -83,6 +84,7 @@ export function ProcessingView({invoice, upload, onEnterManually}: ProcessingVie
   const activeStage = upload ? STAGES.uploading : STAGES.reading;
   const {icon, title, detail} = isWaiting ? waitingStage : activeStage;
   const [source] = getPageSources(invoice, upload?.args.pages);
+  useAnnouncement(title);
 
   return (
     <Screen
@@ -93,7 +95,7 @@ export function ProcessingView({invoice, upload, onEnterManually}: ProcessingVie
       }
       footer={
         <>
-          <View accessible role="status" aria-live="polite" className="flex-row items-center gap-3 py-1">
+          <View accessible role="status" className="flex-row items-center gap-3 py-1">
             <IconTile icon={icon} tone={isWaiting ? 'warning' : 'primary'} size="large" />
             <View className="flex-1 gap-0.5">
               <Text variant="section">{title}</Text>

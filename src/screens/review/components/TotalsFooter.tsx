@@ -6,6 +6,7 @@ import {Text} from '../../../components/Text';
 import type {TotalCheck} from '../../../domain';
 import type {DraftProblem} from '../../../features/invoiceDrafts/draftErrors';
 import type {InvoiceDraft} from '../../../features/invoiceDrafts/invoiceDraft';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {ColorName} from '../../../theme/themes';
 import type {Formatters} from '../../../utils/formatters';
@@ -50,6 +51,7 @@ export function TotalsFooter({action, ...props}: TotalsFooterProps): ReactElemen
   const formatters = useFormatters();
   const {expectedTotal, difference} = props.totalCheck;
   const {message, tone, icon} = describeTotal(props, formatters);
+  useAnnouncement(props.problem && message);
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
@@ -60,7 +62,6 @@ export function TotalsFooter({action, ...props}: TotalsFooterProps): ReactElemen
           <Icon name={icon} size={14} tone={tone} />
           <Text
             role={props.problem ? 'alert' : undefined}
-            aria-live="polite"
             variant="caption"
             weight="700"
             tone={tone}
