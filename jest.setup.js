@@ -5,6 +5,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset reports version 1000.0.0, for which the drawer uses the deprecated InteractionManager.
+const {NativeModules, ReactNativeVersion} = require('react-native');
+NativeModules.PlatformConstants.getConstants = () => ({reactNativeVersion: ReactNativeVersion});
+
 // React Native modules are transformed on first use, which exceeds the default 1 s timeout on a cold cache.
 configure({asyncUtilTimeout: 20_000});
 

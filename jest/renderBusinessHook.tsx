@@ -7,9 +7,19 @@ import {DeviceContext} from '../src/device/DeviceContext';
 import {Session} from '../src/features/auth/Session';
 import {BusinessContext} from '../src/features/auth/useBusiness';
 import {RuntimeContext} from '../src/runtime/RuntimeContext';
-import {startRuntime} from '../src/runtime/startRuntime';
+import {startRuntime, type Runtime} from '../src/runtime/startRuntime';
 import {createTokens} from './fixtures';
 import {StubServer} from './StubServer';
+
+const runningRuntimes = new Set<Runtime>();
+
+async function stopRuntime(runtime: Runtime) {
+  runningRuntimes.delete(runtime);
+  await runtime.stop();
+}
+
+// A runtime that is offline probes the server on an interval, which would keep the Jest worker alive.
+afterEach(() => act(() => Promise.all([...runningRuntimes].map(stopRuntime))));
 
 /** Renders a hook on the real store and write queue, with no screens. Pass `device` again to simulate a restart. */
 export async function renderBusinessHook<Result, Props>(
@@ -19,6 +29,7 @@ export async function renderBusinessHook<Result, Props>(
   const session = new Session(device.keychain, axios.create({adapter: server.adapter}));
   await session.signIn(createTokens(server.account.user.id));
   const runtime = await startRuntime(device, session);
+  runningRuntimes.add(runtime);
 
   function Providers({children}: PropsWithChildren) {
     return (
@@ -44,7 +55,7 @@ export async function renderBusinessHook<Result, Props>(
     },
     async stop() {
       rendered.unmount();
-      await runtime.stop();
+      await stopRuntime(runtime);
     },
   };
 }
