@@ -189,6 +189,15 @@ describe('the order guide', () => {
     ]);
   });
 
+  it('rounds a catch weight', async () => {
+    const fixture = await createOrderFixture();
+    await confirmPurchase(fixture, {date: '2026-03-01', quantity: '4.372'});
+
+    const {items} = await getBody(fixture.business.get(`/suppliers/${fixture.supplier.id}/order-guide`));
+
+    expect(items).toMatchObject([{medianQuantity: '4.5'}]);
+  });
+
   it('marks a product as regular when at least half of the recent invoices have it', async () => {
     const fixture = await createOrderFixture();
     const saffron = await getBody(fixture.business.post('/products', {name: 'Saffron', baseUnit: 'kg'}));

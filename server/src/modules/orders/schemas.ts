@@ -131,7 +131,7 @@ const orderGuideItemSchema = z
     date: dateSchema,
     medianQuantity: decimalSchema
       .nullable()
-      .describe('In `unit`. Null when no recent invoice has the product.'),
+      .describe('In `unit`, with a catch weight rounded. Null when no recent invoice has the product.'),
     isRegular: z
       .boolean()
       .describe("True when at least half of the supplier's recent invoices have the product."),

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Database} from '../../db/query.ts';
+import {roundCatchWeight} from '../../domain/catchWeight.ts';
 import {estimateOrder, getPriceInUnit} from '../../domain/orderEstimate.ts';
 import {applyStatusUpdate, isOrderTransitionAllowed, type OrderStatus} from '../../domain/orderStatus.ts';
 import type {BusinessScope} from '../../http/access.ts';
@@ -64,7 +65,13 @@ export async function getOrderGuide(
   supplierId: string,
 ): Promise<{items: OrderGuideItem[]}> {
   await getSupplier(pool, business.id, supplierId);
-  return {items: await selectOrderGuide(pool, business, supplierId)};
+  const items = await selectOrderGuide(pool, business, supplierId);
+  return {
+    items: items.map(item => ({
+      ...item,
+      medianQuantity: item.medianQuantity && roundCatchWeight(item.medianQuantity, item.unit),
+    })),
+  };
 }
 
 /** Checks the supplier and product ids, follows product merges, and adds the supplier's last prices. */
