@@ -1447,6 +1447,10 @@ export type PriceIncreaseCost = {
   monthlyCost: string;
   productCount: number;
 };
+export type UnconfirmedInvoice = {
+  id: string;
+  status: 'processing' | 'review' | 'failed';
+};
 export type Home = {
   /** In the business's time zone. */
   today: string;
@@ -1471,8 +1475,8 @@ export type Home = {
   /** The newest 3. */
   unreadAlerts: PriceAlert[];
   openOrderCount: number;
-  reviewInvoiceCount: number;
-  failedInvoiceCount: number;
+  /** All of them, so that a client can count them with its queued writes applied. */
+  unconfirmedInvoices: UnconfirmedInvoice[];
   recentInvoices: InvoiceSummary[];
 };
 export type ReportGroup = 'supplier' | 'category' | 'month' | 'year';
@@ -1919,7 +1923,7 @@ export type OrderGuideItem = {
   unitPrice: string;
   normalizedPrice: string;
   date: string;
-  /** In `unit`. Null when no recent invoice has the product. */
+  /** In `unit`, with a catch weight rounded. Null when no recent invoice has the product. */
   medianQuantity: string | null;
   /** True when at least half of the supplier's recent invoices have the product. */
   isRegular: boolean;

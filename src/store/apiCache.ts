@@ -7,7 +7,7 @@ import type {SliceCodec} from './createPersistConfig';
 import {estimateUtf8Bytes, MAX_VALUE_BYTES} from './RecordStorage';
 
 /** Increase when a reply changes in a way that screens cannot read from an older entry. */
-export const API_CACHE_VERSION = 1;
+export const API_CACHE_VERSION = 2;
 export const MAX_CACHE_BYTES = 4_000_000;
 const MAX_CACHE_ENTRY_COUNT = 300;
 /** Leaves room for the record's envelope. */

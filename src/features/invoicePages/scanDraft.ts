@@ -4,6 +4,9 @@ import {storedFileSchema} from '../../sync/writeTypes';
 import type {DraftsState} from '../drafts/draftsSlice';
 import type {DraftType} from '../drafts/useDrafts';
 
+/** The key of a scan that does not replace a rejected upload. */
+export const NEW_SCAN_DRAFT_KEY = 'new';
+
 const scanDraftSchema = z.array(storedFileSchema);
 
 /** The files of a scan whose upload is not queued yet. The draft owns them until it is. */

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createFixture} from '../../../jest/fixtures';
 import {renderApp} from '../../../jest/renderApp';
+import {seedWrites} from '../../../jest/seedWrites';
 import {StubProblem, StubServer} from '../../../jest/StubServer';
 import type {Home, InvoiceSummary} from '../../services/generatedApi';
 
@@ -54,4 +55,16 @@ it('loads again on Retry after a server error', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText('Dale Dairy')).toBeOnTheScreen();
+});
+
+it('does not count an older invoice whose confirmation is queued', async () => {
+  const unconfirmedInvoices = ['first', 'second'].map(id => ({id, status: 'review' as const}));
+  const server = new StubServer()
+    .on('getHome', createHome({unconfirmedInvoices}))
+    .on('confirmInvoice', () => new Promise(() => {}));
+  const device = await seedWrites(server, [{operation: 'confirmInvoice', args: {id: 'first', body: {}}}]);
+
+  await renderApp({server, device});
+
+  expect(await screen.findByText('1 invoice ready to review')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {useBusiness} from '../../features/auth/useBusiness';
 import {InvoiceRow} from '../../features/invoices/InvoiceRow';
 import {ScanButton} from '../../features/invoices/ScanButton';
+import {UnfinishedScanBanner} from '../../features/invoices/UnfinishedScanBanner';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
 import {QueryErrorState} from '../../services/QueryErrorState';
 import {RefreshErrorBanner} from '../../services/RefreshErrorBanner';
@@ -21,7 +22,7 @@ import {useHome} from './useHome';
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const business = useBusiness();
-  const {query, invoices, isEmpty, unreadAlerts, unreadAlertCount} = useHome();
+  const {query, invoices, unconfirmedInvoices, isEmpty, unreadAlerts, unreadAlertCount} = useHome();
   const home = query.data;
 
   function renderSummary(): ReactElement {
@@ -31,7 +32,7 @@ export function HomeScreen(): ReactElement {
       <>
         <RefreshErrorBanner query={query} />
         <HomeStats home={home} />
-        <ReviewBanner home={home} writes={query.writes} />
+        <ReviewBanner invoices={unconfirmedInvoices} />
         <Shortcuts />
         <UnreadAlerts alerts={unreadAlerts} unreadCount={unreadAlertCount} />
       </>
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactElement {
       header={<ScreenHeader title="Home" caption={business.name} />}
       floatingAction={!isEmpty && <ScanButton />}>
       <ScrollContent onRefresh={query.refresh}>
+        <UnfinishedScanBanner />
         {renderSummary()}
         {invoices.length > 0 && (
           <>

@@ -1,10 +1,10 @@
 import {useEffect, useMemo, useState} from 'react';
 import {getPollingIntervalMs, type ListedInvoice} from '../../features/invoices/invoiceStatus';
-import type {Home, PriceAlert} from '../../services/generatedApi';
+import type {Home, PriceAlert, UnconfirmedInvoice} from '../../services/generatedApi';
 import {useApiQuery} from '../../services/useApiQuery';
 import type {QueryState} from '../../services/useCachedQuery';
 import {alertOverlay, overlayUnreadCount} from '../../sync/overlays/alerts';
-import {createInvoiceSummaryOverlay} from '../../sync/overlays/invoices';
+import {createInvoiceSummaryOverlay, unconfirmedInvoiceOverlay} from '../../sync/overlays/invoices';
 import {overlayRecords} from '../../sync/overlays/overlay';
 import {useOverlaidItems} from '../../sync/overlays/useOverlay';
 
@@ -13,6 +13,7 @@ const RECENT_INVOICE_COUNT = 5;
 interface HomeState {
   query: QueryState & {data: Home | undefined};
   invoices: ListedInvoice[];
+  unconfirmedInvoices: UnconfirmedInvoice[];
   /** The business has no invoice, on the server or in the queue. */
   isEmpty: boolean;
   unreadAlerts: PriceAlert[];
@@ -33,6 +34,7 @@ export function useHome(): HomeState {
   return {
     query,
     invoices: invoices.slice(0, RECENT_INVOICE_COUNT),
+    unconfirmedInvoices: overlayRecords(unconfirmedInvoiceOverlay, home?.unconfirmedInvoices ?? [], writes),
     isEmpty: home !== undefined && home.recentInvoices.length < RECENT_INVOICE_COUNT && invoices.length === 0,
     unreadAlerts,
     unreadAlertCount: home ? overlayUnreadCount(home, writes) : 0,

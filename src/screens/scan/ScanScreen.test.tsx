@@ -143,6 +143,15 @@ it('uploads a photo that was taken before a restart', async () => {
   );
 });
 
+it('leads from Home to a scan that a restart interrupted', async () => {
+  const {user, restart} = await openScanWithPhoto();
+  await restart();
+
+  await user.press(await findButton(/Finish your scan/));
+
+  expect(await findButton('Done (1)')).toBeOnTheScreen();
+});
+
 it('starts the next scan without the pages of an uploaded one', async () => {
   const {user, restart} = await openScanWithPhoto();
   await user.press(await findButton('Done (1)'));

@@ -3,11 +3,9 @@ import type {StoredFile, TemporaryFile} from '../../device/Device';
 import {useDevice} from '../../device/DeviceContext';
 import {useDraftStore} from '../../features/drafts/useDrafts';
 import type {InvoiceUpload} from '../../features/invoiceDrafts/useInvoiceWrites';
-import {SCAN_DRAFT_TYPE} from '../../features/invoicePages/scanDraft';
+import {NEW_SCAN_DRAFT_KEY, SCAN_DRAFT_TYPE} from '../../features/invoicePages/scanDraft';
 import {useRuntime} from '../../runtime/RuntimeContext';
 import {logError} from '../../utils/logError';
-
-const NEW_SCAN_DRAFT_KEY = 'new';
 
 interface ScanFiles {
   files: StoredFile[];

@@ -1,10 +1,12 @@
-import {AMOUNT_SCALE, checkInvoiceTotal} from '../../domain';
+import {AMOUNT_SCALE, checkInvoiceTotal, getAliasKey} from '../../domain';
 import type {
   Invoice,
   InvoiceCreation,
   InvoiceLine,
   InvoiceLineInput,
   InvoiceSummary,
+  Product,
+  UnconfirmedInvoice,
 } from '../../services/generatedApi';
 import type {Write} from '../writeTypes';
 import {findName, getQueuedTimestamp, type Overlay, type OverlayContext} from './overlay';
@@ -47,6 +49,15 @@ function createEmptyInvoice(id: string, write: Write, {currency}: OverlayContext
   };
 }
 
+/** The server matches a line that omits its product by alias. */
+function findLineProduct(input: InvoiceLineInput, products: Product[]): Product | undefined {
+  if (input.productId !== undefined || input.newProduct !== undefined) {
+    return products.find(product => product.id === input.productId);
+  }
+  const aliasKey = getAliasKey(input.rawDescription);
+  return products.find(product => product.aliases.some(alias => getAliasKey(alias) === aliasKey));
+}
+
 function toLine(
   input: InvoiceLineInput,
   index: number,
@@ -56,6 +67,7 @@ function toLine(
   const {isChecked, ...fields} = input;
   const previous = invoice.lines.find(line => line.id === input.id);
   const previousProduct = previous?.productId === input.productId ? previous?.product : null;
+  const product = findLineProduct(input, products) ?? previousProduct ?? null;
   return {
     id: `${invoice.id}/${index}`,
     kind: 'product',
@@ -73,7 +85,8 @@ function toLine(
       ? {confidence: previous.confidence, fieldConfidence: previous.fieldConfidence}
       : {confidence: 1, fieldConfidence: CHECKED_LINE_CONFIDENCE}),
     ...fields,
-    product: products.find(product => product.id === input.productId) ?? previousProduct ?? null,
+    ...(product && {productId: product.id, newProduct: null}),
+    product,
     previousPrice: (previousProduct && previous?.previousPrice) ?? null,
   };
 }
@@ -170,3 +183,29 @@ export function createInvoiceSummaryOverlay(context: OverlayContext): Overlay<In
     },
   };
 }
+
+/** For the counts on Home. */
+export const unconfirmedInvoiceOverlay: Overlay<UnconfirmedInvoice> = {
+  create(write) {
+    if (write.operation !== 'uploadInvoice' && write.operation !== 'createInvoice') return [];
+    const {id} = write.args.body;
+    return id === undefined
+      ? []
+      : [{id, status: write.operation === 'uploadInvoice' ? 'processing' : 'review'}];
+  },
+
+  update(invoice, write) {
+    if (!('id' in write.args) || write.args.id !== invoice.id) return invoice;
+    switch (write.operation) {
+      case 'confirmInvoice':
+      case 'deleteInvoice':
+        return null;
+      case 'retryExtraction':
+        return {...invoice, status: 'processing'};
+      case 'updateInvoice':
+        return {...invoice, status: 'review'};
+      default:
+        return invoice;
+    }
+  },
+};

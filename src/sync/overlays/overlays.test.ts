@@ -10,7 +10,7 @@ import type {
 import type {Write, WriteArgs, WriteOperation} from '../writeTypes';
 import {alertOverlay, overlayUnreadCount} from './alerts';
 import {createProductOverlay, supplierOverlay} from './catalog';
-import {createInvoiceOverlay, createInvoiceSummaryOverlay} from './invoices';
+import {createInvoiceOverlay, createInvoiceSummaryOverlay, unconfirmedInvoiceOverlay} from './invoices';
 import {createOrderOverlay, createOrderSummaryOverlay} from './orders';
 import {overlayRecord, overlayRecords} from './overlay';
 
@@ -41,6 +41,29 @@ describe('invoices', () => {
     const rows = overlayRecords(createInvoiceSummaryOverlay(CONTEXT), [], writes);
 
     expect(rows).toMatchObject([{id: 'scan', status: 'processing', pageCount: 2, syncState: 'pending'}]);
+  });
+
+  it('counts a manual entry that is saved for later as in review', () => {
+    const writes = [createWrite('createInvoice', {body: {id: 'new'}})];
+
+    expect(overlayRecords(unconfirmedInvoiceOverlay, [], writes)).toMatchObject([{status: 'review'}]);
+  });
+
+  it('counts a failed scan whose retry is queued as processing', () => {
+    const writes = [createWrite('retryExtraction', {id: 'scan'})];
+
+    const invoices = overlayRecords(unconfirmedInvoiceOverlay, [{id: 'scan', status: 'failed'}], writes);
+
+    expect(invoices).toMatchObject([{status: 'processing'}]);
+  });
+
+  it('matches a queued line that omits its product to a cached alias', () => {
+    const context = {...CONTEXT, products: [{...PRODUCT, aliases: ['Butter']}]};
+    const writes = [createWrite('createInvoice', {body: {id: 'new', lines: [LINE]}})];
+
+    expect(overlayRecord(createInvoiceOverlay(context), 'new', undefined, writes)).toMatchObject({
+      lines: [{productId: PRODUCT.id, product: {name: 'Butter'}}],
+    });
   });
 
   it('builds a confirmed invoice from a queued create and confirm', () => {

@@ -35,7 +35,10 @@ describe('Home', () => {
     const {read, createInvoice} = await createCatalogFixture();
     await createInvoice([{}], {total: '2.00'});
 
-    expect(await read('/home')).toMatchObject({reviewInvoiceCount: 1, monthSpend: {total: '0.00'}});
+    expect(await read('/home')).toMatchObject({
+      unconfirmedInvoices: [{status: 'review'}],
+      monthSpend: {total: '0.00'},
+    });
   });
 });
 

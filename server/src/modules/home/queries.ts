@@ -3,17 +3,22 @@ import {AMOUNT_SCALE} from '../../domain/decimal.ts';
 import {RECENT_INCREASE_WINDOW_DAYS} from '../../domain/priceWindows.ts';
 import type {Business} from '../businesses/schemas.ts';
 import {buildMonthlyQuantity, buildSeriesSource, NEWEST_FIRST} from '../products/seriesSql.ts';
-import type {Home, MonthSpend, PriceIncreaseCost} from './schemas.ts';
+import type {Home, MonthSpend, PriceIncreaseCost, UnconfirmedInvoice} from './schemas.ts';
 
-type StatusCounts = Pick<Home, 'openOrderCount' | 'reviewInvoiceCount' | 'failedInvoiceCount'>;
-
-export function selectStatusCounts(db: Database, businessId: string): Promise<StatusCounts> {
-  return queryRow(
+export async function selectOpenOrderCount(db: Database, businessId: string): Promise<number> {
+  const {orderCount} = await queryRow<{orderCount: number}>(
     db,
-    `SELECT
-       (SELECT count(*)::integer FROM purchase_orders WHERE business_id = $1 AND status = 'sent') AS open_order_count,
-       (SELECT count(*)::integer FROM invoices WHERE business_id = $1 AND status = 'review') AS review_invoice_count,
-       (SELECT count(*)::integer FROM invoices WHERE business_id = $1 AND status = 'failed') AS failed_invoice_count`,
+    `SELECT count(*)::integer AS order_count FROM purchase_orders WHERE business_id = $1 AND status = 'sent'`,
+    [businessId],
+  );
+  return orderCount;
+}
+
+export function selectUnconfirmedInvoices(db: Database, businessId: string): Promise<UnconfirmedInvoice[]> {
+  return queryRows(
+    db,
+    `SELECT id, status FROM invoices
+     WHERE business_id = $1 AND status IN ('processing', 'review', 'failed') ORDER BY created_at, id`,
     [businessId],
   );
 }

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {dateSchema, decimalSchema} from '../../http/fieldSchemas.ts';
+import {dateSchema, decimalSchema, idSchema} from '../../http/fieldSchemas.ts';
 import {latestUnreadCreatedAtSchema, priceAlertSchema} from '../alerts/schemas.ts';
 import {invoiceSummarySchema} from '../invoices/listSchemas.ts';
 
@@ -21,6 +21,11 @@ const priceIncreaseCostSchema = z
   });
 export type PriceIncreaseCost = z.infer<typeof priceIncreaseCostSchema>;
 
+const unconfirmedInvoiceSchema = z
+  .object({id: idSchema, status: z.enum(['processing', 'review', 'failed'])})
+  .meta({id: 'UnconfirmedInvoice'});
+export type UnconfirmedInvoice = z.infer<typeof unconfirmedInvoiceSchema>;
+
 export const homeSchema = z
   .object({
     today: dateSchema.describe("In the business's time zone."),
@@ -36,8 +41,9 @@ export const homeSchema = z
     latestUnreadCreatedAt: latestUnreadCreatedAtSchema,
     unreadAlerts: z.array(priceAlertSchema).describe('The newest 3.'),
     openOrderCount: z.int(),
-    reviewInvoiceCount: z.int(),
-    failedInvoiceCount: z.int(),
+    unconfirmedInvoices: z
+      .array(unconfirmedInvoiceSchema)
+      .describe('All of them, so that a client can count them with its queued writes applied.'),
     recentInvoices: z.array(invoiceSummarySchema),
   })
   .meta({id: 'Home'});

@@ -2,7 +2,12 @@ import {getSameDayOfPreviousMonth} from '../../domain/months.ts';
 import type {BusinessScope} from '../../http/access.ts';
 import {listAlerts} from '../alerts/service.ts';
 import {listInvoiceSummaries} from '../invoices/listService.ts';
-import {selectMonthSpend, selectPriceIncreaseCosts, selectStatusCounts} from './queries.ts';
+import {
+  selectMonthSpend,
+  selectOpenOrderCount,
+  selectPriceIncreaseCosts,
+  selectUnconfirmedInvoices,
+} from './queries.ts';
 import type {Home} from './schemas.ts';
 
 const UNREAD_ALERT_COUNT = 3;
@@ -12,14 +17,15 @@ const ZERO_SPEND = {total: '0.00', previousTotal: '0.00', changePct: null};
 export async function getHome(scope: BusinessScope): Promise<Home> {
   const {pool, business, today} = scope;
   const comparisonDate = getSameDayOfPreviousMonth(today);
-  const [spend, priceIncreaseCosts, alertPage, recentInvoices] = await Promise.all([
+  const [spend, priceIncreaseCosts, alertPage, recentInvoices, openOrderCount] = await Promise.all([
     selectMonthSpend(pool, business.id, {today, comparisonDate}),
     selectPriceIncreaseCosts(pool, business, today),
     listAlerts(scope, {unread: true, limit: UNREAD_ALERT_COUNT}),
     listInvoiceSummaries(scope, {limit: RECENT_INVOICE_COUNT}),
+    selectOpenOrderCount(pool, business.id),
   ]);
-  // Counted afterwards: listInvoiceSummaries sets timed-out invoices to failed.
-  const statusCounts = await selectStatusCounts(pool, business.id);
+  // Selected afterwards: listInvoiceSummaries sets timed-out invoices to failed.
+  const unconfirmedInvoices = await selectUnconfirmedInvoices(pool, business.id);
   return {
     today,
     comparisonDate,
@@ -32,7 +38,8 @@ export async function getHome(scope: BusinessScope): Promise<Home> {
     unreadAlertCount: alertPage.unreadAlertCount,
     latestUnreadCreatedAt: alertPage.latestUnreadCreatedAt,
     unreadAlerts: alertPage.items,
-    ...statusCounts,
+    openOrderCount,
+    unconfirmedInvoices,
     recentInvoices,
   };
 }

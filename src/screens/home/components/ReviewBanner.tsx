@@ -2,23 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Banner} from '../../../components/Banner';
 import {useFormatters} from '../../../hooks/useFormatters';
-import type {Home} from '../../../services/generatedApi';
-import {getRecordId, type Write} from '../../../sync/writeTypes';
-
-const RESOLVING_OPERATIONS = ['confirmInvoice', 'deleteInvoice'];
+import type {UnconfirmedInvoice} from '../../../services/generatedApi';
 
 /** Leads to the invoices that wait for the user: straight to Review when there is only one. */
-export function ReviewBanner({home, writes}: {home: Home; writes: Write[]}): ReactElement | null {
+export function ReviewBanner({invoices}: {invoices: UnconfirmedInvoice[]}): ReactElement | null {
   const navigation = useNavigation();
   const {formatCount} = useFormatters();
-  const resolvedIds = writes.filter(write => RESOLVING_OPERATIONS.includes(write.operation)).map(getRecordId);
-  const waitingInvoices = home.recentInvoices.filter(
-    ({status}) => status === 'review' || status === 'failed',
-  );
-  const countResolved = (status: string): number =>
-    waitingInvoices.filter(invoice => invoice.status === status && resolvedIds.includes(invoice.id)).length;
-  const reviewCount = home.reviewInvoiceCount - countResolved('review');
-  const failedCount = home.failedInvoiceCount - countResolved('failed');
+  const waitingInvoices = invoices.filter(({status}) => status !== 'processing');
+  const reviewCount = waitingInvoices.filter(({status}) => status === 'review').length;
+  const failedCount = waitingInvoices.length - reviewCount;
   const [message, detail] = [
     reviewCount > 0 && `${formatCount(reviewCount, 'invoice')} ready to review`,
     failedCount > 0 && `${formatCount(failedCount, 'scan')} couldn’t be read`,
@@ -26,8 +18,8 @@ export function ReviewBanner({home, writes}: {home: Home; writes: Write[]}): Rea
   if (message === undefined) return null;
 
   function openInvoices(): void {
-    const invoiceId = waitingInvoices.find(({id}) => !resolvedIds.includes(id))?.id;
-    if (invoiceId && reviewCount + failedCount === 1) navigation.navigate('ReviewInvoice', {invoiceId});
+    const [first, second] = waitingInvoices;
+    if (first && !second) navigation.navigate('ReviewInvoice', {invoiceId: first.id});
     else navigation.navigate('Tabs', {screen: 'Invoices', params: {}});
   }
 
