@@ -21,7 +21,7 @@ test('Home shows the monthly cost of a rise, and its unread alert', async ({page
 });
 
 test('the banner opens the only invoice that waits for review', async ({page, api, signIn}) => {
-  await api.post('/invoices', buildInvoice());
+  await api.createDraftInvoice(buildInvoice());
   await signIn();
 
   await page.getByRole('button', {name: '1 invoice ready to review'}).click();

@@ -18,7 +18,7 @@ test.describe('with several invoices', () => {
       product: 'Pâté',
       date: getMonthStart(-1),
     });
-    await api.post('/invoices', buildInvoice());
+    await api.createDraftInvoice(buildInvoice());
     await signIn();
     await openTab(page, 'Invoices');
     await expect(getInvoiceRows(page)).toHaveCount(4);

@@ -39,7 +39,7 @@ test('Confirm scrolls to an invalid line far down a long invoice', async ({page,
   const lines = Array.from({length: 100}, (_, index) =>
     buildTomatoLine({rawDescription: `Item ${index + 1}`, quantity: index === 79 ? '0' : '10'}),
   );
-  await api.post('/invoices', buildInvoice({lines, total: '2000.00'}));
+  await api.createDraftInvoice(buildInvoice({lines, total: '2000.00'}));
   await signIn();
   await openInvoice(page, /Hartley/);
 
@@ -49,7 +49,7 @@ test('Confirm scrolls to an invalid line far down a long invoice', async ({page,
 });
 
 test('a future date blocks Confirm with a message beside the field', async ({page, api, signIn}) => {
-  const {id} = await api.post('/invoices', buildInvoice({date: getDate(3)}));
+  const {id} = await api.createDraftInvoice(buildInvoice({date: getDate(3)}));
   await signIn();
   await openInvoice(page, /Hartley/);
 
@@ -62,7 +62,7 @@ test('a future date blocks Confirm with a message beside the field', async ({pag
 
 test('Confirm scrolls to an invalid total that is below the fold', async ({page, api, signIn}) => {
   const lines = Array.from({length: 10}, () => buildTomatoLine());
-  await api.post('/invoices', buildInvoice({lines, total: null}));
+  await api.createDraftInvoice(buildInvoice({lines, total: null}));
   await page.setViewportSize({width: 320, height: 420});
   await signIn();
   await openInvoice(page, /Hartley/);
@@ -88,7 +88,7 @@ test('edits survive a restart', async ({page, api, signIn}) => {
 
 test('a repeated invoice number links to the earlier invoice', async ({page, api, signIn}) => {
   await api.createConfirmedInvoice(buildInvoice());
-  await api.post('/invoices', buildInvoice({number: 'HF-2'}));
+  await api.createDraftInvoice(buildInvoice({number: 'HF-2'}));
   await signIn();
   await openInvoice(page, /HF-2/);
   await page.getByRole('button', {name: /HF-2 ·/}).click();

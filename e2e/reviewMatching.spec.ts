@@ -32,6 +32,7 @@ async function confirmInvoice(page: Page) {
 test('the next invoice takes the product and the pack size of a correction', async ({page, api, signIn}) => {
   const laterLine = {...CASE_LINE, unitPrice: '11.00', lineTotal: '22.00'};
   await api.post('/invoices', buildInvoice({lines: [CASE_LINE]}));
+  // Saved with no product or pack size, so that each fetch matches its line again.
   await api.post(
     '/invoices',
     buildInvoice({number: 'HF-2', date: getDate(), total: '22.00', lines: [laterLine]}),
@@ -62,8 +63,7 @@ test.describe('known products in new pack sizes', () => {
       total: '40.00',
       lines: names.map(name => ({...CASE_LINE, rawDescription: `${name} 4kg`})),
     });
-    const {lines} = await api.post('/invoices/preview', invoice);
-    await api.post('/invoices', {...invoice, lines});
+    await api.createDraftInvoice(invoice);
     await signIn();
     await openInvoice(page, /HF-2/);
   });
@@ -93,7 +93,7 @@ test.describe('known products in new pack sizes', () => {
 });
 
 test('Confirm creates a supplier that was named in the picker', async ({page, api, signIn}) => {
-  await api.post('/invoices', buildInvoice());
+  await api.createDraftInvoice(buildInvoice());
   await signIn();
   await openInvoice(page, /Hartley/);
   await page

@@ -1,4 +1,11 @@
-import {checkInvoiceTotal, CONFIDENCE_THRESHOLD, Decimal, getPackSize, LINE_FIELDS} from '../../domain';
+import {
+  checkInvoiceTotal,
+  CONFIDENCE_THRESHOLD,
+  Decimal,
+  getPackSize,
+  LINE_FIELDS,
+  proposeNewProduct,
+} from '../../domain';
 import type {Invoice, InvoiceLine} from '../../services/generatedApi';
 import {HEADER_FIELDS, type DraftHeader, type DraftLine, type InvoiceDraft} from './invoiceDraft';
 
@@ -44,6 +51,11 @@ export function createBlankDraft(id: string, currency: string): InvoiceDraft {
   return {id, baseStatus: 'new', version: 1, header, lines: [], duplicate: null};
 }
 
+/** The line was saved without a product, although its description gives a proposal. */
+function isLineUntracked(line: InvoiceLine): boolean {
+  return line.kind === 'product' && !line.product && !line.newProduct && proposeNewProduct(line) !== null;
+}
+
 function createDraftLine(line: InvoiceLine, isConfirmed: boolean): DraftLine {
   const {kind, pageNumber, boundingBox} = line;
   return {
@@ -59,7 +71,7 @@ function createDraftLine(line: InvoiceLine, isConfirmed: boolean): DraftLine {
     proposedPack: line.proposedPack,
     discountPct: line.discountPct ?? '',
     lineTotal: new Decimal(line.lineTotal).times(kind === 'credit' ? -1 : 1).toFixed(),
-    matchSource: isConfirmed ? 'user' : 'server',
+    matchSource: isConfirmed || isLineUntracked(line) ? 'user' : 'server',
     previousPrice: line.previousPrice?.normalizedPrice ?? null,
     pack: getPackSize(line),
     lowConfidenceFields: isConfirmed

@@ -1,4 +1,5 @@
-import {createBlankDraft, createBlankLine} from './createDraft';
+import {createInvoice, createLine} from '../../../jest/invoiceFixtures';
+import {createBlankDraft, createBlankLine, createDraft} from './createDraft';
 import {editHeader} from './draftEdits';
 import {toInvoiceUpdate, toPreviewRequest} from './draftRequests';
 import type {DraftLine} from './invoiceDraft';
@@ -28,6 +29,14 @@ it('asks a preview to match a line that the user has not chosen a product for', 
 
 it('keeps an untracked line untracked in a preview', () => {
   const {lines} = toPreviewRequest(createDraftWithLine(setUntracked(TYPED_LINE)));
+
+  expect(lines).toMatchObject([{productId: null, newProduct: null}]);
+});
+
+it('keeps a line that was saved untracked out of the matching of a preview', () => {
+  const invoice = createInvoice({lines: [createLine({productId: null, product: null})]});
+
+  const {lines} = toPreviewRequest(createDraft(invoice));
 
   expect(lines).toMatchObject([{productId: null, newProduct: null}]);
 });
