@@ -12,17 +12,9 @@ const CONTENT_PADDING = 16;
 // FlashList's default keeps the visible rows in position, which hides a row that is inserted at the top.
 const VISIBLE_CONTENT_POSITION = {disabled: true};
 
-interface DataListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'renderItem' | 'getItemType' | 'extraData' | 'testID' | 'onViewableItemsChanged'
-> {
-  ref?: Ref<FlashListRef<Item>>;
-  data: readonly Item[] | undefined;
-  keyExtractor(item: Item): string;
-  emptyState: ReactElement;
+export interface DataListStatusProps {
   /** Shows the skeleton while there are no rows. */
   isLoading?: boolean;
-  skeleton?: ReactElement;
   /** Replaces an empty list with ErrorState. Loaded rows stay, and the message follows them. */
   errorMessage?: string | null;
   isOffline?: boolean;
@@ -30,6 +22,20 @@ interface DataListProps<Item> extends Pick<
   onRefresh?(): unknown;
   onLoadMore?(): void;
   isLoadingMore?: boolean;
+}
+
+interface DataListProps<Item>
+  extends
+    DataListStatusProps,
+    Pick<
+      FlashListProps<Item>,
+      'renderItem' | 'getItemType' | 'extraData' | 'testID' | 'onViewableItemsChanged'
+    > {
+  ref?: Ref<FlashListRef<Item>>;
+  data: readonly Item[] | undefined;
+  keyExtractor(item: Item): string;
+  emptyState: ReactElement;
+  skeleton?: ReactElement;
   /** Set to false when the rows join into one card. */
   hasSeparators?: boolean;
   header?: ReactNode;

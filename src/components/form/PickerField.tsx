@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {INPUT_TYPOGRAPHY} from '../../theme/typography';
 import {Icon, type IconName} from '../Icon';
-import {IconButton} from '../IconButton';
+import {IconButton, type IconButtonProps} from '../IconButton';
 import {Text} from '../Text';
 import {FieldFrame, getControlClassName, type FieldProps} from './FieldFrame';
 import {useFieldFocus} from './useFieldFocus';
@@ -15,6 +15,8 @@ export interface PickerFieldProps extends FieldProps {
   badge?: ReactNode;
   /** Adds a clear button while there is a value. */
   onClear?(): void;
+  /** Adds a second button that acts on the value. */
+  action?: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>;
 }
 
 /** Looks like an input, and opens a picker that the caller renders. */
@@ -26,6 +28,7 @@ export function PickerField({
   icon = 'chevron-down',
   badge,
   onClear,
+  action,
   ...fieldProps
 }: PickerFieldProps): ReactElement {
   const {frameRef} = useFieldFocus(ref);
@@ -58,6 +61,11 @@ export function PickerField({
             label={`Clear ${fieldProps.label}`}
             onPress={onClear}
           />
+        )}
+        {action && (
+          <View className="justify-center self-stretch border-l border-border px-0.5">
+            <IconButton size={20} {...action} />
+          </View>
         )}
       </View>
     </FieldFrame>

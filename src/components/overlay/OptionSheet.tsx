@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
+import type {IllustrationName} from '../../assets/illustrations';
 import {matchesSearch} from '../../utils/text';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
@@ -9,6 +10,8 @@ import {BottomSheet, type BottomSheetProps} from './BottomSheet';
 import {OptionRow} from './OptionRow';
 
 const LIST_CONTENT_STYLE = {paddingHorizontal: 8, paddingBottom: 16};
+const DEFAULT_EMPTY_STATE = {illustration: 'products', title: 'Nothing to choose from'} as const;
+const NO_MATCHES_STATE = {illustration: 'noResults', title: 'No matches'} as const;
 
 export interface Option<Value> {
   value: Value;
@@ -26,6 +29,8 @@ export interface OptionSheetProps<Value> extends Pick<
   onSelect(value: Value): void;
   /** Adds a search bar, and virtualises the options. */
   searchPlaceholder?: string;
+  /** Shown with a search bar while there are no options at all. */
+  emptyState?: {illustration: IllustrationName; title: string};
   /** Offers to add the search text when no option has that label. */
   onCreate?(name: string): void;
 }
@@ -36,6 +41,7 @@ export function OptionSheet<Value extends string | null>({
   value,
   onSelect,
   searchPlaceholder,
+  emptyState,
   onCreate,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
@@ -75,6 +81,7 @@ export function OptionSheet<Value extends string | null>({
       <SearchableOptions
         options={options}
         placeholder={searchPlaceholder}
+        emptyState={emptyState}
         renderOption={renderOption}
         onCreate={onCreate && createOption}
       />
@@ -82,7 +89,10 @@ export function OptionSheet<Value extends string | null>({
   );
 }
 
-interface SearchableOptionsProps<Value> extends Pick<OptionSheetProps<Value>, 'options' | 'onCreate'> {
+interface SearchableOptionsProps<Value> extends Pick<
+  OptionSheetProps<Value>,
+  'options' | 'emptyState' | 'onCreate'
+> {
   placeholder: string;
   renderOption(option: Option<Value>): ReactElement;
 }
@@ -90,6 +100,7 @@ interface SearchableOptionsProps<Value> extends Pick<OptionSheetProps<Value>, 'o
 function SearchableOptions<Value>({
   options,
   placeholder,
+  emptyState = DEFAULT_EMPTY_STATE,
   renderOption,
   onCreate,
 }: SearchableOptionsProps<Value>): ReactElement {
@@ -114,8 +125,7 @@ function SearchableOptions<Value>({
         ListEmptyComponent={
           <EmptyState
             isCompact
-            illustration="noResults"
-            title={name === '' ? 'Nothing here yet' : 'No matches'}
+            {...(options.length === 0 ? emptyState : NO_MATCHES_STATE)}
             message={onCreate && name === '' ? 'Type a name to add one.' : undefined}
           />
         }

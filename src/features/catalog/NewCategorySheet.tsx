@@ -7,8 +7,8 @@ import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/form/formFields';
 import {BottomSheet} from '../../components/overlay/BottomSheet';
 import {applyFormErrors} from '../../services/formErrors';
+import {shortTextSchema} from './nameSchemas';
 import {useCreateCategory} from './useCreateCategory';
-import {shortTextSchema} from './useRecordForm';
 
 export const categoryFormSchema = z.object({name: shortTextSchema.min(1, 'Enter a name for the category.')});
 

@@ -71,6 +71,7 @@ export function ProductPickerSheet({
         {...sheetProps}
         title="Choose a product"
         searchPlaceholder="Search or add a product"
+        emptyState={{illustration: 'products', title: 'No products yet'}}
         value={value}
         options={options}
         onSelect={selectProduct}

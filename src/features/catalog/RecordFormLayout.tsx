@@ -8,9 +8,8 @@ import {ScreenHeader} from '../../navigation/ScreenHeader';
 interface RecordFormLayoutProps {
   title: string;
   submitLabel: string;
-  /** A failure that belongs to no field. */
-  errorMessage: string | undefined;
-  isSubmitting: boolean;
+  /** `errors.root` is a failure that belongs to no field. */
+  formState: {errors: {root?: {message?: string}}; isSubmitting: boolean};
   onSubmit(): void;
   children: ReactNode;
 }
@@ -18,8 +17,7 @@ interface RecordFormLayoutProps {
 export function RecordFormLayout({
   title,
   submitLabel,
-  errorMessage,
-  isSubmitting,
+  formState: {errors, isSubmitting},
   onSubmit,
   children,
 }: RecordFormLayoutProps): ReactElement {
@@ -28,7 +26,7 @@ export function RecordFormLayout({
       header={<ScreenHeader title={title} />}
       footer={
         <>
-          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
           <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />
         </>
       }>

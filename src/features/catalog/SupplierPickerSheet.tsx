@@ -51,6 +51,7 @@ export function SupplierPickerSheet({
       {...sheetProps}
       title="Choose a supplier"
       searchPlaceholder="Search or add a supplier"
+      emptyState={{illustration: 'suppliers', title: 'No suppliers yet'}}
       value={value}
       options={suppliers.map(({id, name, lastInvoiceDate}) => ({
         value: id,

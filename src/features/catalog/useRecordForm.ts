@@ -2,18 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {shallowEqual} from 'react-redux';
-import {z} from 'zod';
 import {useToast} from '../../components/overlay/ToastContext';
 import {DISCARD_CHANGES_CONFIRMATION} from '../../components/overlay/useCloseGuard';
-import {MAX_NAME_LENGTH} from '../../domain';
 import {useLeaveGuard} from '../../navigation/useLeaveGuard';
 import {applyFormErrors} from '../../services/formErrors';
 import type {Write, WriteResult} from '../../sync/writeTypes';
-
-export const shortTextSchema = z
-  .string()
-  .trim()
-  .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters.`);
 
 /** The fields of `values` that differ from `savedValues`, so that an update keeps other people's edits. */
 export function getChangedFields<Values extends object>(

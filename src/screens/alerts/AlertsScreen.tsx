@@ -6,8 +6,8 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {QUANTITY_WINDOW_DAYS} from '../../domain';
 import {useOpenAlert} from '../../features/alerts/useOpenAlert';
+import {getListProps} from '../../features/lists/getListProps';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
-import {getErrorProps} from '../../services/errorMessages';
 import {AlertCard} from './components/AlertCard';
 import {AlertsEmptyState} from './components/AlertsEmptyState';
 import {AlertsSkeleton} from './components/AlertsSkeleton';
@@ -54,11 +54,7 @@ export function AlertsScreen(): ReactElement {
         header={(hasAlerts || view !== 'all') && viewChips}
         emptyState={<AlertsEmptyState view={view} onShowAll={() => setView('all')} />}
         skeleton={<AlertsSkeleton />}
-        isLoading={list.isLoading}
-        {...getErrorProps(list.error)}
-        onRefresh={list.refresh}
-        onLoadMore={list.loadMore}
-        isLoadingMore={list.isLoadingMore}
+        {...getListProps(list)}
       />
     </Screen>
   );

@@ -7,11 +7,12 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {GroupHeader} from '../../components/SectionHeader';
 import {ScanButton} from '../../features/invoices/ScanButton';
+import {UnfinishedScanBanner} from '../../features/invoices/UnfinishedScanBanner';
 import {useScanAction} from '../../features/invoices/useScanAction';
 import {CacheFallbackBanner} from '../../features/lists/CacheFallbackBanner';
+import {getListProps} from '../../features/lists/getListProps';
 import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
-import {getErrorProps} from '../../services/errorMessages';
 import {InvoiceFilterBar} from './components/InvoiceFilterBar';
 import {MonthHeader} from './components/MonthHeader';
 import {SwipeableInvoiceRow} from './components/SwipeableInvoiceRow';
@@ -70,15 +71,12 @@ export function InvoicesScreen(): ReactElement {
             <>
               <InvoiceFilterBar selection={selection} onChange={updateSelection} />
               <CacheFallbackBanner list={list} noun="invoices" />
+              <UnfinishedScanBanner />
             </>
           )
         }
         emptyState={emptyState}
-        isLoading={list.isLoading}
-        {...getErrorProps(list.error)}
-        onRefresh={list.refresh}
-        onLoadMore={list.loadMore}
-        isLoadingMore={list.isLoadingMore}
+        {...getListProps(list)}
       />
     </Screen>
   );

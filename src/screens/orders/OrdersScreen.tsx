@@ -7,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
 import {ORDER_STATUSES, type OrderStatus} from '../../domain';
 import {CacheFallbackBanner} from '../../features/lists/CacheFallbackBanner';
+import {getListProps} from '../../features/lists/getListProps';
 import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {ORDER_STATUS_LABELS} from '../../features/orders/orderLabels';
 import {OrderRow} from '../../features/orders/OrderRow';
@@ -14,7 +15,6 @@ import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
-import {getErrorProps} from '../../services/errorMessages';
 import {useOrderList} from './useOrderList';
 
 export function OrdersScreen({navigation}: ScreenProps<'Orders'>): ReactElement {
@@ -78,11 +78,7 @@ export function OrdersScreen({navigation}: ScreenProps<'Orders'>): ReactElement 
         renderItem={({item}) => <OrderRow order={item} />}
         header={!isEmpty && filterBar}
         emptyState={emptyState}
-        isLoading={list.isLoading}
-        {...getErrorProps(list.error)}
-        onRefresh={list.refresh}
-        onLoadMore={list.loadMore}
-        isLoadingMore={list.isLoadingMore}
+        {...getListProps(list)}
       />
     </Screen>
   );

@@ -7,13 +7,14 @@ import {useToast} from '../../components/overlay/ToastContext';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
 import {SectionHeader} from '../../components/SectionHeader';
+import {getListProps} from '../../features/lists/getListProps';
 import {NoMatchesState} from '../../features/lists/NoMatchesState';
 import {useCategories, useProducts} from '../../features/catalog/useCatalog';
 import {UsualCategoriesOffer} from '../../features/catalog/UsualCategoriesOffer';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
-import {getErrorMessage, getErrorProps} from '../../services/errorMessages';
+import {getErrorMessage} from '../../services/errorMessages';
 import {useWrite} from '../../sync/useWrite';
 import {CategoryBar} from './components/CategoryBar';
 import {groupBySupplier, type GroupedRow} from './groupBySupplier';
@@ -121,9 +122,7 @@ export function CategorizeProductsScreen({navigation}: ScreenProps<'CategorizePr
         getItemType={row => row.type}
         renderItem={renderRow}
         extraData={selectedIds}
-        isLoading={list.isLoading}
-        {...getErrorProps(list.error)}
-        onRefresh={list.refresh}
+        {...getListProps(list)}
         header={
           hasProducts && (
             <>

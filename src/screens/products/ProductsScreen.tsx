@@ -2,17 +2,15 @@ import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Chip, ChipRow} from '../../components/Chip';
 import {DataList} from '../../components/DataList';
-import {EmptyState} from '../../components/EmptyState';
 import {FloatingActionButton} from '../../components/FloatingActionButton';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
-import {NoMatchesState} from '../../features/lists/NoMatchesState';
+import {CatalogEmptyState} from '../../features/catalog/CatalogEmptyState';
+import {getListProps} from '../../features/lists/getListProps';
 import {useAllProducts, useCategories} from '../../features/catalog/useCatalog';
-import {useScanAction} from '../../features/invoices/useScanAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
-import {getErrorProps} from '../../services/errorMessages';
 import {SwipeableProductRow} from './components/SwipeableProductRow';
 import {
   ALL_FILTER_KEY,
@@ -22,7 +20,6 @@ import {
 } from './productFilters';
 
 export function ProductsScreen({navigation}: ScreenProps<'Products'>): ReactElement {
-  const scanAction = useScanAction();
   const {formatCount} = useFormatters();
   const list = useAllProducts();
   const categories = useCategories().items;
@@ -38,7 +35,11 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>): ReactElem
   );
   const uncategorizedCount = filters.find(({key}) => key === UNCATEGORIZED_FILTER_KEY)?.products.length ?? 0;
   const hasProducts = list.items.length > 0;
-  const addProduct = (): void => navigation.navigate('ProductForm');
+  const addAction = {
+    icon: 'add',
+    label: 'Add product',
+    onPress: () => navigation.navigate('ProductForm'),
+  } as const;
 
   function clearFilters(): void {
     setSearch('');
@@ -73,32 +74,21 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>): ReactElem
   return (
     <Screen
       header={<ScreenHeader title="Products" />}
-      floatingAction={
-        hasProducts &&
-        search === '' && <FloatingActionButton icon="add" label="Add product" onPress={addProduct} />
-      }>
+      floatingAction={hasProducts && search === '' && <FloatingActionButton {...addAction} />}>
       <DataList
         data={products}
         keyExtractor={product => product.id}
         renderItem={({item}) => <SwipeableProductRow product={item} />}
-        isLoading={list.isLoading}
-        {...getErrorProps(list.error)}
-        onRefresh={list.refresh}
+        {...getListProps(list)}
         header={hasProducts && listHeader}
         emptyState={
-          deferredSearch.trim() ? (
-            <NoMatchesState search={deferredSearch} noun="products" onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              illustration="products"
-              title={hasProducts ? 'No active products' : 'No products yet'}
-              message="Scan an invoice and its products are added for you, with their prices."
-              action={scanAction}
-              secondaryAction={
-                hasProducts ? undefined : {label: 'Add product', icon: 'add', onPress: addProduct}
-              }
-            />
-          )
+          <CatalogEmptyState
+            noun="products"
+            search={deferredSearch}
+            hasRecords={hasProducts}
+            addAction={addAction}
+            onClear={clearFilters}
+          />
         }
       />
     </Screen>

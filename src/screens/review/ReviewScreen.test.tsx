@@ -108,6 +108,17 @@ it('matches a line to a suggested product in one tap', async () => {
   expect(await findButton('Product, Tomatoes')).toBeOnTheScreen();
 });
 
+it('renames a proposed product by editing its name', async () => {
+  const {user} = await openInvoice(createInvoice({lines: [BASIL_LINE]}));
+  await user.press(await findButton(/Basil/));
+  await user.press(await findButton('Rename product'));
+
+  await user.type(await screen.findByLabelText('Product name'), ' leaves');
+  await user.press(await findButton('Use this name'));
+
+  expect(await findButton('Product, Basil leaves')).toBeOnTheScreen();
+});
+
 it('restores a deleted line with Undo', async () => {
   const {user} = await openInvoice(createInvoice({lines: [createLine(), BASIL_LINE]}));
   await user.press(await findButton(/Tomatoes/));

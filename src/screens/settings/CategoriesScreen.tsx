@@ -12,9 +12,9 @@ import {Text} from '../../components/Text';
 import {NewCategorySheet} from '../../features/catalog/NewCategorySheet';
 import {useCategories} from '../../features/catalog/useCatalog';
 import {UsualCategoriesOffer} from '../../features/catalog/UsualCategoriesOffer';
+import {getListProps} from '../../features/lists/getListProps';
 import {useFormatters} from '../../hooks/useFormatters';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
-import {getErrorProps} from '../../services/errorMessages';
 import type {Category} from '../../services/generatedApi';
 import {EditCategorySheet} from './components/EditCategorySheet';
 
@@ -50,9 +50,7 @@ export function CategoriesScreen(): ReactElement {
       <DataList
         data={list.items}
         keyExtractor={category => category.id}
-        isLoading={list.isLoading}
-        {...getErrorProps(list.error)}
-        onRefresh={list.refresh}
+        {...getListProps(list)}
         header={
           <Text variant="detail" tone="muted">
             Categories group your products, so that Reports can show where the money goes.

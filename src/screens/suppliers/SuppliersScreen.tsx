@@ -1,16 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {Chip, ChipRow} from '../../components/Chip';
 import {DataList} from '../../components/DataList';
-import {EmptyState} from '../../components/EmptyState';
 import {FloatingActionButton} from '../../components/FloatingActionButton';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
-import {NoMatchesState} from '../../features/lists/NoMatchesState';
+import {CatalogEmptyState} from '../../features/catalog/CatalogEmptyState';
+import {getListProps} from '../../features/lists/getListProps';
 import {useAllSuppliers} from '../../features/catalog/useCatalog';
-import {useScanAction} from '../../features/invoices/useScanAction';
 import type {ScreenProps} from '../../navigation/routes';
 import {ScreenHeader} from '../../navigation/ScreenHeader';
-import {getErrorProps} from '../../services/errorMessages';
 import type {Supplier} from '../../services/generatedApi';
 import {matchesSearch} from '../../utils/text';
 import {SupplierRow} from './components/SupplierRow';
@@ -20,7 +18,6 @@ function getSearchText({name, contactName, email, phone}: Supplier): string {
 }
 
 export function SuppliersScreen({navigation}: ScreenProps<'Suppliers'>): ReactElement {
-  const scanAction = useScanAction();
   const list = useAllSuppliers();
   const [search, setSearch] = useState('');
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
@@ -30,7 +27,11 @@ export function SuppliersScreen({navigation}: ScreenProps<'Suppliers'>): ReactEl
     supplier => supplier.archived === isArchiveShown && matchesSearch(getSearchText(supplier), search),
   );
   const hasSuppliers = list.items.length > 0;
-  const addSupplier = (): void => navigation.navigate('SupplierForm');
+  const addAction = {
+    icon: 'add',
+    label: 'Add supplier',
+    onPress: () => navigation.navigate('SupplierForm'),
+  } as const;
 
   function clearFilters(): void {
     setSearch('');
@@ -40,17 +41,12 @@ export function SuppliersScreen({navigation}: ScreenProps<'Suppliers'>): ReactEl
   return (
     <Screen
       header={<ScreenHeader title="Suppliers" />}
-      floatingAction={
-        hasSuppliers &&
-        search === '' && <FloatingActionButton icon="add" label="Add supplier" onPress={addSupplier} />
-      }>
+      floatingAction={hasSuppliers && search === '' && <FloatingActionButton {...addAction} />}>
       <DataList
         data={suppliers}
         keyExtractor={supplier => supplier.id}
         renderItem={({item}) => <SupplierRow supplier={item} />}
-        isLoading={list.isLoading}
-        {...getErrorProps(list.error)}
-        onRefresh={list.refresh}
+        {...getListProps(list)}
         header={
           hasSuppliers && (
             <>
@@ -73,19 +69,13 @@ export function SuppliersScreen({navigation}: ScreenProps<'Suppliers'>): ReactEl
           )
         }
         emptyState={
-          search.trim() ? (
-            <NoMatchesState search={search} noun="suppliers" onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              illustration="suppliers"
-              title={hasSuppliers ? 'No active suppliers' : 'No suppliers yet'}
-              message="Scan an invoice and its supplier is added for you, or add one yourself."
-              action={scanAction}
-              secondaryAction={
-                hasSuppliers ? undefined : {label: 'Add supplier', icon: 'add', onPress: addSupplier}
-              }
-            />
-          )
+          <CatalogEmptyState
+            noun="suppliers"
+            search={search}
+            hasRecords={hasSuppliers}
+            addAction={addAction}
+            onClear={clearFilters}
+          />
         }
       />
     </Screen>

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {MAX_TAX_ID_LENGTH} from '../../domain';
 import {emailFormSchema} from '../../features/auth/emailForm';
-import {shortTextSchema} from '../../features/catalog/useRecordForm';
+import {shortTextSchema} from '../../features/catalog/nameSchemas';
 import type {Channel, SupplierUpdate} from '../../services/generatedApi';
 import {convertToE164, formatPhoneNumber} from './phoneNumbers';
 

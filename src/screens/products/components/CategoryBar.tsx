@@ -9,7 +9,7 @@ import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import type {Category} from '../../../services/generatedApi';
 
 /** Of the window's height. The categories scroll beyond it. */
-const MAX_HEIGHT_RATIO = 0.28;
+const MAX_HEIGHT_RATIO = 0.31;
 
 interface CategoryBarProps {
   categories: Category[];

@@ -5,11 +5,12 @@ import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
 import {FormSelectField, FormTextField} from '../../../components/form/formFields';
 import {MAX_NAME_LENGTH, UNITS} from '../../../domain';
+import {productNameSchema} from '../../../features/catalog/nameSchemas';
 import {RecordFormLayout} from '../../../features/catalog/RecordFormLayout';
 import {UNIT_OPTIONS} from '../../../features/catalog/unitOptions';
 import {useCategories} from '../../../features/catalog/useCatalog';
 import {useCreateCategory} from '../../../features/catalog/useCreateCategory';
-import {getChangedFields, shortTextSchema, useRecordForm} from '../../../features/catalog/useRecordForm';
+import {getChangedFields, useRecordForm} from '../../../features/catalog/useRecordForm';
 import {useRejectedWrite} from '../../../features/catalog/useRejectedWrite';
 import {getErrorMessage} from '../../../services/errorMessages';
 import type {Product} from '../../../services/generatedApi';
@@ -19,7 +20,7 @@ import {describeBaseUnit} from '../describeBaseUnit';
 const NEW_PRODUCT = {name: '', baseUnit: 'kg', categoryId: null} as const;
 
 const productFormSchema = z.object({
-  name: shortTextSchema.min(1, 'Enter the product’s name.'),
+  name: productNameSchema,
   baseUnit: z.enum(UNITS),
   categoryId: z.string().nullable(),
 });
@@ -65,8 +66,7 @@ export function ProductForm({product, writeId}: ProductFormProps): ReactElement 
     <RecordFormLayout
       title={product ? 'Edit product' : 'New product'}
       submitLabel="Save product"
-      errorMessage={formState.errors.root?.message}
-      isSubmitting={formState.isSubmitting}
+      formState={formState}
       onSubmit={submit}>
       <FormTextField
         control={control}

@@ -8,6 +8,7 @@ import {ProductPickerSheet} from '../../../features/catalog/ProductPickerSheet';
 import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
 import type {DraftLine} from '../../../features/invoiceDrafts/invoiceDraft';
 import {setNewProduct, setProduct, setUntracked} from '../../../features/invoiceDrafts/lineEdits';
+import {RenameProductSheet} from './RenameProductSheet';
 
 export function LineProductField({
   line,
@@ -17,6 +18,7 @@ export function LineProductField({
   onEdit(edit: LineEdit): void;
 }): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isRenameOpen, setIsRenameOpen] = useState(false);
   const isUntracked = line.matchSource !== 'local' && line.rawDescription !== '';
 
   function stopTracking(): void {
@@ -31,6 +33,11 @@ export function LineProductField({
         valueLabel={(line.product ?? line.newProduct)?.name}
         placeholder={isUntracked ? 'Not tracked' : 'Choose a product'}
         badge={line.newProduct && <Badge tone="primary" label="New" />}
+        action={
+          line.newProduct
+            ? {icon: 'create-outline', label: 'Rename product', onPress: () => setIsRenameOpen(true)}
+            : undefined
+        }
         onPress={() => setIsPickerOpen(true)}
       />
       {line.suggestedProducts.length > 0 && (
@@ -66,6 +73,12 @@ export function LineProductField({
             onPress={stopTracking}
           />
         }
+      />
+      <RenameProductSheet
+        visible={isRenameOpen}
+        name={line.newProduct?.name ?? ''}
+        onRename={name => onEdit(current => setNewProduct(current, name))}
+        onClose={() => setIsRenameOpen(false)}
       />
     </>
   );

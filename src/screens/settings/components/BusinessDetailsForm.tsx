@@ -52,8 +52,7 @@ export function BusinessDetailsForm({writeId}: {writeId?: string}): ReactElement
     <RecordFormLayout
       title="Business details"
       submitLabel="Save details"
-      errorMessage={formState.errors.root?.message}
-      isSubmitting={formState.isSubmitting}
+      formState={formState}
       onSubmit={submit}>
       <FormTextField
         control={control}

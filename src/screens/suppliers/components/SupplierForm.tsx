@@ -53,8 +53,7 @@ export function SupplierForm({supplier, writeId, focusField}: SupplierFormProps)
     <RecordFormLayout
       title={supplier ? 'Edit supplier' : 'New supplier'}
       submitLabel="Save supplier"
-      errorMessage={formState.errors.root?.message}
-      isSubmitting={formState.isSubmitting}
+      formState={formState}
       onSubmit={submit}>
       <FormTextField
         {...inputProps}
