@@ -12,9 +12,9 @@ export type FileInspection =
 
 const PDF_TIMEOUT_MS = 10_000;
 
-// PDF.js parses synchronously and without a memory limit, so it runs in a child process, started on first use.
+// PDFium parses synchronously and without a memory limit, so it runs in a child process, started on first use.
 const pdfInspector = createProcessClient<Uint8Array, FileInspection>(
-  new URL('./pdfInspectionProcess', import.meta.url),
+  new URL('./pdf/pdfInspectionProcess', import.meta.url),
 );
 
 async function inspectPdf(content: Uint8Array): Promise<FileInspection> {

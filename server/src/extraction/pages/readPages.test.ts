@@ -45,6 +45,10 @@ it('leaves out text that lies outside the page', async () => {
   expect(await readTexts(document => document.text('Draft', -200, 50, {lineBreak: false}))).toEqual([]);
 });
 
+it('keeps a hyphen at the end of a line', async () => {
+  expect(await readTexts(document => document.text('Sun-\ndried', 50, 50))).toEqual(['Sun-', 'dried']);
+});
+
 it('reads the value of a form field', async () => {
   const texts = await readTexts(document =>
     document.initForm().formText('total', 50, 50, 100, 20, {value: '21.00', fontSize: 10}),

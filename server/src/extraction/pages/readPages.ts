@@ -3,8 +3,8 @@ import {DocumentError} from '../DocumentError.ts';
 import type {OcrEngine} from '../ocr/createOcrEngine.ts';
 import {decodeImage} from './decodeImage.ts';
 import {detectMimeType} from './detectMimeType.ts';
-import {openPdf} from './openPdf.ts';
-import {getViewport, readTextLayer, renderPage} from './pdfPage.ts';
+import {closePage, loadPage, openPdf} from './pdf/openPdf.ts';
+import {getViewport, readTextLayer, renderPage} from './pdf/pdfPage.ts';
 import {MAX_PAGE_PIXELS, type RasterImage} from './rasterImage.ts';
 import type {PageText, TextBox} from './types.ts';
 
@@ -35,38 +35,24 @@ function assertPageCount(pageCount: number): void {
   }
 }
 
-function throwUnreadablePage(cause: unknown): never {
-  throw new DocumentError('unreadable_file', 'PDF.js cannot read a page of content', {cause});
-}
-
 async function readPdfPages(
   content: Uint8Array,
   otherPageCount: number,
   ocrEngine: OcrEngine,
 ): Promise<Page[]> {
   const document = await openPdf(content);
-  // Listing a page's operators decodes its images, so the text is read from a second copy that has none.
-  const textDocument = await openPdf(content, 0);
-  try {
-    assertPageCount(otherPageCount + document.numPages);
-    const pages: Page[] = [];
-    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
-      const textLayer = await textDocument
-        .getPage(pageNumber)
-        .then(page => readTextLayer(page, TEXT_LAYER_PAGE_PIXELS))
-        .catch(throwUnreadablePage);
-      const image = await document
-        .getPage(pageNumber)
-        .then(page => renderPage(page, textLayer?.viewport ?? getViewport(page, MAX_PAGE_PIXELS)))
-        .catch(throwUnreadablePage);
-      pages.push(
-        textLayer ? createPage('textLayer', image, textLayer.boxes) : await readImagePage(image, ocrEngine),
-      );
-    }
-    return pages;
-  } finally {
-    await Promise.all([document.destroy(), textDocument.destroy()]);
+  assertPageCount(otherPageCount + document.pageCount);
+  const pages: Page[] = [];
+  for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
+    const page = loadPage(document, pageIndex);
+    const textLayer = readTextLayer(page, TEXT_LAYER_PAGE_PIXELS);
+    const image = renderPage(page, textLayer?.viewport ?? getViewport(page, MAX_PAGE_PIXELS));
+    closePage(page);
+    pages.push(
+      textLayer ? createPage('textLayer', image, textLayer.boxes) : await readImagePage(image, ocrEngine),
+    );
   }
+  return pages;
 }
 
 /** Throws a DocumentError when a file cannot be read or the files have more than MAX_PAGE_COUNT pages. */

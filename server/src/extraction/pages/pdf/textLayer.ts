@@ -1,7 +1,7 @@
-import {getQuantile} from '../statistics.ts';
-import {getOffsets, getPoint, type Frame} from '../ocr/rectangle.ts';
+import {getQuantile} from '../../statistics.ts';
+import {getOffsets, getPoint, type Frame} from '../../ocr/rectangle.ts';
 import type {PdfGlyph} from './pdfGlyphs.ts';
-import type {TextBox} from './types.ts';
+import type {TextBox} from '../types.ts';
 
 interface RunGlyph {
   text: string;
