@@ -5,7 +5,7 @@ import {encodePageImage} from './pages/rasterImage.ts';
 import {readImagePage, readPages, type Page} from './pages/readPages.ts';
 import type {PageRegion, TextBox} from './pages/types.ts';
 import {parseInvoice} from './parseInvoice.ts';
-import type {ExtractedInvoice, ExtractionHints, ExtractionResult} from './types.ts';
+import type {ExtractedInvoice, ExtractionHints, ExtractionResult, PageImage} from './types.ts';
 
 interface Context {
   hints: ExtractionHints;
@@ -14,6 +14,7 @@ interface Context {
 
 interface ParsedDocument {
   pages: Page[];
+  pageImages: PageImage[];
   invoice: ExtractedInvoice | null;
 }
 
@@ -32,10 +33,12 @@ async function readRegions(regions: PageRegion[], pages: Page[], ocrEngine: OcrE
 
 async function parsePages(pages: Page[], {hints, ocrEngine}: Context): Promise<ParsedDocument> {
   const texts = pages.map(page => page.text);
-  return {
-    pages,
-    invoice: await parseInvoice(texts, hints, regions => readRegions(regions, pages, ocrEngine)),
-  };
+  // The images are encoded on another thread while the text is parsed.
+  const [pageImages, invoice] = await Promise.all([
+    Promise.all(pages.map(page => encodePageImage(page.image))),
+    parseInvoice(texts, hints, regions => readRegions(regions, pages, ocrEngine)),
+  ]);
+  return {pages, pageImages, invoice};
 }
 
 /** A text layer can look sound and still be useless: a long stamp on a scan, or a font with a scrambled mapping. */
@@ -73,7 +76,7 @@ async function parseFiles(files: Uint8Array[], context: Context): Promise<Parsed
   const document = await parsePages(await readPages(files, context.ocrEngine), context);
   const {pages, invoice} = document;
   if (invoice?.lines.length)
-    return {pages, invoice: await readSupplierFromLetterhead(invoice, pages, context)};
+    return {...document, invoice: await readSupplierFromLetterhead(invoice, pages, context)};
   return pages.some(page => page.text.source === 'textLayer')
     ? parseWithoutTextLayers(document, context)
     : document;
@@ -86,8 +89,7 @@ export async function runPipeline(
   ocrEngine: OcrEngine,
 ): Promise<ExtractionResult> {
   try {
-    const {pages, invoice} = await parseFiles(files, {hints, ocrEngine});
-    const pageImages = await Promise.all(pages.map(page => encodePageImage(page.image)));
+    const {pageImages, invoice} = await parseFiles(files, {hints, ocrEngine});
     if (!invoice) return {status: 'failed', failureReason: 'no_invoice_found', pageImages};
     if (invoice.lines.length > MAX_LINE_COUNT)
       return {status: 'failed', failureReason: 'too_many_lines', pageImages};

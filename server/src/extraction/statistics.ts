@@ -9,7 +9,7 @@ export function getMean(values: number[]): number {
 
 /** `fraction` is at least 0 and below 1. Returns 0 when `values` is empty. */
 export function getQuantile(values: readonly number[], fraction: number): number {
-  return values.toSorted((a, b) => a - b)[Math.floor(values.length * fraction)] ?? 0;
+  return new Float64Array(values).sort()[Math.floor(values.length * fraction)] ?? 0;
 }
 
 export function getMedian(values: readonly number[]): number {

@@ -21,23 +21,25 @@ export interface Recognizer {
   close(): Promise<void>;
 }
 
-const CROP_HEIGHT = 48;
 /** The recogniser gives one output for each STEP_WIDTH pixels. */
 const STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 2;
 const MAX_STEP_COUNT = 400;
 
-/** Time is proportional to width, and prose reads as well when slightly compressed. Amounts are short and are not. */
-const LONG_LINE = {minAspectRatio: 6, widthScale: 0.87};
+/** Time is proportional to area, and prose reads as well from a smaller crop. Amounts are short, and do not. */
+const MIN_LONG_LINE_ASPECT_RATIO = 6;
+const SHORT_LINE_CROP = {height: 48, widthPerLineHeight: 48};
+const LONG_LINE_CROP = {height: 40, widthPerLineHeight: 42};
 
 function cropText(image: RasterImage, rectangle: Rectangle): RasterImage {
   const aspectRatio = rectangle.width / rectangle.height;
-  const widthScale = aspectRatio > LONG_LINE.minAspectRatio ? LONG_LINE.widthScale : 1;
+  const {height, widthPerLineHeight} =
+    aspectRatio > MIN_LONG_LINE_ASPECT_RATIO ? LONG_LINE_CROP : SHORT_LINE_CROP;
   const stepCount = Math.min(
     MAX_STEP_COUNT,
-    Math.max(MIN_STEP_COUNT, Math.round((widthScale * aspectRatio * CROP_HEIGHT) / STEP_WIDTH)),
+    Math.max(MIN_STEP_COUNT, Math.round((aspectRatio * widthPerLineHeight) / STEP_WIDTH)),
   );
-  return cropRectangle(image, rectangle, stepCount * STEP_WIDTH, CROP_HEIGHT);
+  return cropRectangle(image, rectangle, stepCount * STEP_WIDTH, height);
 }
 
 /** Crops are small, so one single-threaded session for each core is faster than one multi-threaded session. */

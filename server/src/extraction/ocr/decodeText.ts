@@ -33,6 +33,8 @@ function findBestEmission(characters: string[], steps: number[], getProbability:
     for (const character of characters) {
       const score = getProbability(character, step);
       if (score > best.score) best = {character, step, score};
+      // The probabilities of one step add up to 1.
+      if (score > 0.5) break;
     }
   }
   return best;

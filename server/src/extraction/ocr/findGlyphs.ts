@@ -1,6 +1,6 @@
 import {createSharpPipeline, type RasterImage} from '../pages/rasterImage.ts';
-import {findComponents, type FloatMap} from './findComponents.ts';
-import {fitRectangle, type Rectangle} from './rectangle.ts';
+import {extractComponents, type FloatMap} from './extractComponents.ts';
+import type {Rectangle} from './rectangle.ts';
 import {getMedian} from '../statistics.ts';
 
 /** The page is scaled so that a line of text is this many pixels high. */
@@ -71,17 +71,14 @@ export async function findGlyphs(
   const pipeline = createSharpPipeline(image).resize(width, height, {fit: 'fill'}).extractChannel('green');
   const contrast = computeContrast(await pipeline.raw().toBuffer(), width, height);
   const threshold = Math.max(MIN_CONTRAST, INK_THRESHOLD * measureTextContrast(contrast, lines, scale));
-  return findComponents(contrast, threshold)
-    .filter(({pixels}) => pixels.length >= MIN_GLYPH_HEIGHT * lineHeight * scale)
-    .map(({pixels}) => {
-      const bounds = fitRectangle(pixels, 0);
-      return {
-        center: {x: (bounds.center.x + 0.5) / scale, y: (bounds.center.y + 0.5) / scale},
-        width: (bounds.width + 1) / scale,
-        height: (bounds.height + 1) / scale,
-        angle: 0,
-      };
-    })
+  return extractComponents(contrast, threshold)
+    .filter(({pixelCount}) => pixelCount >= MIN_GLYPH_HEIGHT * lineHeight * scale)
+    .map(({left, right, top, bottom}) => ({
+      center: {x: (left + right) / 2 / scale, y: (top + bottom) / 2 / scale},
+      width: (right - left) / scale,
+      height: (bottom - top) / scale,
+      angle: 0,
+    }))
     .filter(
       ({width, height}) =>
         height > MIN_GLYPH_HEIGHT * lineHeight &&

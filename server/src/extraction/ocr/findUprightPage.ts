@@ -56,6 +56,18 @@ async function scoreOrientation(
   );
 }
 
+/** Turns the page by 180 degrees. The detector finds text that is upside down, so its lines are kept. */
+async function invertPage({image, rectangles}: DetectedPage): Promise<DetectedPage> {
+  return {
+    image: await rotateImage(image, 180),
+    rectangles: rectangles.map(({center, baselineOffsets, ...rectangle}) => ({
+      ...rectangle,
+      center: {x: image.width - center.x, y: image.height - center.y},
+      baselineOffsets: baselineOffsets?.map(offset => -offset).reverse(),
+    })),
+  };
+}
+
 /**
  * Turns the page upright and detects its text. The shapes of the boxes alone misjudge a sideways table in a
  * monospaced font, whose columns look like lines, so orientations are ranked by the recogniser's scores.
@@ -80,5 +92,5 @@ export async function findUprightPage(
   }
   const skewDegrees = getSkewDegrees(best.page.rectangles);
   if (Math.abs(skewDegrees) >= MIN_DESKEW_DEGREES) return detectRotated(best.degrees - skewDegrees);
-  return best.degrees < 180 ? best.page : detectRotated(best.degrees);
+  return best.degrees < 180 ? best.page : invertPage(best.page);
 }

@@ -51,11 +51,14 @@ function findBlankRuns(crop: RasterImage): BlankRun[] {
   const contrasts = Array.from({length: crop.width}, (_, x) => measureColumnContrast(crop, x));
   const paperContrast = getQuantile(contrasts, 0.03);
   const threshold = paperContrast + INK_THRESHOLD * (getQuantile(contrasts, 0.85) - paperContrast);
-  const inkColumns = contrasts.flatMap((contrast, x) => (contrast >= threshold ? x : []));
-  return inkColumns.flatMap((end, index) => {
-    const start = (inkColumns[index - 1] ?? end) + 1;
-    return end > start ? {center: (start + end) / 2 / crop.width, width: (end - start) / crop.width} : [];
+  const blankRuns: BlankRun[] = [];
+  let start = Infinity;
+  contrasts.forEach((contrast, x) => {
+    if (contrast < threshold) return;
+    if (x > start) blankRuns.push({center: (start + x) / 2 / crop.width, width: (x - start) / crop.width});
+    start = x + 1;
   });
+  return blankRuns;
 }
 
 function selectRules(before: string, after: string): SpaceRule[] {

@@ -165,6 +165,13 @@ function optimizeBlock(graph: GraphProto, convolution: NodeProto): void {
   }
 }
 
+/** The recogniser declares an input height of 48, but pools any height from 33 to 48 to one row. */
+function makeInputHeightDynamic(graph: GraphProto): void {
+  const type = graph.input[0]?.type?.value;
+  const height = type?.case === 'tensorType' ? type.value.shape?.dim[2] : undefined;
+  if (height) height.value = {case: 'dimParam', value: 'height'};
+}
+
 /** Takes and returns a serialised ONNX model. */
 export function optimizeModel(content: Uint8Array): Uint8Array {
   const model = fromBinary(ModelProtoSchema, content);
@@ -172,6 +179,7 @@ export function optimizeModel(content: Uint8Array): Uint8Array {
   if (!graph) throw new Error('content is an ONNX model with no graph');
   for (const convolution of graph.node.filter(node => node.opType === 'Conv'))
     optimizeBlock(graph, convolution);
+  makeInputHeightDynamic(graph);
   if (model.irVersion < MIN_IR_VERSION) model.irVersion = MIN_IR_VERSION;
   return toBinary(ModelProtoSchema, model);
 }

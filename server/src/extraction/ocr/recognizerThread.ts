@@ -1,9 +1,10 @@
 import {parentPort, workerData} from 'node:worker_threads';
-import {CHANNEL_COUNT, type RasterImage} from '../pages/rasterImage.ts';
+import type {RasterImage} from '../pages/rasterImage.ts';
 import type {Alphabet} from './alphabet.ts';
 import {decodeText} from './decodeText.ts';
 import {insertSpaces} from './insertSpaces.ts';
 import {loadModel} from './loadModel.ts';
+import {createInputPlane, createModelInput} from './modelInput.ts';
 import {resolveHomoglyphs} from './resolveHomoglyphs.ts';
 
 export interface RecognizerThreadData {
@@ -12,21 +13,12 @@ export interface RecognizerThreadData {
 }
 
 /** The recogniser takes BGR planes with values from -1 to 1. */
-function createInput({data, width, height}: RasterImage): Float32Array {
-  const pixelCount = width * height;
-  const input = new Float32Array(CHANNEL_COUNT * pixelCount);
-  for (let plane = 0; plane < CHANNEL_COUNT; plane++) {
-    for (let index = 0; index < pixelCount; index++) {
-      input[plane * pixelCount + index] = (data[(index + 1) * CHANNEL_COUNT - 1 - plane] ?? 0) / 127.5 - 1;
-    }
-  }
-  return input;
-}
+const INPUT_PLANES = [2, 1, 0].map(channel => createInputPlane(channel, 0.5, 0.5));
 
 const {model, alphabet}: RecognizerThreadData = workerData;
 const runRecognizer = await loadModel(model, 1);
 parentPort?.on('message', async (crop: RasterImage) => {
-  const probabilities = await runRecognizer(createInput(crop), crop.width, crop.height);
+  const probabilities = await runRecognizer(createModelInput(crop, INPUT_PLANES), crop.width, crop.height);
   parentPort?.postMessage(resolveHomoglyphs(insertSpaces(decodeText(probabilities, alphabet), crop)));
 });
 parentPort?.postMessage('ready');
