@@ -2,11 +2,12 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {useTheme} from '../../theme/ThemeContext';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {Text} from '../Text';
 
 export const PLOT_HEIGHT = 160;
-/** The mean width of a character of an axis label. */
-export const LABEL_CHARACTER_WIDTH = 7;
+/** The mean width of a character of an axis label, at the default text size. */
+const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_HEIGHT = 16;
 /** How far a label may extend into the padding of the card. */
 const MAX_LABEL_OVERFLOW = 20;
@@ -39,7 +40,7 @@ interface ChartFrameProps {
   summary: string;
   /** From the bottom of the plot to its top. */
   valueLabels: readonly string[];
-  getCategoryLabels(plotWidth: number): AxisLabel[];
+  getCategoryLabels(plotWidth: number, characterWidth: number): AxisLabel[];
   renderMarks(plotWidth: number): ReactNode;
   /** Touch targets over the plot. Unlike the marks, screen readers reach them. */
   controls?: ReactNode;
@@ -54,10 +55,12 @@ export function ChartFrame({
   controls,
 }: ChartFrameProps): ReactElement {
   const {colors} = useTheme();
-  const windowWidth = useWindowDimensions().width;
+  const {width: windowWidth, fontScale} = useWindowDimensions();
+  const labelScale = Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
+  const characterWidth = LABEL_CHARACTER_WIDTH * labelScale;
+  const labelHeight = LABEL_HEIGHT * labelScale;
   const [width, setWidth] = useState(windowWidth - ESTIMATED_MARGIN);
-  const axisWidth =
-    Math.max(...valueLabels.map(label => label.length)) * LABEL_CHARACTER_WIDTH + VALUE_LABEL_GAP;
+  const axisWidth = Math.max(...valueLabels.map(label => label.length)) * characterWidth + VALUE_LABEL_GAP;
   const plotWidth = width - axisWidth;
   const getTickY = (index: number): number => PLOT_HEIGHT * (1 - index / (valueLabels.length - 1));
   const plotStyle = {left: axisWidth, width: plotWidth, height: PLOT_HEIGHT};
@@ -69,15 +72,15 @@ export function ChartFrame({
         accessible
         role="img"
         aria-label={summary}
-        style={{height: PLOT_HEIGHT + LABEL_GAP + LABEL_HEIGHT}}>
+        style={{height: PLOT_HEIGHT + LABEL_GAP + labelHeight}}>
         {valueLabels.map((label, index) => (
           <Text
             key={index}
             variant="caption"
             tone="muted"
-            allowFontScaling={false}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             className="absolute"
-            style={{top: getTickY(index) - LABEL_HEIGHT / 2}}>
+            style={{top: getTickY(index) - labelHeight / 2}}>
             {label}
           </Text>
         ))}
@@ -98,14 +101,14 @@ export function ChartFrame({
           <View className="absolute w-full" style={{top: -TOP_OVERFLOW}}>
             {renderMarks(plotWidth)}
           </View>
-          {getCategoryLabels(plotWidth)
+          {getCategoryLabels(plotWidth, characterWidth)
             .filter(label => label.centerX + label.width / 2 <= plotWidth + MAX_LABEL_OVERFLOW)
             .map(label => (
               <Text
                 key={label.centerX}
                 variant="caption"
                 tone="muted"
-                allowFontScaling={false}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 numberOfLines={1}
                 className="absolute text-center"
                 style={{

@@ -4,7 +4,7 @@ import {Decimal} from '../../domain';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {Formatters} from '../../utils/formatters';
 import {getTickValues, getTimeAxis, getValueAxis, sampleEvenly} from './axes';
-import {BARE_CHART_PROPS, ChartFrame, LABEL_CHARACTER_WIDTH, PLOT_HEIGHT, type AxisLabel} from './ChartFrame';
+import {BARE_CHART_PROPS, ChartFrame, PLOT_HEIGHT, type AxisLabel} from './ChartFrame';
 
 const HORIZONTAL_INSET = 14;
 const POINT_RADIUS = 3.5;
@@ -45,17 +45,18 @@ export function PriceLineChart({series}: {series: readonly PriceSeries[]}): Reac
     (new Decimal(price).dividedBy(valueAxis.step).minus(valueAxis.firstTickIndex).toNumber() / sectionCount) *
     PLOT_HEIGHT;
 
-  function getDateLabels(plotWidth: number): AxisLabel[] {
+  function getDateLabels(plotWidth: number, characterWidth: number): AxisLabel[] {
     const formatTick = {
       day: formatters.formatDayAndMonth,
       month: formatters.formatShortMonth,
       monthAndYear: formatters.formatShortMonthAndYear,
     }[timeAxis.tickUnit];
-    const width =
-      (Math.max(...timeAxis.tickDates.map(date => formatTick(date).length)) + 1) * LABEL_CHARACTER_WIDTH;
-    return sampleEvenly(timeAxis.tickDates, Math.floor(plotWidth / (width + LABEL_CHARACTER_WIDTH))).map(
-      date => ({text: formatTick(date), centerX: getX(date, plotWidth), width}),
-    );
+    const width = (Math.max(...timeAxis.tickDates.map(date => formatTick(date).length)) + 1) * characterWidth;
+    return sampleEvenly(timeAxis.tickDates, Math.floor(plotWidth / (width + characterWidth))).map(date => ({
+      text: formatTick(date),
+      centerX: getX(date, plotWidth),
+      width,
+    }));
   }
 
   function renderLines(plotWidth: number): ReactElement {

@@ -5,13 +5,14 @@ import {Decimal} from '../../domain';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useTheme} from '../../theme/ThemeContext';
 import {getTickValues, getValueAxis, sampleEvenly} from './axes';
-import {BARE_CHART_PROPS, ChartFrame, LABEL_CHARACTER_WIDTH, PLOT_HEIGHT, type AxisLabel} from './ChartFrame';
+import {BARE_CHART_PROPS, ChartFrame, PLOT_HEIGHT, type AxisLabel} from './ChartFrame';
 
 const MAX_BAR_WIDTH = 44;
 const BAR_WIDTH_RATIO = 0.66;
 const MAX_BAR_RADIUS = 6;
-/** Up to this count every bar has a label, truncated if necessary; beyond it, labels are skipped. */
+/** Up to this count every bar has a label, truncated to no less than MIN_LABEL_LENGTH; otherwise labels are skipped. */
 const MAX_FULLY_LABELLED_BAR_COUNT = 6;
+const MIN_LABEL_LENGTH = 4;
 const MAX_LABEL_LENGTH = 8;
 /** gifted-charts needs a section above the x axis, also when no total is positive. */
 const MIN_AXIS_MAXIMUM = '1';
@@ -56,17 +57,17 @@ export function SpendBarChart({bars, selectedKey, onBarPress}: SpendBarChartProp
   const highestBar = bars.reduce((highest, bar) => (getTotal(bar).gt(getTotal(highest)) ? bar : highest));
   const describeBar = (bar: SpendBar): string => `${bar.name ?? bar.label}, ${formatMoney(getTotal(bar))}`;
 
-  function getBarLabels(plotWidth: number): AxisLabel[] {
+  function getBarLabels(plotWidth: number, characterWidth: number): AxisLabel[] {
     const slotWidth = plotWidth / bars.length;
     const labels = bars.map(({label}, index) => ({
       text: label,
       centerX: (index + 0.5) * slotWidth,
       width: slotWidth,
     }));
-    if (bars.length <= MAX_FULLY_LABELLED_BAR_COUNT) return labels;
+    const isSlotReadable = slotWidth >= MIN_LABEL_LENGTH * characterWidth;
+    if (bars.length <= MAX_FULLY_LABELLED_BAR_COUNT && isSlotReadable) return labels;
     const width =
-      (Math.min(MAX_LABEL_LENGTH, Math.max(...bars.map(({label}) => label.length))) + 1) *
-      LABEL_CHARACTER_WIDTH;
+      (Math.min(MAX_LABEL_LENGTH, Math.max(...bars.map(({label}) => label.length))) + 1) * characterWidth;
     return sampleEvenly(labels, Math.floor(plotWidth / width)).map(label => ({...label, width}));
   }
 

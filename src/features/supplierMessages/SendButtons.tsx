@@ -1,11 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Text} from '../../components/Text';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {Channel, Supplier} from '../../services/generatedApi';
 import {listUsableChannels} from './channels';
+import {MissingContactNote} from './MissingContactNote';
 
 /** In points, at the default text size. Below it, the main button's full label would start a second row. */
 const FULL_LABEL_MIN_WIDTH = 375;
@@ -20,38 +19,11 @@ interface SendButtonsProps {
   supplier: Supplier | undefined;
   sendingChannel: Channel | null;
   disabled?: boolean;
+  /** For a caller that shows MissingContactNote elsewhere. */
+  isContactNoteHidden?: boolean;
   onSend(channel: Channel): void;
   /** Called before the supplier's form opens, so that a sheet can close. */
   onNavigate?(): void;
-}
-
-function MissingContactNote({
-  supplier,
-  onNavigate,
-}: {
-  supplier: Supplier;
-  onNavigate?(): void;
-}): ReactElement | null {
-  const navigation = useNavigation();
-  const missingText = [!supplier.phone && 'phone', !supplier.email && 'email'].filter(Boolean).join(' or ');
-  if (missingText === '') return null;
-
-  function openSupplierForm(): void {
-    onNavigate?.();
-    navigation.navigate('SupplierForm', {
-      supplierId: supplier.id,
-      focusField: supplier.phone ? 'email' : 'phone',
-    });
-  }
-
-  return (
-    <View className="-mb-3 -mt-2 flex-row items-center gap-1.5">
-      <Text variant="detail" tone="muted" className="shrink py-2">
-        This supplier has no {missingText}.
-      </Text>
-      <Button variant="text" size="small" label="Add one" onPress={openSupplierForm} />
-    </View>
-  );
 }
 
 /** The supplier's preferred channel is the main button, unless only the other one has an address. */
@@ -59,6 +31,7 @@ export function SendButtons({
   supplier,
   sendingChannel,
   disabled = false,
+  isContactNoteHidden = false,
   onSend,
   onNavigate,
 }: SendButtonsProps): ReactElement {
@@ -92,7 +65,7 @@ export function SendButtons({
         {renderButton(mainChannel === 'email' ? 'whatsapp' : 'email')}
         {renderButton(mainChannel)}
       </View>
-      {supplier && <MissingContactNote supplier={supplier} onNavigate={onNavigate} />}
+      {supplier && !isContactNoteHidden && <MissingContactNote supplier={supplier} onNavigate={onNavigate} />}
     </>
   );
 }

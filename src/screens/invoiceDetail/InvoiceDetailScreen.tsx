@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {ListSkeleton} from '../../components/Skeleton';
+import {DetailSkeleton} from '../../components/Skeleton';
 import {getSupplierName} from '../../features/invoiceDrafts/invoiceDraft';
 import {useDeleteInvoice} from '../../features/invoiceDrafts/useDeleteInvoice';
 import {getInvoiceName} from '../../features/invoices/describeInvoice';
@@ -35,7 +35,7 @@ export function InvoiceDetailScreen({navigation, route}: ScreenProps<'InvoiceDet
               action={{label: 'Review it', onPress: () => navigation.replace('ReviewInvoice', {invoiceId})}}
             />
           )}
-          {!isUnconfirmed && (query.error ? <QueryErrorState query={query} /> : <ListSkeleton />)}
+          {!isUnconfirmed && (query.error ? <QueryErrorState query={query} /> : <DetailSkeleton />)}
         </ScrollContent>
       </Screen>
     );

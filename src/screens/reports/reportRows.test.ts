@@ -2,9 +2,9 @@ import {createFixture} from '../../../jest/fixtures';
 import type {Report, ReportGroup} from '../../services/generatedApi';
 import {getChartRows} from './reportRows';
 
-function listChartKeys(group: ReportGroup, keys: string[]) {
+function listChartKeys(group: ReportGroup, keys: string[], layout = {}) {
   const rows = keys.map(key => ({key, label: key, lineTotalSum: '1', invoiceTotalSum: '1'}));
-  return getChartRows(createFixture<Report>('Report', {group, rows})).map(row => row.key);
+  return getChartRows(createFixture<Report>('Report', {group, rows}), layout).map(row => row.key);
 }
 
 it('fills the empty months across the end of a year', () => {
@@ -28,4 +28,8 @@ it('charts only the last 60 months when an invoice has a mistyped year', () => {
 
 it('charts the six largest suppliers', () => {
   expect(listChartKeys('supplier', [...'abcdefgh'])).toEqual([...'abcdef']);
+});
+
+it('charts the five largest categories on a narrow screen', () => {
+  expect(listChartKeys('category', [...'abcdefgh'], {isNarrow: true})).toEqual([...'abcde']);
 });

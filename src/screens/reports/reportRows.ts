@@ -7,7 +7,8 @@ import {getInitials} from '../../utils/text';
 /** The row of a report by category that holds invoice totals less line totals. */
 export const TAX_AND_OTHER_KEY = 'tax_and_other';
 
-const MAX_RANKED_BAR_COUNT = 6;
+/** Each ranked bar needs the width of a word for its label. */
+const MAX_RANKED_BAR_COUNTS = {regular: 6, narrow: 5};
 const MAX_CALENDAR_BAR_COUNT = 60;
 const MONTHS_PER_YEAR = 12;
 
@@ -39,10 +40,10 @@ function fillCalendarRows({group, rows}: Report): ReportRow[] {
   return filledRows;
 }
 
-export function getChartRows(report: Report): ReportRow[] {
+export function getChartRows(report: Report, {isNarrow = false} = {}): ReportRow[] {
   return isCalendarGroup(report.group)
     ? fillCalendarRows(report)
-    : report.rows.slice(0, MAX_RANKED_BAR_COUNT);
+    : report.rows.slice(0, MAX_RANKED_BAR_COUNTS[isNarrow ? 'narrow' : 'regular']);
 }
 
 export function getRowName(group: ReportGroup, {key, label}: ReportRow, {formatMonth}: Formatters): string {

@@ -11,6 +11,7 @@ import {useInvoiceWrites} from '../../../features/invoiceDrafts/useInvoiceWrites
 import {PagePicture} from '../../../features/invoicePages/PagePicture';
 import {getPageSources} from '../../../features/invoicePages/pageSources';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import type {Invoice} from '../../../services/generatedApi';
 import {joinDetails} from '../../../utils/text';
 
@@ -37,6 +38,7 @@ function PageButtons({invoice}: {invoice: Invoice}): ReactElement {
 export function InvoiceSummaryCard({invoice}: {invoice: Invoice}): ReactElement {
   const navigation = useNavigation();
   const {formatMoney, formatDate} = useFormatters();
+  const {isNarrow} = useLayoutSize();
   const {supplierId, number, date, total} = invoice;
   const supplierName = getSupplierName(invoice) ?? 'No supplier';
   return (
@@ -45,7 +47,7 @@ export function InvoiceSummaryCard({invoice}: {invoice: Invoice}): ReactElement 
         variant="plain"
         title={supplierName}
         subtitle={joinDetails([number, date && formatDate(date)])}
-        leading={<Avatar name={supplierName} />}
+        leading={!isNarrow && <Avatar name={supplierName} />}
         hasChevron={supplierId !== null}
         onPress={supplierId === null ? undefined : () => navigation.navigate('SupplierDetail', {supplierId})}
       />

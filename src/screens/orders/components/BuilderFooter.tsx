@@ -1,13 +1,13 @@
 import {useEffect, type ReactElement} from 'react';
 import {Keyboard, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
 import {estimateOrder} from '../../../domain';
 import type {OrderDraftLine} from '../../../features/orderDrafts/orderDraft';
 import type {OrderDraftEditor} from '../../../features/orderDrafts/useOrderDraft';
 import {SendButtons} from '../../../features/supplierMessages/SendButtons';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import type {OrderSender} from '../useSendOrder';
+import {BuilderSummary} from './BuilderSummary';
 import {ConflictPrompt, isConflict} from './ConflictPrompt';
 import {EstimateRow} from './EstimateRow';
 import {SaveErrorBanner} from './SaveErrorBanner';
@@ -17,11 +17,12 @@ interface BuilderFooterProps {
   lines: OrderDraftLine[];
   editor: OrderDraftEditor;
   sender: OrderSender;
+  /** Omits the summary and the contact note, which at a large text size would cover the list. */
+  isCompact: boolean;
 }
 
-export function BuilderFooter({lines, editor, sender}: BuilderFooterProps): ReactElement {
+export function BuilderFooter({lines, editor, sender, isCompact}: BuilderFooterProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
-  const estimate = <EstimateRow lineCount={lines.length} {...estimateOrder(lines)} />;
 
   // Android's back button hides the keyboard without a blur, and a stepper reports a typed 0 only on blur.
   useEffect(() => {
@@ -33,7 +34,9 @@ export function BuilderFooter({lines, editor, sender}: BuilderFooterProps): Reac
   if (isKeyboardVisible) {
     return (
       <View className="-my-2 flex-row items-center gap-4">
-        <View className="flex-1">{estimate}</View>
+        <View className="flex-1">
+          <EstimateRow lineCount={lines.length} {...estimateOrder(lines)} />
+        </View>
         <Button variant="text" size="small" label="Done" onPress={Keyboard.dismiss} />
       </View>
     );
@@ -43,20 +46,12 @@ export function BuilderFooter({lines, editor, sender}: BuilderFooterProps): Reac
     <>
       {editor.error && <SaveErrorBanner draft={editor.draft} error={editor.error} />}
       {sender.error && <SendErrorBanner error={sender.error} supplierId={editor.draft.supplierId} />}
-      <View className="-mt-1 flex-row items-center gap-3">
-        <IconButton
-          icon="eye-outline"
-          label="Preview message"
-          className="rounded-control bg-primary-tint"
-          disabled={lines.length === 0 || sender.sendingChannel !== null}
-          onPress={sender.openPreview}
-        />
-        <View className="flex-1">{estimate}</View>
-      </View>
+      {!isCompact && <BuilderSummary lines={lines} sender={sender} />}
       <SendButtons
         supplier={sender.supplier}
         sendingChannel={sender.sendingChannel}
         disabled={lines.length === 0}
+        isContactNoteHidden={isCompact}
         onSend={sender.sendOrder}
       />
     </>

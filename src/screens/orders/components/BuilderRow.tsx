@@ -8,7 +8,7 @@ import {getQuantityStep} from '../../../features/orderDrafts/draftLines';
 import type {OrderDraftLine} from '../../../features/orderDrafts/orderDraft';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayoutSize} from '../../../hooks/useLayoutSize';
-import {preventLineBreaks} from '../../../utils/text';
+import {joinDetails, preventLineBreaks} from '../../../utils/text';
 import type {ProductEntry} from '../builderEntries';
 
 /** At the default text size. A longer name gets the row's whole width, above the stepper. */
@@ -27,10 +27,14 @@ export function BuilderRow({entry, onChange, onUnitPress}: BuilderRowProps): Rea
   const {formatPricePerUnit, formatNumber} = useFormatters();
   const priceText =
     lastKnownPrice === null ? `No price per ${unit}` : formatPricePerUnit(lastKnownPrice, unit);
-  const {isNarrow} = useLayoutSize();
-  const usualText = medianQuantity && preventLineBreaks(`usually ${formatNumber(medianQuantity)}`);
-  const detail = [priceText, usualText].filter(Boolean).join(isNarrow && isOrdered ? '\n' : ' · ');
-  const isNameInline = productName.length * useWindowDimensions().fontScale <= MAX_INLINE_NAME_LENGTH;
+  const {isNarrow, isLargeText} = useLayoutSize();
+  const {fontScale} = useWindowDimensions();
+  const usualText = medianQuantity && `usually ${formatNumber(medianQuantity)}`;
+  const detail =
+    isNarrow && isOrdered && usualText
+      ? `${priceText}\n${usualText}`
+      : joinDetails([priceText, usualText && preventLineBreaks(usualText)]);
+  const isNameInline = !isLargeText && productName.length * fontScale <= MAX_INLINE_NAME_LENGTH;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       {!isNameInline && (

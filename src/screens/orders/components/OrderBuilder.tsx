@@ -9,6 +9,8 @@ import {refreshPrices} from '../../../features/orderDrafts/draftLines';
 import {changeSupplier, isNewAndEmpty} from '../../../features/orderDrafts/orderDraft';
 import {useOrderDraft, type DraftSource} from '../../../features/orderDrafts/useOrderDraft';
 import {useOrderGuide} from '../../../features/orderDrafts/useOrderGuide';
+import {MissingContactNote} from '../../../features/supplierMessages/MissingContactNote';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {useToday} from '../../../hooks/useToday';
 import {ScreenHeader} from '../../../navigation/ScreenHeader';
 import {useOrder} from '../../../sync/overlays/useOverlay';
@@ -17,6 +19,7 @@ import {useSendOrder} from '../useSendOrder';
 import {useStackNavigation} from '../useStackNavigation';
 import {BuilderFooter} from './BuilderFooter';
 import {BuilderList} from './BuilderList';
+import {BuilderSummary} from './BuilderSummary';
 import {OrderMessageSheet} from './OrderMessageSheet';
 import {SupplierCard} from './SupplierCard';
 
@@ -30,6 +33,7 @@ interface OrderBuilderProps {
 export function OrderBuilder({title, source, pinnedProductId}: OrderBuilderProps): ReactElement {
   const navigation = useStackNavigation();
   const today = useToday();
+  const {isLargeText} = useLayoutSize();
   const editor = useOrderDraft(source);
   const {isDetached, editDraft} = editor;
   const order = useOrder(editor.draft.id, {skip: editor.draft.version === null}).data;
@@ -74,7 +78,7 @@ export function OrderBuilder({title, source, pinnedProductId}: OrderBuilderProps
           )}
         </ScreenHeader>
       }
-      footer={<BuilderFooter lines={lines} editor={editor} sender={sender} />}>
+      footer={<BuilderFooter lines={lines} editor={editor} sender={sender} isCompact={isLargeText} />}>
       {/* An edit during a send would not be in the message. */}
       <View collapsable={false} pointerEvents={isSending ? 'none' : 'auto'} className="flex-1">
         <BuilderList
@@ -108,6 +112,12 @@ export function OrderBuilder({title, source, pinnedProductId}: OrderBuilderProps
                 onChange={date => editDraft(current => ({...current, deliveryDate: date}))}
                 onClear={() => editDraft(current => ({...current, deliveryDate: null}))}
               />
+              {isLargeText && (
+                <View className="gap-3 pt-2">
+                  <BuilderSummary lines={lines} sender={sender} />
+                  {sender.supplier && <MissingContactNote supplier={sender.supplier} />}
+                </View>
+              )}
             </>
           }
         />

@@ -9,6 +9,7 @@ import {Text} from '../../../components/Text';
 import {CHANNEL_LABELS} from '../../../features/orders/orderLabels';
 import {OrderStatusBadge} from '../../../features/orders/OrderStatusBadge';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import type {PurchaseOrder} from '../../../services/generatedApi';
 import {preventLineBreaks} from '../../../utils/text';
 import {EstimateRow} from './EstimateRow';
@@ -30,12 +31,13 @@ export function OrderSummaryCard({order}: {order: PurchaseOrder}): ReactElement 
   const {supplierId, supplierName, number, channel, sentAt, createdAt, deliveryDate, note} = order;
   const navigation = useNavigation();
   const {formatShortDate, formatWeekdayDate, formatTime} = useFormatters();
+  const {isNarrow} = useLayoutSize();
   const channelText = channel ? ` by ${CHANNEL_LABELS[channel]}` : '';
   return (
     <DividedCard>
       <ListRow
         variant="plain"
-        leading={<Avatar name={supplierName} />}
+        leading={!isNarrow && <Avatar name={supplierName} />}
         title={supplierName}
         subtitle={number || 'Gets its number when it syncs'}
         trailing={<OrderStatusBadge order={order} />}

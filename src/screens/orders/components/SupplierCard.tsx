@@ -6,6 +6,7 @@ import {SupplierPickerSheet, type PickedSupplier} from '../../../features/catalo
 import type {OrderDraft} from '../../../features/orderDrafts/orderDraft';
 import {CHANNEL_LABELS} from '../../../features/orders/orderLabels';
 import {listUsableChannels} from '../../../features/supplierMessages/channels';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import type {Supplier} from '../../../services/generatedApi';
 import {joinDetails} from '../../../utils/text';
 
@@ -17,6 +18,7 @@ interface SupplierCardProps {
 
 export function SupplierCard({draft, supplier, onChange}: SupplierCardProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const {isNarrow} = useLayoutSize();
   const name = supplier?.name ?? draft.supplierName;
   const [channel] = supplier ? listUsableChannels(supplier) : [];
   const details = [draft.number, channel && `Orders by ${CHANNEL_LABELS[channel]}`];
@@ -24,7 +26,7 @@ export function SupplierCard({draft, supplier, onChange}: SupplierCardProps): Re
     <>
       <ListRow
         aria-label={`Supplier, ${name}`}
-        leading={<Avatar name={name} />}
+        leading={!isNarrow && <Avatar name={name} />}
         title={name}
         subtitle={joinDetails(details)}
         trailing={<Icon name="chevron-down" size={18} tone="muted" />}

@@ -5,6 +5,7 @@ import {SpendBarChart} from '../../../components/charts/SpendBarChart';
 import {Text} from '../../../components/Text';
 import {countDaysBetween, Decimal, getMonth} from '../../../domain';
 import {CurrencyContext, useFormatters} from '../../../hooks/useFormatters';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {useToday} from '../../../hooks/useToday';
 import type {Report} from '../../../services/generatedApi';
 import {
@@ -60,14 +61,14 @@ export function SpendCard({report}: {report: Report}): ReactElement {
   const {group, currency, totals, rows} = report;
   const formatters = useFormatters(currency);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
-  const chartRows = getChartRows(report);
+  const chartRows = getChartRows(report, useLayoutSize());
   const selectedRow = chartRows.find(row => row.key === selectedKey);
   const isTruncated = rows.some(row => !chartRows.includes(row));
   const hasTax = chartRows.some(row => !getTaxAmount(row).isZero());
 
   return (
     <Card>
-      <View aria-live="polite">
+      <View>
         <Text variant="label" tone="muted" numberOfLines={1}>
           {selectedRow ? getRowName(group, selectedRow, formatters) : 'Total spend'}
         </Text>

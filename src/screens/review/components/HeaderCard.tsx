@@ -11,6 +11,7 @@ import {Text} from '../../../components/Text';
 import {parseTypedDecimal} from '../../../domain';
 import {getSupplierName, type DraftHeader} from '../../../features/invoiceDrafts/invoiceDraft';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {joinDetails} from '../../../utils/text';
 import {HeaderFields, type HeaderFieldsProps} from './HeaderFields';
 
@@ -29,6 +30,7 @@ function HeaderSummary({
   onPress(): void;
 }): ReactElement {
   const {formatDate, formatMoney} = useFormatters();
+  const {isNarrow} = useLayoutSize();
   const supplierName = getSupplierName(header);
   const total = parseTypedDecimal(header.total);
   const details = [
@@ -41,7 +43,9 @@ function HeaderSummary({
       title={supplierName ?? 'No supplier'}
       titleBadge={header.newSupplier && <Badge tone="primary" label="New" />}
       subtitle={joinDetails(details)}
-      leading={supplierName ? <Avatar name={supplierName} /> : <IconTile icon="storefront-outline" />}
+      leading={
+        !isNarrow && (supplierName ? <Avatar name={supplierName} /> : <IconTile icon="storefront-outline" />)
+      }
       trailing={<Icon name="create-outline" size={22} tone="primary" />}
       outline={hasErrors ? 'danger' : undefined}
       onPress={onPress}

@@ -6,6 +6,7 @@ import {BottomSheet} from '../../../components/overlay/BottomSheet';
 import {getDraftLineErrors, hasLineErrors} from '../../../features/invoiceDrafts/draftErrors';
 import {isLineBlank} from '../../../features/invoiceDrafts/lineEdits';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import type {LineEditor} from '../useLineEditor';
 import {LineFields} from './LineFields';
 
@@ -25,6 +26,7 @@ export function LineEditorSheet({
 }: LineEditorSheetProps): ReactElement | null {
   const {line, isOpen, hasNextLine} = editor;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const {isLargeText} = useLayoutSize();
   // Errors show for a line that was opened with them, and not while a correct line is being typed.
   const [validation, setValidation] = useState<{lineId?: string; isVisible: boolean}>({isVisible: false});
   const openLineId = isOpen ? line?.id : undefined;
@@ -64,7 +66,8 @@ export function LineEditorSheet({
           />
           {!isLast && (
             <Button
-              label="Next line"
+              label={isLargeText ? 'Next' : 'Next line'}
+              aria-label="Next line"
               trailingIcon={hasNextLine ? 'arrow-forward' : 'add'}
               className="flex-1"
               onPress={goToNextLine}

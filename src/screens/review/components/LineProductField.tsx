@@ -8,6 +8,7 @@ import {ProductPickerSheet} from '../../../features/catalog/ProductPickerSheet';
 import type {LineEdit} from '../../../features/invoiceDrafts/draftEdits';
 import type {DraftLine} from '../../../features/invoiceDrafts/invoiceDraft';
 import {setNewProduct, setProduct, setUntracked} from '../../../features/invoiceDrafts/lineEdits';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {RenameProductSheet} from './RenameProductSheet';
 
 export function LineProductField({
@@ -19,6 +20,7 @@ export function LineProductField({
 }): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isRenameOpen, setIsRenameOpen] = useState(false);
+  const {isLargeText} = useLayoutSize();
   const isUntracked = line.matchSource !== 'local' && line.rawDescription !== '';
 
   function stopTracking(): void {
@@ -32,7 +34,7 @@ export function LineProductField({
         label="Product"
         valueLabel={(line.product ?? line.newProduct)?.name}
         placeholder={isUntracked ? 'Not tracked' : 'Choose a product'}
-        badge={line.newProduct && <Badge tone="primary" label="New" />}
+        badge={line.newProduct && !isLargeText && <Badge tone="primary" label="New" />}
         action={
           line.newProduct
             ? {icon: 'create-outline', label: 'Rename product', onPress: () => setIsRenameOpen(true)}

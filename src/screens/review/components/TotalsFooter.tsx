@@ -9,6 +9,7 @@ import type {InvoiceDraft} from '../../../features/invoiceDrafts/invoiceDraft';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {ColorName} from '../../../theme/themes';
+import {MAX_COMPACT_FONT_SCALE} from '../../../theme/typography';
 import type {Formatters} from '../../../utils/formatters';
 
 interface TotalsFooterProps {
@@ -55,7 +56,11 @@ export function TotalsFooter({action, ...props}: TotalsFooterProps): ReactElemen
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text variant="figureSmall" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="figureSmall"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          numberOfLines={1}
+          adjustsFontSizeToFit>
           {formatters.formatMoney(expectedTotal.plus(difference))}
         </Text>
         <View className="flex-row items-center gap-1">
@@ -65,12 +70,15 @@ export function TotalsFooter({action, ...props}: TotalsFooterProps): ReactElemen
             variant="caption"
             weight="700"
             tone={tone}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             className="shrink">
             {message}
           </Text>
         </View>
       </View>
-      <Button className="w-[42%]" {...action} />
+      <View className="min-w-[42%]">
+        <Button {...action} />
+      </View>
     </View>
   );
 }
