@@ -4,7 +4,7 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
 const APPEARANCES = {
-  default: {className: 'border-border bg-surface', tone: 'muted'},
+  default: {className: 'border-border-strong bg-surface', tone: 'muted'},
   filled: {className: 'border-primary-fill bg-primary-fill', tone: 'on-fill'},
   tinted: {className: 'border-accent bg-primary-tint', tone: 'primary'},
 } as const;

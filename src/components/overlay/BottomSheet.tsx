@@ -14,7 +14,8 @@ const SLIDE_DISTANCE = 320;
 const DISMISS_DISTANCE = 80;
 /** In points per second. */
 const DISMISS_VELOCITY = 800;
-const TOP_MARGIN = 24;
+/** Below the status bar. The tallest sheet covers the header's title instead of cutting through it. */
+const TOP_MARGIN = 12;
 
 export interface BottomSheetProps extends Pick<
   AppModalProps,
@@ -98,7 +99,7 @@ function SheetPanel({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="detail" tone="muted">
+                <Text variant="detail" tone="muted" className="pb-1">
                   {subtitle}
                 </Text>
               ) : null}

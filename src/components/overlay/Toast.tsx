@@ -22,12 +22,12 @@ export function Toast({
   return (
     <Animated.View entering={FadeIn.duration(160)} style={[styles.container, {top: insets.top + TOP_OFFSET}]}>
       <View
-        className="max-w-full flex-row items-center rounded-row bg-toast"
+        className="w-full max-w-md flex-row items-center rounded-row bg-toast"
         style={{boxShadow: shadows.floating}}>
         <Pressable
           role="alert"
           onPress={onDismiss}
-          className="shrink flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-4">
+          className="flex-1 flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-4">
           <IconTile icon={ICONS[tone]} tone={tone} size="small" />
           <Text variant="detail" weight="600" tone="on-fill" className="shrink">
             {message}

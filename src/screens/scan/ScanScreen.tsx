@@ -11,6 +11,7 @@ import {useIsAppActive} from '../../hooks/useIsAppActive';
 import type {ScreenProps} from '../../navigation/routes';
 import {useLeaveGuard} from '../../navigation/useLeaveGuard';
 import {useQueuedWrite} from '../../sync/useWrite';
+import {ThemeProvider} from '../../theme/ThemeProvider';
 import {formatCount} from '../../utils/formatCount';
 import {CameraNotice} from './components/CameraNotice';
 import {CaptureBar} from './components/CaptureBar';
@@ -23,7 +24,7 @@ import {useScanPages} from './useScanPages';
 
 const CAMERA_HINTS = ['Fit the whole page inside the frame', 'Add the next page, or tap Done'];
 
-export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactElement {
+function Scanner({navigation, route}: ScreenProps<'Scan'>): ReactElement {
   const {camera, links} = useDevice();
   const insets = useSafeAreaInsets();
   const write = useQueuedWrite(route.params?.writeId);
@@ -135,5 +136,14 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>): ReactEleme
         )}
       </View>
     </View>
+  );
+}
+
+/** The camera's background is dark in both themes, so its buttons and banners are too. */
+export function ScanScreen(props: ScreenProps<'Scan'>): ReactElement {
+  return (
+    <ThemeProvider preference="dark">
+      <Scanner {...props} />
+    </ThemeProvider>
   );
 }
