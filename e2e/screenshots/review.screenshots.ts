@@ -35,6 +35,14 @@ test('a rise, from scan to detail', async ({page, api, device, signIn, captureSc
   await expect(page.getByRole('dialog')).toHaveCount(1);
   await closeLineEditor(page);
 
+  await getLineCard(page, 'Red onions').click();
+  await captureScreen('line-editor-new-product');
+  await getButton(page, 'Rename product').click();
+  await captureScreen('rename-product');
+  await getButton(page, 'Use this name').click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await closeLineEditor(page);
+
   await getButton(page, 'Open page 1 of 1').click();
   await captureScreen('page-viewer');
   await getButton(page, 'Close').click();
@@ -76,6 +84,43 @@ test('flags', async ({page, api, device, signIn, captureScreen}) => {
 
   await getButton(page, 'More actions').click();
   await captureScreen('menu');
+});
+
+test('new pack sizes', async ({page, api, signIn, captureScreen}) => {
+  const lines = ['Tomatoes', 'Onions'].map(rawDescription => buildTomatoLine({rawDescription}));
+  await api.createConfirmedInvoice(buildInvoice({total: '40.00', lines}));
+  const caseLines = lines.map(line => ({
+    ...line,
+    rawDescription: `${line.rawDescription} 4kg`,
+    unit: 'case',
+  }));
+  await api.createDraftInvoice(
+    buildInvoice({number: 'HF-2', date: getDate(), total: '40.00', lines: caseLines}),
+  );
+  await signIn();
+  await openInvoice(page, /HF-2/);
+  await expect(getButton(page, 'Accept all')).toBeVisible();
+  await captureScreen('pack-offers');
+
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByText('2 prices couldn’t be compared')).toBeVisible();
+  await captureScreen('detail-uncompared');
+});
+
+test('a difference from the total, and a deleted invoice', async ({page, api, signIn, captureScreen}) => {
+  const {id} = await api.createDraftInvoice(buildInvoice({tax: '4.00'}));
+  await signIn();
+  await openInvoice(page, /Hartley/);
+  await expect(page.getByText('Do these prices include tax?')).toBeVisible();
+  await captureScreen('tax-included');
+
+  await getLineCard(page, 'Tomatoes').click();
+  await page.getByLabel('Quantity').fill('12');
+  await closeLineEditor(page);
+  await api.delete(`/invoices/${id}`);
+  await getButton(page, 'Confirm').click();
+  await expect(getButton(page, 'Keep as new')).toBeVisible();
+  await captureScreen('deleted-and-difference');
 });
 
 test('another currency and a future date', async ({page, api, device, signIn, captureScreen}) => {
@@ -127,8 +172,7 @@ test('extremes, conflict and offline', async ({page, api, device, signIn, captur
     buildTomatoLine({quantity: '0'}),
     buildTomatoLine({rawDescription: 'Empty crates', kind: 'credit', unit: 'unit', lineTotal: '-20.00'}),
   ];
-  const draft = await api.post(
-    '/invoices',
+  const draft = await api.createDraftInvoice(
     buildInvoice({newSupplier: {name: LONG_NAME}, tax: '474999.98', total: '2849999.86', lines}),
   );
   await signIn();

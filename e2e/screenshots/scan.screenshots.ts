@@ -1,3 +1,4 @@
+import {EXTRACTION_TIMEOUT_MS} from '../../server/src/domain/limits';
 import {
   getButton,
   openScan,
@@ -27,7 +28,10 @@ test('restored scan', async ({page, signIn, captureScreen}) => {
   await openScan(page);
   await takePhotos(page, 2);
   await page.reload();
-  await openScan(page);
+  await expect(getButton(page, /^Finish your scan/)).toBeVisible();
+  await captureScreen('unfinished-on-home');
+
+  await getButton(page, /^Finish your scan/).click();
   await expect(page.getByText('Your unfinished scan was kept')).toBeVisible();
   await captureScreen('restored');
 });
@@ -70,6 +74,17 @@ test('processing', async ({page, device, signIn, captureScreen}) => {
   releaseRequests();
   await waitForReviewForm(page);
   await captureScreen('failed');
+});
+
+test('a late result', async ({page, device, signIn, captureScreen}) => {
+  await signIn();
+  await expect(getButton(page, 'Scan an invoice')).toBeVisible();
+  await device.goOffline();
+  await scanPhoto(page, device, SAMPLE_PHOTOS.produce);
+  await getButton(page, 'Enter it myself').click();
+  await device.goOnline();
+  await expect(getButton(page, 'Use it')).toBeVisible({timeout: EXTRACTION_TIMEOUT_MS});
+  await captureScreen('late-result');
 });
 
 test('rejected upload', async ({page, device, signIn, captureScreen}) => {

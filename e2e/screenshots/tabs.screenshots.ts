@@ -99,7 +99,7 @@ test('error', async ({page, signIn, captureScreen}) => {
 
 test('offline', async ({page, api, device, signIn, captureScreen}) => {
   await createAlert(api);
-  await api.post('/invoices', buildInvoice());
+  await api.createDraftInvoice(buildInvoice());
   await signIn();
   await openTab(page, 'Invoices');
   await scanPhoto(page, device, SAMPLE_PHOTOS.menu);
