@@ -11,6 +11,7 @@ interface HeaderOptions extends Partial<ExtractionHints> {
   /** The recogniser's probability for every character. */
   score?: number;
   lineSum?: string;
+  lineCount?: number;
   verifiedLineCount?: number;
 }
 
@@ -19,9 +20,9 @@ export function readHeader(
   text: string,
   options: HeaderOptions = {},
 ): ExtractedHeader & {isInvoice: boolean} {
-  const {source, score, lineSum = '0', verifiedLineCount = 0, ...hints} = options;
+  const {source, score, lineSum = '0', lineCount: givenLineCount, verifiedLineCount = 0, ...hints} = options;
   const pages = [buildRows(createTextPage(text, {source, score}), 0)];
-  const lineCount = lineSum === '0' ? 0 : Math.max(1, verifiedLineCount);
+  const lineCount = givenLineCount ?? (lineSum === '0' ? 0 : Math.max(1, verifiedLineCount));
   const table = {lineSum: new Decimal(lineSum), lineCount, verifiedLineCount, rows: new Set([])};
   const header = extractHeader(pages, table, {today: '2026-10-20', ...hints});
   return {...header, isInvoice: isInvoice(pages, table, header)};

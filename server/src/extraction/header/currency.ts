@@ -1,12 +1,14 @@
+import {normalizeText} from '../layout/normalizeText.ts';
 import type {PageLayout, Row} from '../layout/types.ts';
 import type {ExtractionHints} from '../types.ts';
-import {CURRENCY_AREA_MARKS, CURRENCY_MARKS, REGION_MARKS} from '../vocabulary/regions.ts';
+import {CURRENCY_AREA_MARKS, CURRENCY_MARKS, NON_ENGLISH_TERM, REGION_MARKS} from '../vocabulary/regions.ts';
 import {findLabelledCells, findTextCells} from './cells/findLabels.ts';
 import {CONFIDENCE, createReading, getDocumentText, type FieldReading} from './fields.ts';
 
 const DOLLAR_PATTERN = /\$/g;
 const SYMBOL_PATTERN = /[A-Z]{0,2}\$|[€£₹]|\bRM ?\d+\.\d\d/g;
 const DOLLAR_CURRENCIES = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN', 'ARS', 'CLP', 'COP'];
+const ENGLISH_ONLY_CURRENCIES = ['GBP', 'AUD', 'NZD'];
 /** A currency has to be named this many times more often than any other. */
 const MIN_DOMINANCE = 2;
 
@@ -18,19 +20,29 @@ function identifyDollar(documentText: string, {businessCurrency}: ExtractionHint
   return REGION_MARKS.unitedStates.test(documentText) ? 'USD' : null;
 }
 
+/** The currencies that the page's registrations and addresses imply, or else its language. */
+function listImpliedCurrencies(documentText: string, businessCurrency: string): string[] {
+  const currencies = Object.entries(CURRENCY_AREA_MARKS)
+    .filter(([, pattern]) => pattern.test(documentText))
+    .map(([currency]) => currency);
+  const isForeignLanguage =
+    ENGLISH_ONLY_CURRENCIES.includes(businessCurrency) && NON_ENGLISH_TERM.test(normalizeText(documentText));
+  return currencies.length === 0 && isForeignLanguage ? ['EUR'] : currencies;
+}
+
 /**
- * OCR cannot read € or £, so a foreign invoice would silently take businessCurrency. When the registrations on the
- * page belong to one other currency's area, that currency is returned for the user to confirm.
+ * OCR cannot read € or £, so a foreign invoice would silently take businessCurrency. When the page implies one other
+ * currency, that one is returned for the user to confirm; when it implies several, businessCurrency is.
  */
 function inferForeignCurrency(
   documentText: string,
   {businessCurrency}: ExtractionHints,
 ): FieldReading | null {
-  const [area, ...otherAreas] = Object.entries(CURRENCY_AREA_MARKS).filter(([, pattern]) =>
-    pattern.test(documentText),
-  );
-  if (!businessCurrency || !area || otherAreas.length > 0 || area[0] === businessCurrency) return null;
-  return {value: area[0], confidence: CONFIDENCE.uncertain, location: undefined};
+  if (!businessCurrency) return null;
+  const currencies = listImpliedCurrencies(documentText, businessCurrency);
+  if (currencies.every(currency => currency === businessCurrency)) return null;
+  const [currency = businessCurrency] = currencies.length === 1 ? currencies : [];
+  return {value: currency, confidence: CONFIDENCE.uncertain, location: undefined};
 }
 
 /** Returns the currency that the pages name by a code or a symbol, a flagged foreign one, or null. */

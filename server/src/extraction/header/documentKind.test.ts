@@ -10,6 +10,16 @@ describe('isInvoice', () => {
     expect(readHeader('Delivery note 771', {lineSum: '80', verifiedLineCount: 3}).isInvoice).toBe(true);
   });
 
+  it('accepts a receipt whose total is torn off', () => {
+    expect(readHeader('Corner Shop\n26/01/26 14:39', {lineSum: '12.40', lineCount: 3}).isInvoice).toBe(true);
+  });
+
+  it('rejects a quotation that states payment terms', () => {
+    const text = 'QUOTATION\nSubtotal  100.00\nVAT        20.00\nTotal     120.00\nPayment terms: 30 days';
+
+    expect(readHeader(text, {lineSum: '100', verifiedLineCount: 2}).isInvoice).toBe(false);
+  });
+
   it('accepts a last page without lines', () => {
     const text = 'Invoice 2041   Page 2 of 2\nSubtotal  100.00\nVAT        20.00\nTotal     120.00';
 

@@ -8,13 +8,14 @@ import {findLabelledCells, findTextCells} from './cells/findLabels.ts';
 import {hasAny} from './cells/concepts.ts';
 import type {TextCell} from './cells/types.ts';
 import {getHeight} from '../layout/geometry.ts';
-import {CONFIDENCE, getBodyTextHeight, getRelativeY, sumEvidence} from './fields.ts';
+import {CONFIDENCE, getBodyTextHeight, getRelativeY, isReceipt, sumEvidence} from './fields.ts';
 
 const MAX_TITLE_Y = 0.5;
 const MAX_TITLE_WORD_COUNT = 5;
 const LARGER_TEXT_RATIO = 1.2;
 const MIN_EVIDENCE_SCORE = 3;
 const MIN_LEDGER_ROW_COUNT = 3;
+const MIN_RECEIPT_LINE_COUNT = 3;
 const CREDIT_TITLE_CONCEPTS: Concept[] = [
   'creditNote',
   'invoice',
@@ -100,6 +101,14 @@ function isLedger(pages: readonly PageLayout[], table: TableSummary, labels: Tex
   );
 }
 
+/** A till prints the time of the sale beside its date. That identifies a receipt whose total is torn off or unread. */
+function hasTillTimestamp(page: PageLayout): boolean {
+  return (
+    isReceipt(page) &&
+    findLabelledCells([page]).some(({cell}) => cell.kind === 'date' && /\d:[0-5]\d/.test(cell.row.text))
+  );
+}
+
 /** Decides whether the pages record a purchase: an invoice, a credit note, a priced delivery note or a receipt. */
 export function isInvoice(
   pages: readonly PageLayout[],
@@ -111,7 +120,9 @@ export function isInvoice(
   const hasVerifiedTotal = header.fieldConfidence.total >= CONFIDENCE.verified;
   // A receipt may sell a "menu", and an invoice may quote a "purchase order"; both still add up to a total.
   const hasSaleArithmetic = hasVerifiedTotal && (header.tax !== null || table.verifiedLineCount > 0);
-  const isSale = hasSaleArithmetic && hasLabel(...PURCHASE_CONCEPTS, 'payment');
+  // A quotation also states its payment terms.
+  const isPaid = labels.some(cell => hasAny(cell, 'payment') && !hasAny(cell, 'due', 'heading'));
+  const isSale = hasSaleArithmetic && (isPaid || hasLabel(...PURCHASE_CONCEPTS));
   const isPurchaseLikely = table.verifiedLineCount > 1 && hasLabel(...PURCHASE_CONCEPTS);
   if (!isSale && (hasNonInvoiceTitle(pages, isPurchaseLikely) || isLedger(pages, table, labels)))
     return false;
@@ -124,11 +135,10 @@ export function isInvoice(
     [hasSum, 2],
     [header.subtotal !== null, 0.5],
     [hasVerifiedTotal, 1],
-    [table.verifiedLineCount > 0, 1],
-    [table.verifiedLineCount > 1, 1],
     [hasTableHeadings, 2],
+    [table.lineCount >= MIN_RECEIPT_LINE_COUNT && pages.some(hasTillTimestamp), 2.5],
     [header.number !== null, 1],
     [header.date !== null, 0.5],
   ]);
-  return score >= MIN_EVIDENCE_SCORE;
+  return score + table.verifiedLineCount >= MIN_EVIDENCE_SCORE;
 }

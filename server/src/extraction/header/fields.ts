@@ -1,4 +1,4 @@
-import {getMedian, locateWords} from '../layout/geometry.ts';
+import {getMedian, getWidth, locateWords, mergeExtents} from '../layout/geometry.ts';
 import type {Extent, PageLayout, Word} from '../layout/types.ts';
 import type {FieldLocation} from '../types.ts';
 
@@ -13,6 +13,8 @@ export const CONFIDENCE = {verified: 0.98, clear: 0.9, uncertain: 0.55, guessed:
 
 /** Below this recogniser probability a character is often wrong. */
 const MIN_RELIABLE_SCORE = 0.7;
+/** In text heights. */
+const MAX_RECEIPT_WIDTH = 30;
 
 export function isReadReliably(words: readonly Word[]): boolean {
   return words.every(word => word.score >= MIN_RELIABLE_SCORE);
@@ -62,6 +64,11 @@ export function scoreReadingOrder(page: PageLayout, {top}: Extent): number {
 /** The height of the page's ordinary text. */
 export function getBodyTextHeight(page: PageLayout): number {
   return getMedian(page.rows.map(row => row.textHeight));
+}
+
+/** True for a page as narrow as a till's paper. */
+export function isReceipt(page: PageLayout): boolean {
+  return getWidth(mergeExtents(page.rows)) < MAX_RECEIPT_WIDTH * getBodyTextHeight(page);
 }
 
 export function getDocumentText(pages: readonly PageLayout[]): string {

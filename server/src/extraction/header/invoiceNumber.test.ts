@@ -12,12 +12,21 @@ describe('invoice number', () => {
     ['Rechnung Nr. 2026 - 0815', '2026 - 0815'],
     ['Invoice no. 26-03-14', '26-03-14'],
     ['Albarán 7712', '7712'],
+    ['Check #: 1085405     Pax: 2', '1085405'],
     ['BORDEREAU  DE LIVRAISON  N° 7712', '7712'],
     ['FACTURE N°    6104 28817', '6104 28817'],
     ['RechnungsnummerA/363', 'A/363'],
     ['Customer                  INV-2041', 'INV-2041'],
   ])('is read from "%s"', (text, expected) => {
     expect(readHeader(text).number).toBe(expected);
+  });
+
+  it('is read after a number sign whose O OCR took for 0', () => {
+    expect(readHeader('INVOICE N0 : 18222', {source: 'ocr'}).number).toBe('18222');
+  });
+
+  it('is not the invoice that a credit note refers to', () => {
+    expect(readHeader('AVOIR\n\nNuméro: AV412\n\nAvoir sur facture FC18221').number).toBe('AV412');
   });
 
   it('is not a customer, order, tax or telephone number', () => {

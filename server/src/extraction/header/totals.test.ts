@@ -2,6 +2,18 @@ import {describe, expect, it} from 'vitest';
 import {readHeader} from '../../../test/support/headers.ts';
 
 describe('totals', () => {
+  it('reads a total that is padded with stars', () => {
+    expect(readHeader('Base   454,07\nIVA     95,35\nTotal  ****549,42').total).toBe('549.42');
+  });
+
+  it('reads TTC alone as the total', () => {
+    expect(readHeader('H.T.      T.V.A.     T.T.C.\n357,43     19,66     377,09').total).toBe('377.09');
+  });
+
+  it('restores the separator that OCR lost from a total with a currency symbol', () => {
+    expect(readHeader('Total  $265872', {source: 'ocr', lineSum: '2658.72'}).total).toBe('2658.72');
+  });
+
   it('sums the tax of several rates', () => {
     const header = readHeader(`
       Base imponible    1.300,00
@@ -154,6 +166,13 @@ describe('currency', () => {
 
     expect(header.currency).toBe('EUR');
     expect(header.fieldConfidence.currency).toBeLessThan(0.7);
+  });
+
+  it.each([
+    ['a foreign language', 'Factura 12\nImporte  12,00'],
+    ['a foreign address beside its own', 'Portland, OR 97214\nLondon SW8 5EE\nTotal  12.00'],
+  ])('is flagged for a British business when a page without a symbol has %s', (_, text) => {
+    expect(readHeader(text, {businessCurrency: 'GBP'}).fieldConfidence.currency).toBeLessThan(0.7);
   });
 
   it("is not flagged when a page without a symbol is from the business's currency area", () => {

@@ -2,12 +2,12 @@ import {Decimal} from '../../domain/decimal.ts';
 import type {PageLayout} from '../layout/types.ts';
 import type {TableSummary} from './types.ts';
 import type {ExtractedHeader, TotalsAdjustment} from '../types.ts';
-import {hasAny, readMeaning} from './cells/concepts.ts';
+import {hasAny} from './cells/concepts.ts';
 import {isCreditNote} from './documentKind.ts';
 import {findLabelledCells} from './cells/findLabels.ts';
 import {repairTotal} from './totals/repairTotal.ts';
 import {CONFIDENCE, createReading, type FieldReading} from './fields.ts';
-import {classifyLabel, findAmounts, type Amount} from './totals/amountRoles.ts';
+import {findAmounts, type Amount} from './totals/amountRoles.ts';
 import {
   areEqualCents,
   getLabelledTaxCents,
@@ -20,7 +20,6 @@ import {rankTotals, selectTotal} from './totals/selectTotal.ts';
 /** Unsigned amounts, most likely first. */
 export interface TotalsCandidates {
   subtotals: Decimal[];
-  taxes: Decimal[];
   totals: Decimal[];
   isCreditNote: boolean;
 }
@@ -37,16 +36,6 @@ const MIN_CANDIDATE_SCORE = 3;
 const toDecimal = (cents: number): Decimal => new Decimal(cents).dividedBy(100);
 const toDistinctDecimals = (cents: number[]): Decimal[] => [...new Set(cents)].map(toDecimal);
 
-/** True when text consists only of a label of a subtotal, tax, total, payment or balance. */
-export function isTotalsLabel(text: string): boolean {
-  const label = readMeaning(text);
-  const reading = label.unknownCount === 0 ? classifyLabel(label) : null;
-  if (hasAny(label, 'carried', 'change')) return true;
-  return (
-    reading !== null && ['total', 'payable', 'subtotal', 'tax', 'payment', 'balance'].includes(reading.role)
-  );
-}
-
 /** The amounts against which the lines can be checked, before the table is known. */
 export function findTotalsCandidates(pages: readonly PageLayout[]): TotalsCandidates {
   const amounts = findAmounts(pages);
@@ -57,15 +46,10 @@ export function findTotalsCandidates(pages: readonly PageLayout[]): TotalsCandid
     (first, second) => second.cents - first.cents,
   );
   const breakdown = totals[0]?.breakdown;
-  const taxes = listDistinctAmounts(amounts, ['tax']);
   return {
     subtotals: toDistinctDecimals([
       ...(breakdown ? [breakdown.baseCents] : []),
       ...subtotals.map(({cents}) => cents),
-    ]),
-    taxes: toDistinctDecimals([
-      ...(breakdown?.taxCents ? [breakdown.taxCents] : []),
-      ...taxes.map(({cents}) => cents),
     ]),
     totals: toDistinctDecimals(totals.map(({amount}) => amount.cents)),
     isCreditNote: isCreditNote(pages),

@@ -1,6 +1,7 @@
+import {findMode} from './collections.ts';
 import {getHeight, mergeExtents} from './geometry.ts';
 import {parseNumber, type PrintedNumber} from './parseNumber.ts';
-import type {Extent, Word} from './types.ts';
+import type {Extent, PageLayout, Word} from './types.ts';
 
 export interface NumberToken extends PrintedNumber, Extent {
   text: string;
@@ -66,4 +67,10 @@ export function getAmount(token: PrintedNumber): number | null {
   const reading = token.readings.find(candidate => candidate.scale === 2);
   if (!reading || token.isPercentage) return null;
   return token.isNegative ? -reading.value : reading.value;
+}
+
+/** The usual separator of two decimals on the pages; undefined when they print no cents. */
+export function findDecimalSeparator(pages: readonly PageLayout[]): string | undefined {
+  const text = pages.flatMap(({rows}) => rows.map(row => row.text)).join(' ');
+  return findMode([...text.matchAll(/\d([.,])\d\d(?![\d.,/])/g)].map(match => match[1]));
 }

@@ -67,3 +67,8 @@ export function parseNumber(text: string): PrintedNumber | null {
     suffix: suffix === '%' || isCreditMark ? '' : suffix,
   };
 }
+
+/** True for `35.960`, which is an amount in a currency without cents. */
+export function isGroupedInteger({readings, suffix, isPercentage}: PrintedNumber): boolean {
+  return readings.length > 1 && suffix === '' && !isPercentage;
+}

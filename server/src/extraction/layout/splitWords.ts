@@ -4,10 +4,19 @@ import {getDistance, getMedian, interpolatePoint} from './geometry.ts';
 import type {Rectifier, Word} from './types.ts';
 
 /** A description that fills its field can touch the barcode in the next column. */
-const WORD_PATTERN = /\S*\p{L}(?=\d{12,}(?:\s|$))(?<=\p{L}{2})(?<!(?:^|\s)\p{L}{2})|\S+/gu;
+const NAME_BEFORE_BARCODE = String.raw`\S*\p{L}(?=\d{12,}(?:\s|$))(?<=\p{L}{2})(?<!(?:^|\s)\p{L}{2})`;
+/** It can also touch the pack size: `RAW10/4 LB`. */
+const NAME_BEFORE_PACK = String.raw`\S*\p{L}{3}(?=\d{1,3}/[\d.]+ ?(?:LB|OZ|GA|EA|CT))`;
+/** A count or an item code can touch the description after it: `4TOMATOES`. */
+const NUMBER_BEFORE_NAME = String.raw`(?<!\S)-?\d+(?=\p{L}{5})`;
+const WORD_PATTERN = new RegExp(
+  String.raw`${NUMBER_BEFORE_NAME}|${NAME_BEFORE_BARCODE}|${NAME_BEFORE_PACK}|\S+`,
+  'gu',
+);
 
-/** Dot leaders, and a table's ruling, which OCR reads as underscores and bars. */
-const RULING_PATTERN = /(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])|[│┃]|\.{3,}|(?<=\S)\||\|(?=\S)/gu;
+/** Dot leaders, stars that pad an amount, and a table's ruling, which OCR reads as underscores and bars. */
+const RULING_PATTERN =
+  /(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])|[│┃]|\.{3,}|[*.·]{2,}(?=\d+[.,]\d)|(?<=\S)\||\|(?=\S)/gu;
 
 /** Splits `box` at its spaces, and positions each word by its characters. */
 export function splitWords(box: TextBox, rectify: Rectifier): Word[] {

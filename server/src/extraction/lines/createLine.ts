@@ -5,7 +5,7 @@ import {isCountUnit, type Unit} from '../../domain/units.ts';
 import {joinWords} from '../layout/buildRows.ts';
 import {locateWords} from '../layout/geometry.ts';
 import type {ExtractedLine} from '../types.ts';
-import {getFieldConfidence} from '../validation/confidence.ts';
+import {getFieldConfidence, type LineEvidence} from '../validation/confidence.ts';
 import {isChargeText, isFreeOfChargeText} from '../vocabulary/rowLabels.ts';
 import type {Item} from './types.ts';
 import {findItemUnit} from './units/itemUnit.ts';
@@ -27,12 +27,12 @@ function getLineKind({descriptionWords}: Item, lineTotal: number, unit: Unit): L
 }
 
 /** `sign` is -1 on a credit note that prints its amounts without a minus sign. */
-export function createLine(item: Item, sign: number, isSumConfirmed: boolean): ExtractedLine {
+export function createLine(item: Item, sign: number, evidence: LineEvidence): ExtractedLine {
   const {quantity, unitPrice, discountPct} = item.amounts;
   const lineTotal = sign * item.amounts.lineTotal;
   const rawDescription = joinWords(item.descriptionWords).slice(0, MAX_DESCRIPTION_LENGTH);
   const {unit, isCertain, pack} = findItemUnit(item);
-  const fieldConfidence = getFieldConfidence(item, isCertain, isSumConfirmed);
+  const fieldConfidence = getFieldConfidence(item, isCertain, evidence);
   return {
     rawDescription,
     kind: getLineKind(item, lineTotal, unit),

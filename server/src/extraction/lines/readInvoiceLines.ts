@@ -3,6 +3,7 @@ import type {TotalsCandidates} from '../header/totals.ts';
 import type {TableSummary} from '../header/types.ts';
 import type {PageLayout} from '../layout/types.ts';
 import type {ExtractedLine} from '../types.ts';
+import {isPrintFaint} from '../validation/confidence.ts';
 import {isVerified, sumItems} from '../validation/itemSums.ts';
 import {reconcileItems, type Reconciliation} from '../validation/reconcileItems.ts';
 import {rereadCells, type RegionReader} from '../validation/rereadCells.ts';
@@ -24,7 +25,10 @@ export async function readInvoiceLines(
   const rereadTables = readRegions && (await rereadCells(tables, firstReading, readRegions));
   const {items, confirmedItems} = rereadTables ? reconcileTables(rereadTables) : firstReading;
   const sign = isCreditNote && sumItems(items) > 0 ? -1 : 1;
-  const lines = items.map(item => createLine(item, sign, confirmedItems.has(item)));
+  const isFaint = isPrintFaint(items);
+  const lines = items.map(item =>
+    createLine(item, sign, {isSumConfirmed: confirmedItems.has(item), isPrintFaint: isFaint}),
+  );
   const summary = {
     lineSum: sumDecimals(lines.map(line => line.lineTotal)),
     lineCount: lines.length,

@@ -1,31 +1,45 @@
+import {joinWords} from '../layout/buildRows.ts';
+import {getFraction} from '../layout/collections.ts';
 import {getCenterY} from '../layout/geometry.ts';
+import {isChargeText} from '../vocabulary/rowLabels.ts';
 import {readAmountsByColumn} from './amounts/cellAmounts.ts';
 import {convertEquation} from './amounts/lineAmounts.ts';
 import {isAmountOperand} from './amounts/operands.ts';
-import {createEquationSelector, findRowEquations, type RankedEquation} from './amounts/rankEquations.ts';
+import {
+  createEquationSelector,
+  findRowEquations,
+  isPiecePriceEquation,
+  type RankedEquation,
+} from './amounts/rankEquations.ts';
 import {attachDescriptions} from './descriptions/descriptions.ts';
 import {findCellOperand} from './tables/analyzeTable.ts';
-import {isSummaryRow} from './tables/summaryRows.ts';
+import {isFactorRow, isPossibleProductRow, isSummaryRow} from './tables/summaryRows.ts';
 import type {AmountRow, Item, Operand, Table, TableRow} from './types.ts';
 
 /** The cost of an equation that takes a number from another row. */
 const NEIGHBOR_COST = 1;
 /** In text heights. */
 const MAX_NEIGHBOR_DISTANCE = 5;
-/** `2 x 1.49` with nothing after it: a price, even where it lies under the totals. */
-const FACTOR_ROW_PATTERN = /^[\d.,]+ ?\p{L}{0,3} ?[x×@] ?\D?\d+[.,]\d+\D{0,8}$/iu;
+const MIN_QUANTITY_FRACTION = 0.6;
+/** The cost of reading `1020` as printed in a column of amounts, where OCR has more likely lost a separator. */
+const WHOLE_TOTAL_COST = 3.5;
 
 /** The readings of the row's cell in the total column. A bare integer counts only beside other numbers. */
 function selectTotals({row, operands}: TableRow, table: Table): Operand[] {
-  if (FACTOR_ROW_PATTERN.test(row.text)) return [];
+  if (isFactorRow(row)) return [];
   const cellOperands = operands.filter(
     operand => operand.column === table.totalColumn && !operand.token.isPercentage,
   );
   const hasPrice = operands.some(operand => operand.column === table.priceColumn && operand.column !== null);
   const amountTokens = cellOperands.filter(isAmountOperand).map(operand => operand.token);
-  return amountTokens.length === 0 && hasPrice
-    ? cellOperands
-    : cellOperands.filter(operand => amountTokens.includes(operand.token));
+  if (amountTokens.length === 0 && hasPrice) return cellOperands;
+  return cellOperands
+    .filter(operand => amountTokens.includes(operand.token))
+    .map(operand =>
+      operand.isAmount || operand.token.readings.length > 1
+        ? operand
+        : {...operand, cost: operand.cost + WHOLE_TOTAL_COST},
+    );
 }
 
 /** True when the row's billed quantities and its total are all zero or blank. */
@@ -69,10 +83,18 @@ function findNeighborEquations(
     .map(ranked => ({...ranked, cost: ranked.cost + NEIGHBOR_COST}));
 }
 
+/** With a total of zero any number would do as the quantity, so it has to be in a column of quantities. */
+function hasDeterminedQuantity({equation: {quantity, total}}: RankedEquation, table: Table): boolean {
+  const isQuantityCell = quantity.column === table.quantityColumn || quantity.column?.role === 'quantity';
+  return total.value > 0 || table.quantityColumn === null || isQuantityCell;
+}
+
 function readAmountRows(table: Table): AmountRow[] {
   const totalsByRow = table.rows.map(tableRow => selectTotals(tableRow, table));
   const equationsByRow = table.rows.map((tableRow, index) =>
-    findRowEquations([tableRow], totalsByRow[index] ?? []),
+    findRowEquations([tableRow], totalsByRow[index] ?? []).filter(
+      ranked => hasDeterminedQuantity(ranked, table) && !isPiecePriceEquation(ranked, table.columns),
+    ),
   );
   const selectEquation = createEquationSelector(
     equationsByRow.filter((_, index) => !table.rows[index]?.isAfterEnd),
@@ -98,7 +120,7 @@ function readAmountRows(table: Table): AmountRow[] {
     const amountRow = amountRows.get(tableRow);
     if (amountRow) return [amountRow];
     if (
-      isSummaryRow(tableRow.row) ||
+      (isSummaryRow(tableRow.row) && !isPossibleProductRow(tableRow.row)) ||
       isUnshipped(tableRow, table) ||
       (totals.length === 0 && usedRows.has(tableRow.row))
     )
@@ -108,7 +130,28 @@ function readAmountRows(table: Table): AmountRow[] {
   });
 }
 
+/** Where nearly every line prints a quantity, goods without one lost it to OCR, and 1 is only a guess. */
+function markUnreadQuantities(items: Item[], table: Table): Item[] {
+  const isGoods = ({amounts, descriptionWords, tableRow}: Item): boolean =>
+    !tableRow.isAfterEnd && amounts.lineTotal > 0 && !isChargeText(joinWords(descriptionWords));
+  const quantityFraction = getFraction(
+    items.filter(isGoods),
+    ({amounts, tableRow}) => amounts.operands.quantity?.row === tableRow.row,
+  );
+  const printsEveryQuantity =
+    quantityFraction >= MIN_QUANTITY_FRACTION &&
+    (table.quantityColumn?.role === 'quantity' ||
+      table.quantityColumn?.role === 'weight' ||
+      items.some(({amounts}) => amounts.operands.quantity?.value === 1));
+  if (!table.numberFormat.isOcr || !printsEveryQuantity) return items;
+  return items.map(item =>
+    isGoods(item) && item.amounts.check === 'totalOnly'
+      ? {...item, amounts: {...item.amounts, check: 'unreadQuantity'}}
+      : item,
+  );
+}
+
 /** The candidate lines of `table`, top to bottom. */
 export function readItems(table: Table): Item[] {
-  return attachDescriptions(table, readAmountRows(table));
+  return markUnreadQuantities(attachDescriptions(table, readAmountRows(table)), table);
 }

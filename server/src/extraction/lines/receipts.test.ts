@@ -287,3 +287,86 @@ it('takes the whole number beside a multiplication sign for the quantity', async
 
   expect(lines).toEqual(['1KG SUGAR | 2 unit x 2.85 = 5.70', 'COCOA 1KG | 1 unit x 16.90 = 16.90']);
 });
+
+it('does not take the payment slip under the total for the items', async () => {
+  const lines = await readLineSummaries(`
+    SPINACH              4.99
+       4 @ 5.79
+    CREAM               23.16
+    TOMATOES             7.49
+    TOTAL               35.64
+    AMOUNT:             35.64
+    VISA                35.64`);
+
+  expect(lines).toEqual([
+    'SPINACH | 1 unit x 4.99 = 4.99',
+    'CREAM | 4 unit x 5.79 = 23.16',
+    'TOMATOES | 1 unit x 7.49 = 7.49',
+  ]);
+});
+
+it('keeps a product whose name starts like a summary label when the sum needs it', async () => {
+  const lines = await readLineSummaries(`
+    SUGAR                3.24
+    FOIL                 4.98
+    TOTAL GREEK YOGURT   5.47
+    BLEACH               4.12
+    SUBTOTAL            17.81`);
+
+  expect(lines).toEqual([
+    'SUGAR | 1 unit x 3.24 = 3.24',
+    'FOIL | 1 unit x 4.98 = 4.98',
+    'TOTAL GREEK YOGURT | 1 unit x 5.47 = 5.47',
+    'BLEACH | 1 unit x 4.12 = 4.12',
+  ]);
+});
+
+it('reads a count that follows @', async () => {
+  const lines = await readLineSummaries(`
+    SARDINES
+      @4  X  RM8.20      RM32.80
+    SUGAR                 RM2.95
+    TOTAL                RM35.75`);
+
+  expect(lines).toEqual(['SARDINES | 4 unit x 8.20 = 32.80', 'SUGAR | 1 unit x 2.95 = 2.95']);
+});
+
+it('reads the factors of a row in which OCR took @ for 0', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    TOWELS              22.99
+       206.99
+    LEMONS              13.98
+    BUTTER              13.49
+    TOTAL               50.46`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual([
+    'TOWELS | 1 unit x 22.99 = 22.99',
+    'LEMONS | 2 unit x 6.99 = 13.98',
+    'BUTTER | 1 unit x 13.49 = 13.49',
+  ]);
+});
+
+it('separates a count from the name that it touches', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    QTY  ITEM            AMOUNT
+    2 LEMONS               1.40
+    4BAGELS                6.00
+    3 LIMES                0.90
+    TOTAL                  8.30`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual([
+    'LEMONS | 2 unit x 0.70 = 1.40',
+    'BAGELS | 4 unit x 1.50 = 6.00',
+    'LIMES | 3 unit x 0.30 = 0.90',
+  ]);
+});

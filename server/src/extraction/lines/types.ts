@@ -21,6 +21,8 @@ export interface Operand extends NumberReading {
   token: NumberToken;
   row: Row;
   column: Column | null;
+  /** Printed as money: with cents, with a currency symbol, or as `35.960` in a currency without cents. */
+  isAmount: boolean;
   /** Positive for a reading that assumes an OCR error or an unusual number format. */
   cost: number;
 }
@@ -71,6 +73,7 @@ export type AmountCheck =
   | 'derivedPrice'
   | 'totalOnly'
   | 'derivedTotal'
+  | 'unreadQuantity'
   | 'repairedFactor'
   | 'mismatch';
 
@@ -102,4 +105,6 @@ export interface AmountRow {
 export interface Item extends AmountRow {
   table: Table;
   descriptionWords: Word[];
+  /** The description is not where the table's other lines have theirs, so OCR may have missed the real one. */
+  isDescriptionDisplaced: boolean;
 }

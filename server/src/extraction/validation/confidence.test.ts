@@ -53,3 +53,54 @@ it('flags a line whose unit cell was not read', async () => {
 
   expect(flags).toEqual([false, false, false, true]);
 });
+
+it('flags a quantity of 1 that stands in for one that OCR missed', async () => {
+  const flags = await readFlags(
+    `
+    Description   Qty   Amount
+    Leeks           3     6.30
+    Lemons          8     2.40
+    Cream                 8.00
+    Total                16.70`,
+    {source: 'ocr'},
+  );
+
+  expect(flags).toEqual([false, false, true]);
+});
+
+it('flags a description that is taken from another column', async () => {
+  const flags = await readFlags(
+    `
+    Description        Brand     Qty   Price   Amount
+    Trimmed leeks      FIELD       3    2.10     6.30
+                       PACKER      8    0.30     2.40
+    Double cream       DAIRY       2    4.00     8.00`,
+    {source: 'ocr'},
+  );
+
+  expect(flags).toEqual([false, true, false]);
+});
+
+it('flags the descriptions of a table in faint print', async () => {
+  const flags = await readFlags(
+    `
+    Description   Qty   Price   Amount
+    Leeks           3    2.10     6.30
+    Lemons          8    0.30     2.40`,
+    {source: 'ocr', score: 0.93},
+  );
+
+  expect(flags).toEqual([true, true]);
+});
+
+it('flags a total that OCR read a few cents away from quantity x price', async () => {
+  const flags = await readFlags(
+    `
+    Description   Qty   Price   Amount
+    Leeks           3    2.10     6.30
+    Rolls          20    0.72    14.43`,
+    {source: 'ocr', score: 0.98},
+  );
+
+  expect(flags).toEqual([false, true]);
+});

@@ -1,10 +1,11 @@
+import {joinWords} from '../layout/buildRows.ts';
 import type {Item} from '../lines/types.ts';
-import {hasPriceAndTotal, sumItems} from './itemSums.ts';
+import {isChargeText} from '../vocabulary/rowLabels.ts';
+import {hasPriceAndTotal, matchesAny, sumItems} from './itemSums.ts';
 
 /** Drops the rows without a price whose amount is the sum of the rows before them: subtotals without a known label. */
 function dropGroupSubtotals(items: Item[]): Item[] {
   const kept: Item[] = [];
-
   let groupStart = 0;
   // Where lines need not print a price, a line can equal one or two before it by chance.
   const minGroupSize =
@@ -20,6 +21,21 @@ function dropGroupSubtotals(items: Item[]): Item[] {
     }
   }
   return kept;
+}
+
+/** Drops a totals block whose labels were not read: it starts with the sum of the lines, and prints no prices. */
+function dropUnlabelledTotals(items: Item[]): Item[] {
+  const lineCount = items.findLastIndex(item => !item.tableRow.isAfterEnd && hasPriceAndTotal(item)) + 1;
+  const subtotalIndex = items.findIndex(
+    (item, index) => index >= lineCount && matchesAny(items.slice(0, index), [item.amounts.lineTotal]),
+  );
+  if (subtotalIndex < 0 || items.filter(hasPriceAndTotal).length < 2) return items;
+  return items.filter(
+    (item, index) =>
+      index < subtotalIndex ||
+      item.tableRow.isAfterEnd ||
+      (index > subtotalIndex && isChargeText(joinWords(item.descriptionWords))),
+  );
 }
 
 /** Drops the pages that repeat the line totals of an earlier page: a customer's copy, or one page photographed twice. */
@@ -43,7 +59,7 @@ function dropCarriedAmounts(items: Item[]): Item[] {
     second !== undefined &&
     first.table.page !== second.table.page &&
     first.amounts.lineTotal === second.amounts.lineTotal &&
-    [first, second].every(item => item.amounts.check === 'totalOnly');
+    [first, second].every(item => ['totalOnly', 'unreadQuantity'].includes(item.amounts.check));
   return items.filter(
     (item, index) => !isCarried(items[index - 1], item) && !isCarried(item, items[index + 1]),
   );
@@ -51,5 +67,5 @@ function dropCarriedAmounts(items: Item[]): Item[] {
 
 /** Drops the candidates that restate amounts which other lines already hold. */
 export function dropRepeatedAmounts(items: Item[]): Item[] {
-  return dropGroupSubtotals(dropCarriedAmounts(dropRepeatedPages(items)));
+  return dropGroupSubtotals(dropUnlabelledTotals(dropCarriedAmounts(dropRepeatedPages(items))));
 }

@@ -1,6 +1,6 @@
 import {joinWords} from '../layout/buildRows.ts';
 import {countNameLetters} from '../lines/descriptions/descriptionCells.ts';
-import {isAfterGap} from '../lines/tables/summaryRows.ts';
+import {isAfterGap, isSummaryRow} from '../lines/tables/summaryRows.ts';
 import type {Item, SumTargets, Table} from '../lines/types.ts';
 import {isChargeText, isReferenceText} from '../vocabulary/rowLabels.ts';
 import {dropRepeatedAmounts} from './dropRepeatedAmounts.ts';
@@ -15,9 +15,11 @@ export interface Reconciliation {
 const hasName = (item: Item): boolean => countNameLetters(item.descriptionWords) > 0;
 const isGoods = (item: Item): boolean =>
   item.amounts.lineTotal > 0 && !isChargeText(joinWords(item.descriptionWords));
+const hasSummaryLabel = ({amounts, tableRow}: Item): boolean =>
+  !amounts.equation && isSummaryRow(tableRow.row);
 
 function isLikelyLine(item: Item): boolean {
-  if (item.tableRow.isAfterEnd) return false;
+  if (item.tableRow.isAfterEnd || hasSummaryLabel(item)) return false;
   // A text layer loses no amounts, so there a blank total means that the item is not billed.
   if (item.amounts.check === 'derivedTotal' && item.table.page.source === 'textLayer') return false;
   const description = joinWords(item.descriptionWords);
@@ -31,6 +33,13 @@ function listLaterItems(items: Item[]): Item[] {
       .slice(0, table.rows.indexOf(tableRow) + 1)
       .every(({row, isAfterEnd}, index) => !isAfterEnd || !isAfterGap(row, table.rows[index - 1]?.row));
   return items.filter(item => item.tableRow.isAfterEnd && hasName(item) && isContiguous(item));
+}
+
+/** `likelyItems` with the first of `laterItems`, with the first two, and so on. */
+function listExtensions(items: Item[], likelyItems: Item[], laterItems: Item[]): Item[][] {
+  return laterItems.map((_, index) =>
+    items.filter(item => likelyItems.includes(item) || laterItems.slice(0, index + 1).includes(item)),
+  );
 }
 
 const negateItem = (item: Item): Item => ({
@@ -81,12 +90,14 @@ export function reconcileItems(
   const likelyItems = items.filter(isLikelyLine);
   const alternatives = listAlternatives(items, likelyItems);
   const laterItems = listLaterItems(items);
-  const extensions = laterItems.map((_, index) =>
-    items.filter(item => likelyItems.includes(item) || laterItems.slice(0, index + 1).includes(item)),
+  const extensions = listExtensions(
+    items,
+    likelyItems,
+    laterItems.filter(item => !hasSummaryLabel(item)),
   );
   // A receipt can print a subtotal and then go on with more goods.
   const extensionsWithGoods = extensions.filter(
-    (_, index) => laterItems.slice(0, index + 1).filter(isGoods).length >= 2,
+    extension => extension.filter(item => item.tableRow.isAfterEnd && isGoods(item)).length >= 2,
   );
   const attempts = [
     {selections: extensions, targets: subtotals},
@@ -95,6 +106,11 @@ export function reconcileItems(
     {selections: alternatives, targets: subtotals.slice(0, 1)},
     {selections: likelyItems.length > 1 ? [likelyItems] : [], targets: listOtherAmounts(tables, likelyItems)},
     {selections: [...alternatives, ...extensions], targets: totals.slice(0, 1)},
+    // A product whose name starts like a summary label can be taken for the end of the table.
+    {
+      selections: listExtensions(items, likelyItems, laterItems),
+      targets: [...subtotals, ...totals].slice(0, 2),
+    },
   ];
   const [selection] = attempts.flatMap(({selections, targets}) =>
     selections.filter(candidate => matchesAny(candidate, targets)),

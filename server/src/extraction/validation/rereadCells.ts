@@ -85,7 +85,8 @@ function listRequests(table: Table, items: Item[], confirmedItems: Set<Item>): C
   const isSumConfirmed = items.length > 0 && items.every(item => confirmedItems.has(item));
   const isSettled = (item: Item): boolean =>
     item.amounts.check === 'equation' ||
-    (confirmedItems.has(item) && !['mismatch', 'repairedFactor'].includes(item.amounts.check));
+    (confirmedItems.has(item) &&
+      !['mismatch', 'repairedFactor', 'unreadQuantity'].includes(item.amounts.check));
   const doubtfulRows = table.rows.filter(tableRow => {
     const item = items.find(candidate => candidate.tableRow === tableRow);
     return item ? !isSettled(item) : !isSumConfirmed && isUnreadRow(tableRow, table, items);

@@ -68,7 +68,7 @@ export const COLUMN_HEADINGS: {role: ColumnRole; terms: string}[] = [
   {
     role: 'total',
     terms: `excl*, incl*, ex vat, inc vat, ex gst, inc gst, ex btw, sin iva, con iva, s iva, c iva, sem iva, com iva,
-      ht, ttc, mtht, hors t*, ohne mwst, inkl, exkl, zzgl, before tax`,
+      ht, ttc, mtht, hors t*, ohne mwst, ohne ust, inkl, exkl, zzgl, before tax`,
   },
   {
     role: 'tax',

@@ -3,7 +3,7 @@ export const PIECE_NAMES =
   'ct|cnt|count|ea|pcs?|pces|pieces|uds?|unidades|pz|pezzi|stk?|stuck|stuks|rol|rolls';
 
 const CONTAINER_NAMES = 'case|box|pack|tray|ctn|carton|caja|colis|boite|caixa|doos';
-const US_MEASURE_NAMES = 'lbs?|oz|gal|ltr?|l|kg|g|gr|ml|ct|ea|dz|pk';
+const US_MEASURE_NAMES = 'lbs?|oz|gal|qt|pt|ltr?|l|kg|g|gr|ml|ct|ea|dz|pk';
 
 /** Replacements on lower-case text, applied in order. */
 export const PACK_NOTATIONS: {pattern: RegExp; replacement: string}[] = [
@@ -17,6 +17,14 @@ export const PACK_NOTATIONS: {pattern: RegExp; replacement: string}[] = [
   {pattern: /(?<=\d ?)ga\b/g, replacement: 'gal'},
   {pattern: /(?<=\d ?)z\b/g, replacement: 'oz'},
   {pattern: /(?<=\d)k(?=\b|x)/g, replacement: 'kg'},
+  {pattern: /(?<=\d ?)litr\b/g, replacement: 'l'},
+  // Italian prints the measure first: `kg 2,5 x 6`.
+  {pattern: /(?<!\d ?)\b(kg|gr|lt|ml|cl)\.? ?(\d+(?:[.,]\d+)?)(?![\d.,/-]| ?[a-wyz%])/g, replacement: '$2$1'},
+  // Drinks omit the litre sign: `20x0,5`.
+  {pattern: /(?<=\b\d{1,2} ?x ?0[.,](?:2|25|33|5|50|7|70|75))$/g, replacement: 'l'},
+  // Spanish prints the count of a case last: `50cl pet c-24`.
+  {pattern: /(\d[\d.,]* ?(?:cl|ml|l|g|gr|kg))\b(.*) c[/-](\d{1,3})$/, replacement: '$2 $3x$1'},
+  {pattern: /\b(\d{1,3})er\b(?! cru)/g, replacement: '$1 ct'},
   // `4/10 LB` is four of 10 lb. A fraction (`1/2 gal`) or a grade (`16/20`) in a description is not.
   {pattern: new RegExp(String.raw`^(\d{1,3}) ?/ ?(?=[\d.]+ ?(?:${US_MEASURE_NAMES})\b)`), replacement: '$1x'},
   {
@@ -32,5 +40,6 @@ export const PACK_NOTATIONS: {pattern: RegExp; replacement: string}[] = [
     pattern: new RegExp(String.raw`(?:${CONTAINER_NAMES}) (?:of|de|da|van) (\d{1,5})$`),
     replacement: ' $1 ct',
   },
+  {pattern: /(?<=[a-z]{3}) x ?(\d{3,4})$/, replacement: ' $1 ct'},
   {pattern: /(?<![\d.,x])1 ?x ?(\d{1,5})$/, replacement: ' $1 ct'},
 ];

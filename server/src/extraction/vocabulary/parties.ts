@@ -28,9 +28,11 @@ const CUSTOMER_TERMS = `bill to, billed to, billing address, invoice to, invoice
   rechnungsempfanger, rechnungsadresse, rechnungsanschrift, rechnung an, lieferadresse, lieferanschrift, empfanger,
   warenempfanger, zahlbar durch, herrn, herr, frau, z.hd., spett.le, spettabile, spett., intestatario, destinazione,
   cessionario, luogo di consegna, exmo, exmos, adquirente, morada de entrega, factuuradres, afleveradres, factuur aan,
-  klant, debiteur, t.a.v., messrs, committente, leistungsempfanger, adresse a, mr., mrs., mme, monsieur, madame, sr., sra., sres.,
+  klant, debiteur, t.a.v., messrs, committente, leistungsempfanger, adresse a, mme, monsieur, madame, sr., sra., sres.,
   dhr., mevr.`;
-export const CUSTOMER_LABEL = createPrefixPattern(CUSTOMER_TERMS);
+/** "Mr" addresses the customer, unless a legal form follows: "Mr Chips Ltd". */
+const PERSONAL_TITLE = String.raw`^mrs?\b\.?(?!.*${LEGAL_FORM_SUFFIX.source})`;
+export const CUSTOMER_LABEL = new RegExp(`${createPrefixPattern(CUSTOMER_TERMS).source}|${PERSONAL_TITLE}`);
 /** Labels that are too common as words to count as a prefix. */
 export const SHORT_CUSTOMER_LABEL = /^(to|for|bill|ship|sold|name|aan|an|para|firma|livre|doit)\s*(:|$)/;
 
@@ -96,6 +98,8 @@ export const REGISTRATION =
   createTermPattern(`registered, reg. no, company no, inscrita, registro mercantil, siret,
   siren, rcs, capital, hrb, hra, amtsgericht, geschaftsfuhrer, rea, cap. soc., capital social, conservatoria, kvk, abn`);
 
+export const SHARE_CAPITAL = /(capital(e| social| sociale| de)?|cap\. ?soc\.?|stammkapital)[ :€]*\d/;
+
 /** Sentences and stamps that are printed where a name could be. */
 export const COURTESY =
   createTermPattern(`thank, thanks, welcome, please, copy, original, duplicate, paid, powered by,
@@ -105,3 +109,6 @@ export const COURTESY =
 /** Domains that say nothing about their user's name. */
 export const MAIL_PROVIDER =
   /^(gmail|googlemail|hotmail|outlook|live|yahoo|icloud|aol|gmx|web|t-online|orange|wanadoo|free|libero|sapo|btinternet|mail|email|example|pec|legalmail)$/;
+
+/** The town in front of a letter's date: "Bremen, den". It applies to text as printed. */
+export const DATELINE = /^\p{Lu}[\p{L} -]+, ?(den|le|a|il|li|em)?$/u;

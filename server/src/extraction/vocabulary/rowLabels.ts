@@ -22,6 +22,9 @@ export const isCarriedForwardLabel = createTermMatcher(`
 export const isReferenceText = createTermMatcher(`
   ^art nr, ^artikel nr, ^artikelnummer, ^item no, ^item #, ^ref, ^sku, ^promo #, ^ean, ^upc, ^gtin, ^code, ^codigo, ^cod art*`);
 
+/** A word that only announces a batch number or a date. */
+export const isBatchLabel = createTermMatcher('^lot$, ^lote$, ^lotto$, ^batch$, ^dlc$, ^dluo$, ^mhd$, ^tht$');
+
 /** Traceability data and references that are printed under or between descriptions. */
 export const isNoteText = createTermMatcher(`
   ^lot, ^lote, ^lotto, ^lotnr, ^batch, ^charge, ^chargen*, ^ch nr, gtin, ^isbn, ^serial, 
@@ -45,4 +48,5 @@ export const isFreeOfChargeText = createTermMatcher(`
 
 /** A word of `2 each for 1.49` or `1.99 EUR/kg`. */
 export const isPricingWord = createTermMatcher(`
-  ^for$, ^per$, ^each$, ^size$, ^price$, ^qty$, ^eur$, ^euro$, ^gbp$, ^usd$, ^chf$, ^eur kg$, ^chf kg$, ^eur stk$, ^net kg$`);
+  ^for$, ^per$, ^each$, ^size$, ^price$, ^qty$, ^eur$, ^euro$, ^gbp$, ^usd$, ^chf$, ^eur kg$, ^chf kg$, ^eur stk$, ^net kg$,
+  ^net$, ^per kg$`);

@@ -17,7 +17,7 @@ export const UNIT_NAMES: Record<Unit, string> = {
     pieza piezas pz pezzo pezzi nr n st stk stck stuck stueck stuk stuks item single sgl bag bags bg sack sacks saco
     sacos sac sachet sacco bolsa bolsas beutel zak bunch bunches bch bn manojo manojos botte bottes bund bd mazzo mazzi
     mz molho bos bottle bottles btl btls bt bot botella botellas bouteille bouteilles flasche flaschen fl bottiglia
-    bottiglie garrafa garrafas fles flessen keg kegs cask firkin barrel barril barriles fut futs fass fusto fust tub
+    bottiglie garrafa garrafas fles flessen keg kegs cask firkin barrel bbl brl barril barriles fut futs fass fusto fust tub
     tubs jar jars tin tins can cans lata latas dose dosen blik pot bote tarro glas drum pail bucket seau eimer emmer
     cubo bidon kanister punnet punnets pun barquette bqt bandeja schale vaschetta bak pack packs pk pkt pck packet pkg
     paq paquete paquet pak packung pckg pacco conf cf pacote pct emb roll rolls rl rollo rouleau rolle rol rotolo

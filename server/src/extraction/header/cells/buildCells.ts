@@ -1,6 +1,7 @@
 import {joinWords} from '../../layout/buildRows.ts';
-import {findNumbers, getAmount, type NumberToken} from '../../layout/findNumbers.ts';
+import {findDecimalSeparator, findNumbers, getAmount, type NumberToken} from '../../layout/findNumbers.ts';
 import {getHeight, getWidth, mergeExtents} from '../../layout/geometry.ts';
+import {isGroupedInteger} from '../../layout/parseNumber.ts';
 import type {PageLayout, Row, Word} from '../../layout/types.ts';
 import {findDates} from '../date/findDates.ts';
 import {hasAny, readMeaning} from './concepts.ts';
@@ -16,7 +17,7 @@ const SEPARATOR_PATTERN = /^[|·•●▪*=_~.…–—-]+$/;
 /** Letters in front of a value, in one word: "No.4471", "Rechnung4471", "IVA21%". "INV4471" is a number. */
 const LABEL_PREFIX_PATTERNS = [
   /^[\p{L}.-]*[#°º]\.?(?=\w)/u,
-  /^(?:[\p{L}.-]{4,}\p{L}|[\p{L}.-]*\p{L}\.)(?=\d)/u,
+  /^(?:[\p{L}.-]{4,}\p{L}|[\p{L}.-]*\p{L}\.)(?=\d)(?![01]\p{L}{2})/u,
   /^[\p{L}.]{3,}(?=\(?[€£$]?\d+(?:[.,]\d+)?%|[€£$]?[\d.,]+[.,]\d\d$|\d\d?[-/.]\d\d?[-/.]\d{2,4}$)/u,
   // In front of a series: "FaturaFT", "NoA/12", "FACTUREINV-12".
   /^\p{Lu}[\p{Ll}.]+(?=[A-Z]{2,4}$|[A-Z]{1,4}[-/]?\d)/u,
@@ -78,22 +79,24 @@ function findDateCells(words: Word[], row: Row): Cell[] {
   });
 }
 
-/** A whole number is an amount only with a currency symbol or a dash for the cents: "$ 440", "12,-". */
-function readCents(token: NumberToken, wordBefore: Word | undefined): number | null {
+/** A whole number is an amount with a currency symbol or a dash ("$ 440", "12,-"), or on a page without cents. */
+function readCents(token: NumberToken, wordBefore: Word | undefined, hasCents: boolean): number | null {
   const wholeReading = token.readings.find(reading => reading.scale === 0);
   const hasSymbol = /[€£$]/.test(token.currencyMark) || wordBefore?.text === '$';
-  const isWholeAmount = wholeReading && (hasSymbol || /[.,]--?$/.test(token.text));
+  const isWholeAmount =
+    wholeReading && (hasSymbol || /[.,]--?$/.test(token.text) || (!hasCents && isGroupedInteger(token)));
   const amount =
     getAmount(token) ?? (isWholeAmount ? wholeReading.value * (token.isNegative ? -1 : 1) : null);
   return amount === null || /^(kg|lbs?|lt?|g)$/i.test(token.suffix) ? null : Math.round(amount * 100);
 }
 
-function findNumberCells(words: Word[], row: Row): Cell[] {
+function findNumberCells(words: Word[], row: Row, hasCents: boolean): Cell[] {
   return findNumbers(words).flatMap((token): Cell[] => {
     if (token.isPercentage) return [{...createBaseCell(token.words, row), kind: 'percentage'}];
     const cents = readCents(
       token,
       words.findLast(word => word.left < token.left),
+      hasCents,
     );
     return cents === null ? [] : [{...createBaseCell(token.words, row), kind: 'amount', cents}];
   });
@@ -110,13 +113,20 @@ function splitJoinedLabels(words: Word[]): Word[][] {
   return splitRuns(words, (first, second) => heads.includes(isHeadFirst ? second : first));
 }
 
-function buildRowCells(row: Row, isOcr: boolean): Cell[] {
-  const words = row.words.flatMap(splitLabelFromValue);
+/** The recogniser reads the label "NO." as "N0.", which would be a code. */
+const restoreNumberSign = (word: Word): Word => ({
+  ...word,
+  text: word.text.replace(/(?<!\d)N0(?=[.:]|$)/, 'NO'),
+});
+
+function buildRowCells(row: Row, isOcr: boolean, hasCents: boolean): Cell[] {
+  const words = row.words.map(word => (isOcr ? restoreNumberSign(word) : word)).flatMap(splitLabelFromValue);
   const dateCells = findDateCells(words, row);
   const dateWords = new Set(dateCells.flatMap(cell => cell.words));
   const numberCells = findNumberCells(
     words.filter(word => !dateWords.has(word)),
     row,
+    hasCents,
   );
   const valueWords = new Set([...dateWords, ...numberCells.flatMap(cell => cell.words)]);
   const isText = (word: Word): boolean =>
@@ -142,5 +152,6 @@ function buildRowCells(row: Row, isOcr: boolean): Cell[] {
 
 /** Divides each row of page into labels and values. */
 export function buildCells(page: PageLayout): CellPage {
-  return {...page, cellRows: page.rows.map(row => buildRowCells(row, page.source === 'ocr'))};
+  const hasCents = findDecimalSeparator([page]) !== undefined;
+  return {...page, cellRows: page.rows.map(row => buildRowCells(row, page.source === 'ocr', hasCents))};
 }

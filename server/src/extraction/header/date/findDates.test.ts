@@ -7,6 +7,7 @@ describe('findDates', () => {
     '25/03/2026',
     '25.03.26',
     '25/ 3/26',
+    '25 03 2026',
     '03/25/2026',
     '25 March 2026',
     '25th March, 2026',
@@ -23,6 +24,10 @@ describe('findDates', () => {
     '03/25726',
   ])('reads "%s"', text => {
     expect(findDates(text).map(date => date.dayFirst ?? date.monthFirst)).toEqual(['2026-03-25']);
+  });
+
+  it('reads a month whose l OCR took for 1', () => {
+    expect(findDates('Ju1 02, 2026')).toMatchObject([{dayFirst: '2026-07-02'}]);
   });
 
   it('returns both readings of an ambiguous date', () => {

@@ -31,6 +31,7 @@ const DATE_FORMATS = [
   },
   {source: String.raw`(?<first>\d\d?) ?[-/.] ?(?<second>\d\d?) ?[-/.] ?${YEAR}`},
   {source: String.raw`(?<first>\d\d)[.,](?<second>\d\d)[.,](?<year>20\d\d)`},
+  {source: String.raw`(?<first>\d\d) (?<second>\d\d) (?<year>20\d\d)`},
   {
     source: String.raw`(?<day>\d\d?)${ORDINAL}[-/. ]{0,2}(?:de ?|of )?${MONTH}[-/., ]{0,3}(?:del? ?)?'?${YEAR}`,
   },
@@ -59,7 +60,7 @@ function parseMonth(text: string): number {
   return indexes.length === 1 ? Number(indexes[0]) + 1 : NaN;
 }
 
-export function toIsoDate(printedYear: number, month: number, day: number): string | null {
+function toIsoDate(printedYear: number, month: number, day: number): string | null {
   const year = printedYear >= 100 ? printedYear : printedYear + (printedYear >= MIN_YEAR % 100 ? 1900 : 2000);
   const date = new Date(Date.UTC(year, month - 1, day));
   const isValid =
@@ -87,10 +88,13 @@ function readGroups({
 /** Returns the dates in text, with their offsets. */
 export function findDates(text: string): DateMatch[] {
   if (!/\d\d/.test(text)) return [];
-  // Normalising each character alone keeps the offsets.
+  // Normalising each character alone keeps the offsets. OCR confuses l with 1, and o with 0.
   const normalizedText = text
     .replace(/[^ -~]/g, character => normalizeText(character)[0] ?? ' ')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/\bju[1i](?=[ ./-]\d|y)/g, 'jul')
+    .replace(/\b0ct/g, 'oct')
+    .replace(/\bn0v/g, 'nov');
   const dates: DateMatch[] = [];
   for (const {pattern, isRepaired} of DATE_FORMATS) {
     for (const match of normalizedText.matchAll(pattern)) {

@@ -4,6 +4,7 @@ import type {Concept} from '../../vocabulary/labelTerms.ts';
 import {hasAny, type Meaning} from '../cells/concepts.ts';
 import {getLabels, isLabel} from '../cells/findLabels.ts';
 import type {LabelledCell} from '../cells/types.ts';
+import {DATELINE} from '../../vocabulary/parties.ts';
 import {
   CONFIDENCE,
   createReading,
@@ -16,8 +17,6 @@ import {resolveDate} from './dateOrder.ts';
 import {parseCompactDate, type PrintedDate} from './findDates.ts';
 
 const UNLABELLED_SCORE = 2.6;
-/** The town in front of a letter's date: "Bremen, den 3. Mai 2026". */
-const DATELINE_PATTERN = /^\p{Lu}[\p{L} -]+, ?(den|le|a|il|li|em)?$/u;
 const DATELINE_SCORE = 4;
 const MIN_CLEAR_SCORE = 2;
 const MIN_CLEAR_MARGIN = 1;
@@ -61,7 +60,7 @@ function scoreCell(labelled: LabelledCell): number {
     .map(scoreLabel)
     .filter(score => score !== null);
   const labelScore = labelScores.length > 0 ? Math.max(...labelScores) : null;
-  const isDateline = DATELINE_PATTERN.test(labelled.cellsBefore[0]?.text ?? '');
+  const isDateline = DATELINE.test(labelled.cellsBefore[0]?.text ?? '');
   const hasOwnLabel = labelled.upperLabel && !labelled.isInline && labelScore !== null;
   const score =
     (hasOwnLabel ? labelScore : (scoreOwner(labelled) ?? labelScore)) ??

@@ -18,6 +18,30 @@ describe('supplier', () => {
     expect(header.supplierName).toBe('Farrow Provisions');
   });
 
+  it.each(['MR. FIXIT (M) SDN BHD', '88 QUICK MART S/B', 'MEGAON CO. (M) BHD'])(
+    'is the whole of "%s"',
+    name => {
+      expect(readHeader(`${name}\n12 Jalan Besar`).supplierName).toBe(name);
+    },
+  );
+
+  it('is not the town of a dateline', () => {
+    const header = readHeader(`
+      Juan Pérez Molina           Granada, a 30 de noviembre de 2026
+      NIF 24111222X`);
+
+    expect(header.supplierName).toBe('Juan Pérez Molina');
+  });
+
+  it('is the company with a share capital, not the branch beside it', () => {
+    const header = readHeader(`
+      HALLES France                     HALLES LYON SUD
+      5 rue des Prés                    55 rue du Port
+      SAS au capital de 45 000 EUR      Tel 04 55 50 10 10`);
+
+    expect(header.supplierName).toBe('HALLES France');
+  });
+
   it('is read from the imprint in the footer', () => {
     const header = readHeader(`
       Casa Olmedo

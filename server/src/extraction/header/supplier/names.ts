@@ -5,6 +5,7 @@ import {
   COUNTRY,
   COURTESY,
   CUSTOMER_LABEL,
+  DATELINE,
   LEGAL_FORM_PREFIX,
   LEGAL_FORM_SUFFIX,
   NAME_LABEL,
@@ -33,6 +34,7 @@ const PART_SEPARATOR = /\s*[·•●▪|]\s*|\s[-–—]\s(?=.*[\d@])|,\s*(?=\d)
 
 /** What follows a street or a town: ", 12" or ", FL 32607". */
 const END_OF_ADDRESS = /^, ?(\p{L}+[.,]? ?)?[\d-]+$/u;
+const LEGAL_FORM_GAP = /^(.{0,2}| ?\(\p{L}+\) ?)$/u;
 const NAME_AFTER_SENTENCE = /(?<=\p{Ll}{2}[:.]? )(?:(?:\p{Lu}[\p{L}.,'’-]*|&) ){1,5}\p{Lu}[\p{L}.]*$/u;
 
 export function isLegalForm(text: string): boolean {
@@ -62,12 +64,14 @@ function removeTitle(name: string): string {
   return titleIndex < 0 ? name : words.slice(0, titleIndex).join(' ');
 }
 
-/** The offset after the first legal form and any that directly follow it, as in "Co. Ltd". */
+/** The offset after the first legal form and any that directly follow it, as in "Co. Ltd" or "Co. (UK) Ltd". */
 function findLegalFormEnd(text: string): number | null {
   const matches = [...normalizeText(text).matchAll(LEGAL_FORM_SUFFIX)];
   const lastMatch = matches.reduce<RegExpExecArray | undefined>(
     (previous, match) =>
-      !previous || match.index <= previous.index + previous[0].length + 2 ? match : previous,
+      !previous || LEGAL_FORM_GAP.test(text.slice(previous.index + previous[0].length, match.index))
+        ? match
+        : previous,
     undefined,
   );
   return lastMatch ? lastMatch.index + lastMatch[0].length : null;
@@ -119,11 +123,19 @@ function isAddressOrContact(name: string): boolean {
   );
 }
 
+/** The town in front of a letter's date: "Granada, a 3 de mayo de 2026". */
+function isDateline(text: string): boolean {
+  const [date] = findDates(text);
+  return date !== undefined && DATELINE.test(text.slice(0, date.start).trimEnd());
+}
+
 function parseLeadingName(printedText: string): PrintedName | null {
   const text = removeLabel(printedText.normalize('NFC')).replace(/^[^\p{L}0-9]+/u, '');
   const legalFormEnd = findLegalFormEnd(text);
   const [firstPart = ''] = text.slice(0, findAddressStart(text)).split(PART_SEPARATOR);
-  const hasSuffix = legalFormEnd !== null && !/\d{2}|[·•●|]/.test(text.slice(0, legalFormEnd));
+  // A name may start with a number ("24 Seven Foods Ltd"); any other number belongs to an address.
+  const nameStart = STREET.test(normalizeText(text)) ? 0 : text.search(/\D/);
+  const hasSuffix = legalFormEnd !== null && !/\d{2}|[·•●|]/.test(text.slice(nameStart, legalFormEnd));
   const nameText = hasSuffix ? text.slice(0, legalFormEnd) : firstPart.replace(/,.*\d.*$/, '');
   if (nameText.split(' ').length > MAX_WORD_COUNT) return null;
   const name = removeTitle(nameText)
@@ -135,6 +147,7 @@ function parseLeadingName(printedText: string): PrintedName | null {
     name.replace(/\P{L}/gu, '').length < MIN_NAME_LENGTH ||
     isLegalForm(name) ||
     (!hasSuffix && (isAddressOrContact(name) || END_OF_ADDRESS.test(remainder))) ||
+    (!hasLegalForm && isDateline(text)) ||
     (BANK_NAME.test(normalizeText(name)) && !SUPPLIER_TRADE.test(normalizeText(name))) ||
     isLabelOrSentence(name, hasLegalForm);
   return isRejected ? null : {name, hasLegalForm, remainder};

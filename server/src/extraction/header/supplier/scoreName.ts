@@ -1,15 +1,14 @@
-import {getWidth, mergeExtents} from '../../layout/geometry.ts';
-import type {PageLayout} from '../../layout/types.ts';
 import {normalizeText} from '../../layout/normalizeText.ts';
 import {
   CONTACT,
   CUSTOMER_TRADE,
   POSTCODE,
   REGISTRATION,
+  SHARE_CAPITAL,
   STREET,
   SUPPLIER_TRADE,
 } from '../../vocabulary/parties.ts';
-import {getBodyTextHeight, getRelativeY, sumEvidence} from '../fields.ts';
+import {getRelativeY, isReceipt, sumEvidence} from '../fields.ts';
 import {areRelatedKeys, getNameKey, listDistinctiveWords} from './nameKeys.ts';
 import type {PrintedName} from './names.ts';
 import type {Segment} from './segments.ts';
@@ -18,8 +17,6 @@ import {parseTaxId} from './taxIds.ts';
 /** In relative y: the line table lies between the header and the footer. */
 const HEADER_END_Y = 0.35;
 export const FOOTER_START_Y = 0.8;
-/** In text heights. */
-const MAX_RECEIPT_WIDTH = 26;
 const MAX_SIZE_SCORE = 3.5;
 export const LEGAL_FORM_SCORE = 2;
 export const ADDRESS_SCORE = 1;
@@ -62,17 +59,15 @@ export function scoreDetails(remainder: string, block: Segment[]): number {
     [hasRegistration || parseTaxId(details) !== null, 0.6],
     [hasRegistration, 0.4],
     [REGISTRATION.test(normalizedRemainder), 1.5],
+    // A company states its share capital, and a branch does not.
+    [SHARE_CAPITAL.test(normalizedDetails), 1.5],
   ]);
-}
-
-/** A receipt is narrow, and starts with the name of the shop. */
-function isReceipt(page: PageLayout): boolean {
-  return getWidth(mergeExtents(page.rows)) < MAX_RECEIPT_WIDTH * getBodyTextHeight(page);
 }
 
 /** Evidence from the type size, as a multiple of the body text's, and the position: large, high and left is best. */
 export function scorePosition({page, top, left}: Segment, sizeRatio: number): number {
   const y = getRelativeY(page, top);
+  // A receipt starts with the name of the shop.
   const topScore = page.pageIndex === 0 ? Math.max(0, 2 - 10 * y) * (isReceipt(page) ? 2 : 1) : 0;
   const leftScore = 0.5 * (0.5 - left / page.width);
   const sizeScore =

@@ -52,6 +52,7 @@ function readRole(label: Meaning): RoleReading | null {
   if (hasAny(label, 'rounding') && isTotal) return {role: 'total', strength: 5};
   if (hasAny(label, 'discount', 'fee', 'rounding')) return {role: readAdjustmentRole(label), strength: 4};
   if (hasAny(label, 'subtotal')) return {role: 'subtotal', strength: 4.5};
+  if (hasAny(label, 'gross') && hasAny(label, 'including')) return {role: 'total', strength: 4};
   if (hasAny(label, 'tax'))
     return {role: hasAny(label, 'rate') && !isSum ? 'other' : 'tax', strength: isTotal ? 5 : 4};
   if (hasAny(label, 'net') || (isTotal && hasAny(label, 'item'))) return {role: 'subtotal', strength: 4};

@@ -15,6 +15,11 @@ function isMisreading(printedDigits: string, expectedDigits: string): boolean {
   return expectedDigits.length >= MIN_DIGIT_COUNT && distance(printedDigits, expectedDigits) <= 1;
 }
 
+/** `$137437` is a well-formed amount, but on a photo it has more likely lost its separator. */
+function isMalformedAmount({cell, page}: LabelledCell): boolean {
+  return cell.kind === 'code' || (cell.kind === 'amount' && page.source === 'ocr' && !/[.,]/.test(cell.text));
+}
+
 function isLabelledTotal(labelled: LabelledCell): boolean {
   return getLabels(labelled)
     .map(classifyLabel)
@@ -44,7 +49,7 @@ export function repairTotal(
       })),
     );
   for (const {cell, page} of cells
-    .filter(labelled => labelled.cell.kind === 'code' && isLabelledTotal(labelled))
+    .filter(labelled => isMalformedAmount(labelled) && isLabelledTotal(labelled))
     .reverse()) {
     const printedDigits = cell.text.replace(/\D/g, '');
     const breakdown = breakdowns.find(({baseCents, taxCents}) =>

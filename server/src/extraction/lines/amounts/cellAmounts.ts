@@ -9,7 +9,7 @@ import {createAmounts} from './lineAmounts.ts';
 import {isAmountOperand} from './operands.ts';
 import {deriveQuantity, repairFactors} from './repairAmounts.ts';
 
-const LEADING_COUNT_PATTERN = /^\d{1,3} ?[x×] \p{L}/iu;
+const LEADING_COUNT_PATTERN = /^(\d{1,3}) ?[x×@] \p{L}/iu;
 
 function multiplyFactors(quantity: Operand, price: Operand): LineAmounts {
   const total = Number((quantity.value * price.value).toFixed(2));
@@ -91,8 +91,9 @@ function findFactorCells(
   const isInName =
     quantityCell?.column?.role === 'description' ||
     (!table.hasHeading && table.priceColumn !== null && !isPrice);
+  const [, count] = LEADING_COUNT_PATTERN.exec(tableRow.row.text) ?? [];
   const leadingCount = tableRow.operands.find(
-    ({token}) => token.words[0] === tableRow.row.words[0] && LEADING_COUNT_PATTERN.test(tableRow.row.text),
+    ({token, value}) => token.left === tableRow.row.left && value === Number(count),
   );
   return {
     quantity: leadingCount ?? (isInName ? undefined : quantityCell) ?? findLabelledCount(tableRow, table),

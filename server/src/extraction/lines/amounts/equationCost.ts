@@ -75,7 +75,7 @@ function getQuantityCost(quantity: Operand): number {
 }
 
 function getPriceCost(price: Operand): number {
-  const shapeCost = price.token.currencyMark ? -0.5 : price.scale < 2 ? 2.5 : 0;
+  const shapeCost = price.token.currencyMark ? -0.5 : price.scale < 2 && !price.isAmount ? 2.5 : 0;
   return getRoleCost(price, PRICE_ROLE_COSTS) + shapeCost;
 }
 

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {readLineSummaries} from '../../../../test/support/textPages.ts';
+import {createTextPage, readLineSummaries} from '../../../../test/support/textPages.ts';
 
 it('finds the columns by arithmetic when there is no heading', async () => {
   const lines = await readLineSummaries(`
@@ -231,4 +231,46 @@ it('reads a table whose description comes last', async () => {
       5.40    0.45    12   Parsnips`);
 
   expect(lines).toEqual(['Leeks | 3 unit x 2.10 = 6.30', 'Parsnips | 12 unit x 0.45 = 5.40']);
+});
+
+it('reads grouped integers as amounts on an invoice without cents', async () => {
+  const lines = await readLineSummaries(`
+    Descripcion   Cantidad   Precio    Valor
+    ACEITE               4    8.990   35.960
+    HARINA               2   17.500   35.000`);
+
+  expect(lines).toEqual(['ACEITE | 4 unit x 8990.00 = 35960.00', 'HARINA | 2 unit x 17500.00 = 35000.00']);
+});
+
+it('bills the case, not pack count x bottle price, when OCR missed the count of cases', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    Cases   Description   Pack   Bottle price   Case price   Amount
+            Seltzer          6           7.50        45.00    45.00
+        2   Ginger beer      4           6.00        24.00    48.00`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual(['Seltzer | 1 case x 45.00 = 45.00', 'Ginger beer | 2 case x 24.00 = 48.00']);
+});
+
+it('restores the separators that OCR lost from both the price and the total', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    Description   Qty   Price   Amount
+    Leeks           3    2.10     6.30
+    Gin             1    1020     1020
+    Lemons          8    0.30     2.40`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual([
+    'Leeks | 3 unit x 2.10 = 6.30',
+    'Gin | 1 unit x 10.20 = 10.20',
+    'Lemons | 8 unit x 0.30 = 2.40',
+  ]);
 });

@@ -46,7 +46,10 @@ export function convertEquation({equation, cost, packCount}: RankedEquation): Li
   const values = {...factors, total: total.value, discountPct: isRestatable ? discountPct : 0};
   // A pen stroke beside a quantity also reads as a minus sign.
   const isSignDoubtful = quantity.token.isNegative && !total.token.isNegative && quantity.token.score < 1;
-  const check = cost <= MAX_USUAL_COST && !isSignDoubtful ? 'equation' : 'unusualEquation';
+  // On a photo, a few cents of difference are as likely a misread digit as a rounded price.
+  const isDigitDoubtful = !equation.isExact && total.token.score < 1;
+  const check =
+    cost <= MAX_USUAL_COST && !isSignDoubtful && !isDigitDoubtful ? 'equation' : 'unusualEquation';
   return {
     ...createAmounts(check, values, {quantity, price, total}),
     equation,

@@ -1,8 +1,8 @@
 import {findMode} from '../../layout/collections.ts';
 import {findColumn, type Column} from '../../layout/columns.ts';
-import {findNumbers, type NumberToken} from '../../layout/findNumbers.ts';
+import {findDecimalSeparator, findNumbers, type NumberToken} from '../../layout/findNumbers.ts';
 import {getHeight, mergeExtents} from '../../layout/geometry.ts';
-import {parseNumber} from '../../layout/parseNumber.ts';
+import {isGroupedInteger, parseNumber} from '../../layout/parseNumber.ts';
 import type {PageLayout, Row, Word} from '../../layout/types.ts';
 import type {NumberFormat, Operand} from '../types.ts';
 
@@ -22,15 +22,15 @@ const LOOKALIKE_DIGITS: Record<string, string> = {
   B: '8',
   Z: '2',
 };
-/** The factors of `2x1.49` and `0.456kg@2.30/kg`, and an amount that touches a word or a mark. */
+/** The factors of `2x1.49`, `@2` and `0.456kg@2.30/kg`, and an amount that touches a word or a mark. */
 const EMBEDDED_NUMBER_PATTERN =
-  /^\d+(?:[.,]\d+)?\p{L}{0,3}?(?=[x×*@à](?:\D?\d+[.,]\d\d|$))|(?<![\d.,])\d+[.,]\d{2,4}(?![\d.,]\d|\d)(?:\/\p{L}+)?/giu;
+  /(?<=^@?)\d+(?:[.,]\d+)?\p{L}{0,3}?(?=[x×*@à](?:\D{0,2}\d+[.,]\d\d|$))|(?<=^@)\d+$|(?<![\d.,])\d+[.,]\d{2,4}(?![\d.,]\d|\d)(?:\/\p{L}+)?/giu;
+/** The factors of `2@6.99` when OCR returns `206.99`. */
+const MISREAD_FACTORS_PATTERN = /^[1-9](?=0\d+[.,]\d\d$)|(?<=^[1-9]0)\d+[.,]\d\d$/g;
 const CHAINED_DISCOUNT_PATTERN = /^\d{1,2}(?:[.,]\d+)?%?(?:\+\d{1,2}(?:[.,]\d+)?%?)+$/;
 
 export function detectNumberFormat(page: PageLayout, pages: PageLayout[]): NumberFormat {
-  const text = pages.flatMap(({rows}) => rows.map(row => row.text)).join(' ');
-  const separators = [...text.matchAll(/\d([.,])\d\d(?![\d.,/])/g)].map(match => match[1]);
-  return {isOcr: page.source === 'ocr', decimalSeparator: findMode(separators)};
+  return {isOcr: page.source === 'ocr', decimalSeparator: findDecimalSeparator(pages)};
 }
 
 function createToken(text: string, words: Word[], extent = mergeExtents(words)): NumberToken[] {
@@ -40,9 +40,9 @@ function createToken(text: string, words: Word[], extent = mergeExtents(words)):
     : [];
 }
 
-function findEmbeddedNumbers(word: Word): NumberToken[] {
+function findEmbeddedNumbers(word: Word, pattern = EMBEDDED_NUMBER_PATTERN): NumberToken[] {
   const getX = (index: number): number => word.left + ((word.right - word.left) * index) / word.text.length;
-  return [...word.text.matchAll(EMBEDDED_NUMBER_PATTERN)].flatMap(match => {
+  return [...word.text.matchAll(pattern)].flatMap(match => {
     const extent = {
       ...mergeExtents([word]),
       left: getX(match.index),
@@ -84,7 +84,18 @@ function toOperands(token: NumberToken, row: Row, format: NumberFormat, cost: nu
     format.decimalSeparator !== undefined && token.text.includes(format.decimalSeparator);
   return token.readings.map(reading => {
     const isUnusual = token.readings.length > 1 && reading.scale > 0 !== isDecimalUsual;
-    return {...reading, token, row, column: null, cost: cost + (isUnusual ? UNUSUAL_READING_COST : 0)};
+    const isAmount =
+      format.decimalSeparator === undefined && isGroupedInteger(token)
+        ? reading.scale === 0
+        : !token.isPercentage && (reading.scale >= 2 || /[€£$]/.test(token.currencyMark));
+    return {
+      ...reading,
+      token,
+      row,
+      column: null,
+      isAmount,
+      cost: cost + (isUnusual ? UNUSUAL_READING_COST : 0),
+    };
   });
 }
 
@@ -98,22 +109,23 @@ export function readOperands(words: Word[], row: Row, format: NumberFormat): Ope
     .filter(token => token.text.includes(' '))
     .flatMap(token => token.words.flatMap(word => createToken(word.text, [word])));
   const repairedTokens = format.isOcr
-    ? words.flatMap((word, index) => repairNumber(word, words[index + 1]))
+    ? words.flatMap((word, index) => [
+        ...repairNumber(word, words[index + 1]),
+        ...(row.words.length === 1 ? findEmbeddedNumbers(word, MISREAD_FACTORS_PATTERN) : []),
+      ])
     : [];
   return [
     ...[...tokens, ...otherWords.flatMap(readChainedDiscount)].flatMap(token =>
       toOperands(token, row, format, 0),
     ),
-    ...[...partTokens, ...otherWords.flatMap(findEmbeddedNumbers)].flatMap(token =>
+    ...[...partTokens, ...otherWords.flatMap(word => findEmbeddedNumbers(word))].flatMap(token =>
       toOperands(token, row, format, UNUSUAL_READING_COST),
     ),
     ...repairedTokens.flatMap(token => toOperands(token, row, format, REPAIRED_READING_COST)),
   ];
 }
 
-export function isAmountOperand({token, scale}: Operand): boolean {
-  return !token.isPercentage && (scale >= 2 || /[€£$]/.test(token.currencyMark));
-}
+export const isAmountOperand = (operand: Operand): boolean => operand.isAmount;
 
 export function assignColumns(operands: Operand[], columns: Column[]): Operand[] {
   return operands.map(operand => ({...operand, column: findColumn(columns, operand.token)}));
@@ -127,7 +139,13 @@ export function restoreDecimalSeparators(operands: Operand[], tableOperands: Ope
     const scale = findMode(columnOperands.map(other => other.scale)) ?? 0;
     if (scale < 2 || operand.token.text.replace(/\D/g, '').length <= scale) return [];
     return [
-      {...operand, value: operand.value / 10 ** scale, scale, cost: operand.cost + REPAIRED_READING_COST},
+      {
+        ...operand,
+        value: operand.value / 10 ** scale,
+        scale,
+        isAmount: !operand.token.isPercentage,
+        cost: operand.cost + REPAIRED_READING_COST,
+      },
     ];
   });
 }

@@ -1,4 +1,7 @@
 import {findMinimum} from '../../layout/collections.ts';
+import type {Column} from '../../layout/columns.ts';
+import {classifyHeading} from '../../layout/headings.ts';
+import type {ColumnRole} from '../../vocabulary/columnHeadings.ts';
 import type {Row} from '../../layout/types.ts';
 import type {Equation, Operand, TableRow} from '../types.ts';
 import {listPackMultipliers} from '../units/packSize.ts';
@@ -59,6 +62,22 @@ export function findRowEquations(tableRows: TableRow[], totals: Operand[]): Rank
     equation,
     cost: getEquationCost(equation),
   }));
+}
+
+/**
+ * Beside a case price, pack count × piece price gives the total of any row of one case. It says nothing about the
+ * quantity that was billed.
+ */
+export function isPiecePriceEquation({equation: {quantity}}: RankedEquation, columns: Column[]): boolean {
+  const countColumns = (role: ColumnRole): number => columns.filter(column => column.role === role).length;
+  const isPackCount =
+    quantity.column?.headingWords.some(word => classifyHeading(word.text) === 'pack') ?? false;
+  return (
+    isPackCount &&
+    quantity.column?.role !== 'quantity' &&
+    countColumns('price') > 1 &&
+    countColumns('quantity') > 0
+  );
 }
 
 function getColumnKeys({quantity, price, total, adjustment, multiplier, divisor}: Equation): string[] {

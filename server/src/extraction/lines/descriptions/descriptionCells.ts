@@ -22,6 +22,9 @@ const ROLE_WEIGHTS: Partial<Record<ColumnRole, number>> = {description: 3, total
 
 export const isCode = (text: string): boolean =>
   /^[A-Z#]{0,4}[-./]?\d[\d./-]{2,}[A-Z]?$/i.test(text) && !/^\d+([./]\d+)?[GLK]$/i.test(text);
+/** `5LTR`, `2x500GRS`, `UNITS1`. */
+const isSize = (text: string): boolean =>
+  /\d/.test(text) && parseUnit(text.replace(/^\d[\d.,x×/]*|\d+$/gi, '')) !== null;
 const isBarcode = (text: string): boolean => /^\d{8,}$/.test(text);
 
 /** The count of letters in words that could belong to a product's name. */
@@ -30,6 +33,7 @@ export function countNameLetters(words: readonly Word[]): number {
     word =>
       /\p{L}{3}/u.test(word.text) &&
       !(word.text.length <= 3 && parseUnit(word.text)) &&
+      !isSize(word.text) &&
       !isPricingWord(word.text),
   );
   return sumBy(nameWords, word => word.text.replace(/\P{L}/gu, '').length);
@@ -83,7 +87,13 @@ export function findDescriptionZone(table: Table, itemRows: Row[]): DescriptionZ
     otherColumns: columns.length > 0 ? otherColumns : [table.totalColumn],
     hasLeadingCode: false,
   };
-  const firstWords = itemRows.flatMap(row => readDescriptionCell(row, zone, []).slice(0, 1));
+  const listNames = (rows: Row[]): Word[][] =>
+    rows.map(row => readDescriptionCell(row, zone, [])).filter(words => countNameLetters(words) > 0);
+  const ownNames = listNames(itemRows);
+  const bodyRows = table.rows.filter(({isAfterEnd}) => !isAfterEnd).map(({row}) => row);
+  const firstWords = (ownNames.length > 0 ? ownNames : listNames(bodyRows)).flatMap(words =>
+    words.slice(0, 1),
+  );
   return {...zone, hasLeadingCode: getFraction(firstWords, word => isCode(word.text)) > 0.6};
 }
 

@@ -2,7 +2,13 @@ import {joinWords} from '../../layout/buildRows.ts';
 import {getCenterY, getHorizontalOverlap, getMedian} from '../../layout/geometry.ts';
 import {parseNumber} from '../../layout/parseNumber.ts';
 import type {Row, Word} from '../../layout/types.ts';
-import {isChargeText, isNoteText, isPricingWord, isReferenceText} from '../../vocabulary/rowLabels.ts';
+import {
+  isBatchLabel,
+  isChargeText,
+  isNoteText,
+  isPricingWord,
+  isReferenceText,
+} from '../../vocabulary/rowLabels.ts';
 import {listVariantOperands} from '../amounts/equations.ts';
 import {isAmountOperand} from '../amounts/operands.ts';
 import {isSummaryRow} from '../tables/summaryRows.ts';
@@ -38,7 +44,9 @@ const isCountText = (words: Word[]): boolean =>
   words.every(({text}) => parseNumber(text)?.suffix === '' || parseUnit(text) || isPricingWord(text));
 
 export const hasName = ({words}: Fragment): boolean =>
-  countNameLetters(words) > 0 && !isReferenceText(joinWords(words)) && !isCountText(words);
+  countNameLetters(words.filter(word => !isBatchLabel(word.text))) > 0 &&
+  !isReferenceText(joinWords(words)) &&
+  !isCountText(words);
 export const getPitch = (first: Fragment, second: Fragment): number =>
   Math.abs(first.centerY - second.centerY);
 
@@ -46,6 +54,7 @@ export function isNote({words}: Fragment): boolean {
   const text = joinWords(words);
   return (
     isNoteText(text) ||
+    words.every(word => isPricingWord(word.text) || /^[@x×]$/i.test(word.text)) ||
     (isCountText(words) && /^\p{L}/u.test(text)) ||
     isReferenceText(text) ||
     NOTE_PATTERN.test(text)
@@ -58,14 +67,14 @@ function createFragment(row: Row, words: Word[]): Fragment {
   return {row, words, centerY: getMedian((words.length > 0 ? words : row.words).map(getCenterY))};
 }
 
-/** The unit that follows a number inside its phrase. */
+/** The unit that follows a number inside its phrase. `KEG` in `3 KEG DEPOSIT` belongs to the name. */
 function findUnitWords({token, row}: Operand): Word[] {
   const phraseWords =
     row.phrases.find(phrase => phrase.words.some(word => token.words.includes(word)))?.words ?? [];
-  return phraseWords
-    .filter(word => word.left > token.left && !token.words.includes(word))
-    .slice(0, 1)
-    .filter(word => parseUnit(word.text));
+  const [word, nextWord] = phraseWords.filter(
+    other => other.left > token.left && !token.words.includes(other),
+  );
+  return word && parseUnit(word.text) && !isChargeText(nextWord?.text ?? '') ? [word] : [];
 }
 
 /** The description cell of a row that holds some of the line's numbers. */

@@ -206,3 +206,33 @@ it('joins a name that wraps onto its total after the factors of the previous ite
     'Beef sirloin, dry aged and vacuum packed | 2.111 kg x 28.69 = 60.56',
   ]);
 });
+
+it('takes the name above a row whose only word is NET', async () => {
+  const lines = await readLineSummaries(`
+    Red peppers
+      0.745 kg NET @ 7.90/kg     5.89
+    Baking paper                 5.50
+    TOTAL                       11.39`);
+
+  expect(lines).toEqual(['Red peppers | 0.745 kg x 7.90 = 5.89', 'Baking paper | 1 unit x 5.50 = 5.50']);
+});
+
+it('takes the name above a row that holds a lot number and the amounts', async () => {
+  const lines = await readLineSummaries(`
+    Désignation       Poids    P.U.   Montant
+    ENTRECOTE
+    Lot 414187        6,340   24,90    157,87
+    MAGRET
+    Lot 518916        4,265   18,60     79,33`);
+
+  expect(lines).toEqual(['ENTRECOTE | 6.34 kg x 24.90 = 157.87', 'MAGRET | 4.265 kg x 18.60 = 79.33']);
+});
+
+it('keeps a container that names a deposit', async () => {
+  const lines = await readLineSummaries(`
+    QTY DESCRIPTION      PRICE      EXT
+      2 PIER LAGER      139.00   278.00
+      3 KEG DEPOSIT      30.00    90.00`);
+
+  expect(lines).toEqual(['PIER LAGER | 2 unit x 139.00 = 278.00', 'KEG DEPOSIT | 3 unit x 30.00 = 90.00']);
+});

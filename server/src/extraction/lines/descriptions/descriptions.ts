@@ -1,5 +1,5 @@
 import {joinWords} from '../../layout/buildRows.ts';
-import {findMaximum} from '../../layout/collections.ts';
+import {findMaximum, getFraction} from '../../layout/collections.ts';
 import type {Word} from '../../layout/types.ts';
 import type {AmountRow, Item, Table} from '../types.ts';
 import {countNameLetters, findDescriptionZone} from './descriptionCells.ts';
@@ -18,6 +18,7 @@ const MAX_CONTINUATION_COUNT = 3;
 /** A longer row that does not continue the name is a remark. */
 const MAX_DETAIL_LENGTH = 40;
 const MAX_PITCH_RATIO = 1.25;
+const MIN_ONE_ROW_FRACTION = 0.6;
 
 /** The rows above the amounts that an item code or the line's own factors mark as its start, or null. */
 function findMarkedFragments(
@@ -61,7 +62,7 @@ function selectLeadingFragments(
   const isAccepted = (fragment: Fragment): boolean => {
     const lower = leading[0] ?? own;
     // Amounts that are centred on two rows of text lie less than a row from each.
-    const isCentered = getPitch(fragment, own) < 0.9 * own.row.textHeight;
+    const isCentered = getPitch(fragment, own) < Math.min(0.9 * own.row.textHeight, 0.8 * style.itemPitch);
     if (!hasName(own) && !leading.some(isName)) return isCentered || !style.isNameBelow;
     if (isNote(fragment)) return false;
     if (ownsRowsAbove(group, previous, style)) return isWrapped(fragment, lower, style);
@@ -108,14 +109,16 @@ export function attachDescriptions(table: Table, amountRows: AmountRow[]): Item[
     amountRows.filter(isInBody).map(({tableRow}) => tableRow.row),
   );
   const groups = collectFragmentGroups(table, amountRows, zone);
-  const style = detectStyle(
-    table,
-    groups.filter(group => isInBody(group.amountRow)),
-    zone,
-  );
+  const bodyGroups = groups.filter(group => isInBody(group.amountRow));
+  const style = detectStyle(table, bodyGroups, zone);
   const leadingByGroup = groups.map((group, index) =>
     selectLeadingFragments(group, groups[index - 1], style),
   );
+  const isOneRowPerItem =
+    getFraction(
+      bodyGroups,
+      ({own, amountRow}) => hasName(own) && amountRow.amounts.operands.price?.row === own.row,
+    ) >= MIN_ONE_ROW_FRACTION;
   return groups.map(({amountRow, own, below}, index) => {
     const nextRows = (leadingByGroup[index + 1] ?? []).map(fragment => fragment.row);
     const leading = (leadingByGroup[index] ?? []).filter(
@@ -134,6 +137,10 @@ export function attachDescriptions(table: Table, amountRows: AmountRow[]): Item[
     const descriptionWords = nameParts.some(hasName)
       ? nameParts.flatMap(part => part.words)
       : findNameOutsideZone(amountRow, own);
-    return {...amountRow, table, rows, descriptionWords};
+    const isDescriptionDisplaced =
+      table.numberFormat.isOcr &&
+      !hasName(own) &&
+      nameParts.filter(isName).length < (isOneRowPerItem ? 2 : 1);
+    return {...amountRow, table, rows, descriptionWords, isDescriptionDisplaced};
   });
 }

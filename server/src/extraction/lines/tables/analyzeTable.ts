@@ -6,6 +6,7 @@ import {assignColumns, isAmountOperand, restoreDecimalSeparators} from '../amoun
 import {
   createEquationSelector,
   findRowEquations,
+  isPiecePriceEquation,
   MAX_EQUATION_COST,
   type RankedEquation,
 } from '../amounts/rankEquations.ts';
@@ -100,7 +101,10 @@ export function analyzeTable(
   );
   const rows = region.rows.map(tableRow => {
     const operands = assignColumns(tableRow.operands, columns);
-    const restoredOperands = page.source === 'ocr' ? restoreDecimalSeparators(operands, itemOperands) : [];
+    // Above a receipt's first item, a postcode is not an amount that lost its separator.
+    const isAboveItems = region.headingRows.length === 0 && tableRow.row.top < (printedRows[0]?.top ?? 0);
+    const restoredOperands =
+      page.source === 'ocr' && !isAboveItems ? restoreDecimalSeparators(operands, itemOperands) : [];
     return {...tableRow, operands: [...operands, ...restoredOperands]};
   });
   const itemRows = rows.filter(({row}) => region.itemRows.some(itemRow => itemRow.row === row));
@@ -116,7 +120,9 @@ export function analyzeTable(
   );
   if (!totalColumn) return null;
   const candidatesByRow = equationsByRow.map(candidates =>
-    candidates.filter(({equation}) => equation.total.column === totalColumn),
+    candidates.filter(
+      ranked => ranked.equation.total.column === totalColumn && !isPiecePriceEquation(ranked, columns),
+    ),
   );
   const equations = candidatesByRow
     .map(createEquationSelector(candidatesByRow))

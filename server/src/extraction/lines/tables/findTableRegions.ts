@@ -8,7 +8,7 @@ import {findEquations} from '../amounts/equations.ts';
 import {isAmountOperand, readOperands} from '../amounts/operands.ts';
 import type {Equation, NumberFormat, TableRow} from '../types.ts';
 import {listPackMultipliers} from '../units/packSize.ts';
-import {isAfterGap, isSummaryRow, MAX_ITEM_PITCH} from './summaryRows.ts';
+import {isAfterGap, isFactorRow, isSummaryRow, MAX_ITEM_PITCH} from './summaryRows.ts';
 
 export interface TableRegion {
   headingRows: Row[];
@@ -26,6 +26,7 @@ interface CandidateRow extends Pick<TableRow, 'row' | 'operands'> {
 }
 
 const MAX_SEED_COST = 4;
+const MIN_ITEM_LIST_LENGTH = 3;
 const MAX_SEED_EQUATION_COUNT = 8;
 /** Bounds the search for the most common alignment, which is quadratic in the rows. */
 const MAX_SAMPLE_COUNT = 100;
@@ -109,13 +110,16 @@ function isTableEmpty(rows: CandidateRow[], headingRows: Row[], seedCount: numbe
 
 /** True when the last amounts of the block's rows add up to an amount in the next summary row. */
 function isSummedBlock(block: CandidateRow[], rows: CandidateRow[]): boolean {
-  const sum = sumBy(block, ({operands}) => {
-    const amount = findMaximum(
-      operands.filter(isAmountOperand),
-      operand => operand.token.right - operand.cost,
-    );
-    return (amount?.value ?? 0) * (amount?.token.isNegative ? -1 : 1);
-  });
+  const sum = sumBy(
+    block.filter(({row}) => !isFactorRow(row)),
+    ({operands}) => {
+      const amount = findMaximum(
+        operands.filter(isAmountOperand),
+        operand => operand.token.right - operand.cost,
+      );
+      return (amount?.value ?? 0) * (amount?.token.isNegative ? -1 : 1);
+    },
+  );
   const summary = rows.find(
     row => row.isSummary && row.hasAmount && block.every(member => member.row.top < row.row.top),
   );
@@ -128,10 +132,14 @@ function findStartBlock(
   rows: CandidateRow[],
   seedRows: CandidateRow[],
 ): CandidateRow[] | undefined {
-  const isProven = (block: CandidateRow[]): boolean =>
+  const largestBlock = findMaximum(blocks, block => block.length);
+  // A payment slip under the items also prints one amount and then repeats it in a summary row.
+  const isOnlyItem = (index: number): boolean =>
+    seedRows.length === 0 && !blocks.slice(0, index).some(block => block.length >= MIN_ITEM_LIST_LENGTH);
+  const isProven = (block: CandidateRow[], index: number): boolean =>
     block.some(row => seedRows.includes(row)) ||
-    ((block.length > 1 || seedRows.length === 0) && isSummedBlock(block, rows));
-  return blocks.find(isProven) ?? findMaximum(blocks, block => block.length);
+    ((block.length > 1 || isOnlyItem(index)) && isSummedBlock(block, rows));
+  return blocks.find(isProven) ?? largestBlock;
 }
 
 function findRegion(rows: CandidateRow[], headingRows: Row[]): TableRegion[] {

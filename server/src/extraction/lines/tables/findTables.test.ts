@@ -170,3 +170,15 @@ it('applies the heading of the first page to a page without one', async () => {
 
   expect(lines).toEqual(['Lomo | 2.5 kg x 20.00 = 50.00', 'Rabo | 3 kg x 10.00 = 30.00']);
 });
+
+it('ends the table at an unlabelled subtotal', async () => {
+  const lines = await readLineSummaries(`
+    Description   Qty   Price   Amount
+    Leeks           3    2.10     6.30
+    Lemons          8    0.30     2.40
+                                  8.70
+    Mill Lane                     1.74
+    Sheffield                    10.44`);
+
+  expect(lines).toEqual(['Leeks | 3 unit x 2.10 = 6.30', 'Lemons | 8 unit x 0.30 = 2.40']);
+});

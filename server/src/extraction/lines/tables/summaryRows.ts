@@ -1,3 +1,4 @@
+import {readMeaning} from '../../header/cells/concepts.ts';
 import type {Row} from '../../layout/types.ts';
 import {isCarriedForwardLabel, isSummaryLabel} from '../../vocabulary/rowLabels.ts';
 
@@ -13,9 +14,20 @@ export function isSummaryRow(row: Row): boolean {
   );
 }
 
+/** True for a summary row whose other words could make it a product: `TOTAL GREEK YOGURT`, `BASE PIZZA`. */
+export function isPossibleProductRow(row: Row): boolean {
+  const {concepts, unknownCount} = readMeaning(row.text.match(/\p{L}{2,}/gu)?.join(' ') ?? '', true);
+  return unknownCount > 0 && concepts.size <= 1 && !isCarriedForwardLabel(row.text);
+}
+
 /** In text heights. A larger gap separates two parts of a page. */
 export const MAX_ITEM_PITCH = 7;
 
 export function isAfterGap(row: Row, previousRow: Row | undefined): boolean {
   return previousRow !== undefined && row.top - previousRow.bottom > MAX_ITEM_PITCH * previousRow.textHeight;
+}
+
+/** `2 x 1.49` with nothing after it: a price, even where it lies under the totals. */
+export function isFactorRow(row: Row): boolean {
+  return /^@?[\d.,]+ ?\p{L}{0,3} ?[x×@] ?\D{0,2}\d+[.,]\d+\D{0,8}$/iu.test(row.text);
 }

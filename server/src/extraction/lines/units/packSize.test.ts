@@ -16,6 +16,13 @@ it.each([
   ['Food box 300 per case', '300', 'unit'],
   ['Croquettes 35g 4x1kg', '4', 'kg'],
   ['Coconut milk 4OOML', '400', 'ml'],
+  ['FARINA SACCO KG 25', '25', 'kg'],
+  ['PELATI KG 2,5 X 6', '15', 'kg'],
+  ['20x0,5', '10', 'l'],
+  ['AGUA 50CL PET C-24', '12000', 'ml'],
+  ['Kopfsalat 12er', '12', 'unit'],
+  ['12/1 QT', '3', 'gal'],
+  ['8oz ripple cup x 500', '500', 'unit'],
 ])('reads %s as %s %s', (text, quantity, unit) => {
   expect(readPack(text)).toMatchObject({quantity, unit});
 });

@@ -13,17 +13,23 @@ const COUNTED_PACK_PATTERN = new RegExp(
   String.raw`(?<![\d.,/-])(?:(\d+) ?x ?)?(\d+) ?(?:(${DOZEN_NAMES})|${PIECE_NAMES})(?![a-z])`,
   'g',
 );
+const QUART_PATTERN = /(?<=\dx)([\d.]+) ?(qt|pt)\b/g;
 
 /** Rewrites wholesalers' notations and OCR's misreadings of them to the notation that parsePackSize reads. */
 function normalizePackNotation(text: string): string {
   return PACK_NOTATIONS.reduce(
     (result, {pattern, replacement}) => result.replace(pattern, replacement),
     normalizeText(text),
-  ).replace(
-    COUNTED_PACK_PATTERN,
-    (_match, outerCount = '1', count: string, dozenName?: string) =>
-      ` ${Number(outerCount) * Number(count) * (dozenName ? 12 : 1)} ct`,
-  );
+  )
+    .replace(
+      QUART_PATTERN,
+      (_match, count: string, name: string) => `${Number(count) * (name === 'qt' ? 32 : 16)} fl oz`,
+    )
+    .replace(
+      COUNTED_PACK_PATTERN,
+      (_match, outerCount = '1', count: string, dozenName?: string) =>
+        ` ${Number(outerCount) * Number(count) * (dozenName ? 12 : 1)} ct`,
+    );
 }
 
 /** The content of one pack as `text` states it: `6x2.5kg`, `4/10 LB`, `24x33cl`, `15 dz`, `(500)`. */
