@@ -15,7 +15,7 @@ function addExtension(entryUrl: URL): URL {
 /** `entryUrl` has no file extension. The child's standard output goes to the parent's standard error. */
 export function startProcess(entryUrl: URL, environment: NodeJS.ProcessEnv = {}): ChildProcess {
   return fork(addExtension(entryUrl), {
-    execArgv: ['--expose-gc', ...(IS_COMPILED ? [] : ['--import', import.meta.resolve('tsx')])],
+    execArgv: IS_COMPILED ? [] : ['--import', import.meta.resolve('tsx')],
     env: {...process.env, ...environment},
     serialization: 'advanced',
     stdio: ['ignore', 2, 2, 'ipc'],

@@ -2,9 +2,6 @@ import {startThread} from './launch.ts';
 import type {ChildMessage} from './messages.ts';
 import type {WatchdogOptions} from './watchdogThread.ts';
 
-/** Lets the response leave before the garbage collection blocks the thread. */
-const COLLECTION_DELAY_MS = 20;
-
 /**
  * The child's side of createProcessClient. The process ends when its parent ends or its resident memory exceeds
  * maxResidentBytes.
@@ -24,15 +21,11 @@ export function serveRequests<Request, Response>(
   // that a graceful shutdown can finish the current request.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 
-  // V8 does not see the native memory of canvases and tensors, so by itself it collects them too late.
-  const collectionTimer = setTimeout(() => globalThis.gc?.(), COLLECTION_DELAY_MS);
   process.on('message', request => {
-    void handleRequest(request as Request)
-      .then(
-        response => sendMessage({type: 'response', response}),
-        (error: Error) => sendMessage({type: 'error', error}),
-      )
-      .then(() => collectionTimer.refresh());
+    void handleRequest(request as Request).then(
+      response => sendMessage({type: 'response', response}),
+      (error: Error) => sendMessage({type: 'error', error}),
+    );
   });
   sendMessage({type: 'ready'});
 }
