@@ -71,6 +71,19 @@ it('turns a page upright whose text runs sideways', async () => {
   expect(Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x)).toBeCloseTo(0);
 });
 
+it('keeps the spaces of an upside-down page whose words are drawn in parts', async () => {
+  const {boxes} = await readPage(document => {
+    document
+      .rotate(180, {origin: [300, 400]})
+      .font('Courier')
+      .fontSize(10)
+      .text(SENTENCE, 50, 700);
+    document.text('Re', 50, 50).text('d ', 62, 50).text('onions', 74, 50);
+  });
+
+  expect(boxes[0].text).toBe('Red onions');
+});
+
 it.each([
   ['a short stamp', document => document.text('RECEIVED')],
   ["a scanner's invisible text", document => document.addContent('3 Tr').text(SENTENCE)],
