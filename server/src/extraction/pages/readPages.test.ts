@@ -78,7 +78,11 @@ it('keeps the spaces of an upside-down page whose words are drawn in parts', asy
       .font('Courier')
       .fontSize(10)
       .text(SENTENCE, 50, 700);
-    document.text('Re', 50, 50).text('d ', 62, 50).text('onions', 74, 50);
+    document
+      .text('R', 50, 50)
+      .text('e', 56, 50)
+      .text('d ', 62, 50, {lineBreak: false})
+      .text('onions', 74, 50);
   });
 
   expect(boxes[0].text).toBe('Red onions');
