@@ -12,6 +12,8 @@ describe('invoice number', () => {
     ['Rechnung Nr. 2026 - 0815', '2026 - 0815'],
     ['Invoice no. 26-03-14', '26-03-14'],
     ['Albarán 7712', '7712'],
+    ['INVNO.: 481206', '481206'],
+    ['Factura: 26/01150', '26/01150'],
     ['Check #: 1085405     Pax: 2', '1085405'],
     ['BORDEREAU  DE LIVRAISON  N° 7712', '7712'],
     ['FACTURE N°    6104 28817', '6104 28817'],

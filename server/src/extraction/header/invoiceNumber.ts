@@ -4,7 +4,7 @@ import type {Row, Word} from '../layout/types.ts';
 import {areAdjacent, splitRuns} from './cells/buildCells.ts';
 import {hasAny, readMeaning, type Meaning} from './cells/concepts.ts';
 import {getLabels} from './cells/findLabels.ts';
-import type {LabelledCell} from './cells/types.ts';
+import type {Cell, LabelledCell} from './cells/types.ts';
 import {
   CONFIDENCE,
   createReading,
@@ -66,7 +66,7 @@ function findSeries({cell, cellsBefore: [cellBefore]}: LabelledCell): Word[] {
 }
 
 /** The rest of a number that is printed with spaces: "2026 / 14", "No. 26 00417". */
-function findContinuation({cell, cellsAfter, isInline, upperLabel}: LabelledCell): Word[] {
+function findContinuation({cell, cellsAfter, isInline, leftLabel, upperLabel}: LabelledCell): Word[] {
   const wordsAfter = cell.row.words.filter(word => getCenterX(word) > cell.right);
   const [run = []] = splitRuns(
     [...cell.words, ...wordsAfter],
@@ -80,16 +80,21 @@ function findContinuation({cell, cellsAfter, isInline, upperLabel}: LabelledCell
   const words = followers.slice(0, endIndex < 0 ? undefined : endIndex);
   const text = joinWords([...cell.words, ...words]);
   const hasSeparators = /^\S+( ?[-/] ?\d\S*)+$/.test(text);
-  const isGroupedDigits = (isInline || !upperLabel) && endIndex < 0 && /^\S+( \d{2,})+$/.test(text);
+  const isGroupedDigits =
+    (isInline || !upperLabel || hasAny(leftLabel, 'number')) && endIndex < 0 && /^\S+( \d{2,})+$/.test(text);
   return hasSeparators || isGroupedDigits ? words : [];
 }
+
+/** `26/01150` is a date only if OCR read a slash as 1. */
+const isCodeLike = (cell: Cell): boolean =>
+  cell.kind === 'code' || (cell.kind === 'date' && cell.date.isRepaired);
 
 /** A number may have the form of a date or an amount, such as 26-01-14, if its label leaves no doubt. */
 function canBeNumber(labelled: LabelledCell): boolean {
   const labels = getLabels(labelled);
   const isNumberLabel = (label: Meaning): boolean =>
     hasAny(label, 'invoice') && hasAny(label, 'number') && !hasAny(label, 'date');
-  return labelled.cell.kind === 'code' || (labels.length > 0 && labels.every(isNumberLabel));
+  return isCodeLike(labelled.cell) || (labels.length > 0 && labels.every(isNumberLabel));
 }
 
 function cleanNumber(text: string, labels: Meaning[]): string {
@@ -148,7 +153,7 @@ function createCandidate(labelled: LabelledCell, codes: LabelledCell[]) {
     [isFollowedByDate, 0.5],
     [repeats.length > 0, 0.3],
     [isAccountElsewhere, -1.3],
-    [cell.kind !== 'code', -1.5],
+    [!isCodeLike(cell), -1.5],
   ]);
   const score = labelScore + scoreShape(value) + evidence + scoreReadingOrder(page, cell);
   return {value, words, page, row: cell.row, score, isRepeated: repeats.length > 0};

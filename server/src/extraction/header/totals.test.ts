@@ -6,6 +6,23 @@ describe('totals', () => {
     expect(readHeader('Base   454,07\nIVA     95,35\nTotal  ****549,42').total).toBe('549.42');
   });
 
+  it('does not take the cash tendered for the total when the change is called Balance', () => {
+    const header = readHeader('Amount Due   43.75\nTendered     50.00\nBalance       6.25', {
+      lineSum: '43.75',
+    });
+
+    expect(header.total).toBe('43.75');
+  });
+
+  it('reads a grid of totals directly under the last item', () => {
+    const header = readHeader(`
+      Leeks         4       colli    1,68    6,72
+      Subtotaal     BTW     Factuurtotaal
+      207,04        14,49   221,53`);
+
+    expect(header.total).toBe('221.53');
+  });
+
   it('reads TTC alone as the total', () => {
     expect(readHeader('H.T.      T.V.A.     T.T.C.\n357,43     19,66     377,09').total).toBe('377.09');
   });

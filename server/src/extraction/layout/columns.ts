@@ -24,6 +24,13 @@ function findOverlappingSpan<Candidate extends Span>(
   return span && getHorizontalOverlap(span, extent) > 0 ? span : undefined;
 }
 
+/** A first column of single digits is narrower than its heading, which then lies mostly over the names. */
+function findCountSpan([firstSpan]: Span[], word: Word): Span | undefined {
+  const isAbove =
+    firstSpan !== undefined && getHorizontalOverlap(firstSpan, word) > (firstSpan.right - firstSpan.left) / 2;
+  return isAbove && classifyHeading(word.text) === 'quantity' ? firstSpan : undefined;
+}
+
 /** A heading word belongs to the span under it, or else to the span of the nearest word of its phrase. */
 function assignHeadingWords(spans: Span[], headingPhrases: Phrase[]): Map<Span, Word[]> {
   const wordsBySpan = new Map<Span, Word[]>(spans.map(span => [span, []]));
@@ -34,7 +41,9 @@ function assignHeadingWords(spans: Span[], headingPhrases: Phrase[]): Map<Span, 
       .filter(span => span !== undefined);
     if (phraseSpans.length === 0) unassignedPhrases.push(phrase);
     for (const word of phrase.words) {
-      const span = findMaximum(phraseSpans, candidate => getHorizontalOverlap(candidate, word));
+      const span =
+        findCountSpan(spans, word) ??
+        findMaximum(phraseSpans, candidate => getHorizontalOverlap(candidate, word));
       if (span) wordsBySpan.get(span)?.push(word);
     }
   }

@@ -1,12 +1,13 @@
 import {COLUMN_HEADINGS, type ColumnRole} from '../vocabulary/columnHeadings.ts';
 import {createTermMatcher} from '../vocabulary/createTermMatcher.ts';
+import {isInvoiceTitle} from '../vocabulary/rowLabels.ts';
 import {getFraction} from './collections.ts';
 import {getCenterY} from './geometry.ts';
 import type {Row} from './types.ts';
 
 const ROLE_MATCHERS = COLUMN_HEADINGS.map(({role, terms}) => ({role, isMatch: createTermMatcher(terms)}));
-/** `€/kg`, also with the currency mark misread or lost. */
-const PRICE_PER_UNIT_PATTERN = /^(?:[€£$ef]|eur|chf|usd|gbp)? ?\/ ?\p{L}/iu;
+/** `€/kg`, also with the currency mark misread or lost, and `@`. */
+const PRICE_PER_UNIT_PATTERN = /^(?:[€£$ef]|eur|chf|usd|gbp)? ?\/ ?\p{L}|^[@à]$/iu;
 const ITEM_ROLES: ColumnRole[] = ['description', 'quantity', 'ordered', 'price'];
 const AMOUNT_ROLES: ColumnRole[] = ['quantity', 'ordered', 'weight', 'price', 'total'];
 const MIN_HEADING_WORD_FRACTION = 0.35;
@@ -24,7 +25,8 @@ function getHeadingRoles(row: Row): Set<ColumnRole> {
     /\d[.,]\d\d|\d{4}/.test(row.text.replace(/1[.,]?000/, '')) ||
     (row.phrases.length < 5 && row.phrases.some(({text}) => /^\d+$/.test(text)));
   const isNameWithSize = row.phrases.length === 1 && /\d/.test(row.text) && row.words.length < 4;
-  if (hasValue || isNameWithSize) return new Set();
+  const isTitle = row.phrases.length === 1 && row.words.length < 4 && isInvoiceTitle(row.text);
+  if (hasValue || isNameWithSize || isTitle) return new Set();
   const wordRoles = row.words.filter(word => word.text.length > 2).map(word => classifyHeading(word.text));
   const phraseRoles = row.phrases
     .filter(

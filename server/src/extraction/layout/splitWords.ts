@@ -7,8 +7,8 @@ import type {Rectifier, Word} from './types.ts';
 const NAME_BEFORE_BARCODE = String.raw`\S*\p{L}(?=\d{12,}(?:\s|$))(?<=\p{L}{2})(?<!(?:^|\s)\p{L}{2})`;
 /** It can also touch the pack size: `RAW10/4 LB`. */
 const NAME_BEFORE_PACK = String.raw`\S*\p{L}{3}(?=\d{1,3}/[\d.]+ ?(?:LB|OZ|GA|EA|CT))`;
-/** A count or an item code can touch the description after it: `4TOMATOES`. */
-const NUMBER_BEFORE_NAME = String.raw`(?<!\S)-?\d+(?=\p{L}{5})`;
+/** A count or an item code can touch the description after it: `4TOMATOES`. `0NIONS` and `1itre` are misread words. */
+const NUMBER_BEFORE_NAME = String.raw`(?<!\S)(?!0\D|1\p{Ll})(?:-?\d+(?=\p{L}{4})|\d{5,}(?=\p{L}{3}(?:\s|$)))`;
 const WORD_PATTERN = new RegExp(
   String.raw`${NUMBER_BEFORE_NAME}|${NAME_BEFORE_BARCODE}|${NAME_BEFORE_PACK}|\S+`,
   'gu',

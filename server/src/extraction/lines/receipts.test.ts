@@ -370,3 +370,90 @@ it('separates a count from the name that it touches', async () => {
     'LIMES | 3 unit x 0.30 = 0.90',
   ]);
 });
+
+it('takes factors that follow a barcode under the name', async () => {
+  const lines = await readLineSummaries(`
+    FRY OIL 35LB                  $73.98
+      041418744120   QTY 2 @ $36.99 EA
+    ONIONS 50LB                   $18.50
+    Total                         $92.48`);
+
+  expect(lines).toEqual(['FRY OIL 35LB | 2 unit x 36.99 = 73.98', 'ONIONS 50LB | 1 unit x 18.50 = 18.50']);
+});
+
+it('leaves out a tax row whose label starts with another word', async () => {
+  const lines = await readLineSummaries(`
+    OLIVE OIL            2.32
+    COLA                 6.35
+    SUBTOTAL             8.67
+    Add GST @ 6%         0.52
+    TOTAL                9.19`);
+
+  expect(lines).toEqual(['OLIVE OIL | 1 unit x 2.32 = 2.32', 'COLA | 1 unit x 6.35 = 6.35']);
+});
+
+it('keeps each name with the amounts under it when a zero discount follows the last item', async () => {
+  const lines = await readLineSummaries(`
+    EGGS
+       1 PCS    4.00     4.00
+    MILK
+       2 PCS    3.40     6.80
+    Discount             0.00
+    Amount Due          10.80`);
+
+  expect(lines).toEqual(['EGGS | 1 unit x 4.00 = 4.00', 'MILK | 2 unit x 3.40 = 6.80']);
+});
+
+it('does not read a size or a grade in a name as a price', async () => {
+  const lines = await readLineSummaries(
+    createTextPage(
+      `
+    Qty  UOM    Price      Amt
+    2479 TUNA 185G
+      10 PCS    13.70   137.00
+    9343 PRAWN 31/40
+      10 PCS     1.05    10.50`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines).toEqual(['TUNA 185G | 10 unit x 13.70 = 137.00', 'PRAWN 31/40 | 10 unit x 1.05 = 10.50']);
+});
+
+it('takes an unheaded column of integers that divide the totals for the counts', async () => {
+  const lines = await readLineSummaries(`
+    CHICKEN THIGH      2       3.20
+    WHOLE MILK        12       8.40
+    TOTAL                     11.60`);
+
+  expect(lines).toEqual(['CHICKEN THIGH | 2 unit x 1.60 = 3.20', 'WHOLE MILK | 12 unit x 0.70 = 8.40']);
+});
+
+it('gives a wide Qty heading to the single digits under it', async () => {
+  const lines = await readLineSummaries(`
+    Qty Item              Amount
+    1 WHOLE MILK 2L         4.50
+    3 CREAM 1L              6.60
+    TOTAL                  11.10`);
+
+  expect(lines).toEqual(['WHOLE MILK 2L | 1 unit x 4.50 = 4.50', 'CREAM 1L | 3 unit x 2.20 = 6.60']);
+});
+
+it('does not join the title with the heading under it', async () => {
+  const lines = await readLineSummaries(`
+                 TAX INVOICE
+    Item             Qty     Amount
+    GARLIC            12     109.20
+    TOTAL                    109.20`);
+
+  expect(lines).toEqual(['GARLIC | 12 unit x 9.10 = 109.20']);
+});
+
+it('takes the factor with three decimals for the weight', async () => {
+  const lines = await readLineSummaries(`
+    HAM      17.33 x 2.246 kg    38.92
+    CHEESE   12.40 x 0.505        6.26
+    TOTAL                        45.18`);
+
+  expect(lines).toEqual(['HAM | 2.246 kg x 17.33 = 38.92', 'CHEESE | 0.505 kg x 12.40 = 6.26']);
+});

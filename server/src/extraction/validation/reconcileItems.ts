@@ -52,6 +52,8 @@ function listAlternatives(items: Item[], likelyItems: Item[]): Item[][] {
   const removableItems = likelyItems.filter(item => !hasPriceAndTotal(item));
   const addableItems = items.filter(item => !item.tableRow.isAfterEnd && !likelyItems.includes(item));
   const remove = (removed: Item[]): Item[] => likelyItems.filter(item => !removed.includes(item));
+  // One line of a long list can match an amount merely because its name reads like a label.
+  const minLength = likelyItems.length > 3 ? 2 : 1;
   const ambiguousItems = likelyItems.filter(item => item.amounts.alternative);
   const reinterpret = (changed: Item[]): Item[] =>
     likelyItems.map(item =>
@@ -68,7 +70,7 @@ function listAlternatives(items: Item[], likelyItems: Item[]): Item[][] {
     ...likelyItems
       .slice(1)
       .map(item => likelyItems.map(other => (other === item ? negateItem(item) : other))),
-  ].filter(selection => selection.length > 0);
+  ].filter(selection => selection.length >= minLength || selection.some(hasPriceAndTotal));
 }
 
 /** The amounts outside the lines, among which is a subtotal whose label was not recognised. */

@@ -22,7 +22,7 @@ export const COLUMN_HEADINGS: {role: ColumnRole; terms: string}[] = [
   {
     role: 'other',
     terms: `rsp, rrp, msrp, srp, uvp, retail, por, margin, back order*, b o, to follow, outstanding, short, pendiente,
-      reliquat, tara, tare, lot, lote, lotto, batch, mhd, dlc, dluo, tht, origin*, origen, herk*, brand, marca,
+      reliquat, tara, tare, lot, lote, lotto, batch, partij, bbe, mhd, dlc, dluo, tht, origin*, origen, herk*, brand, marca,
       marque, label, date, fecha, datum, data, pos, position, ^ln$, ^line$, ^linea$, ^ligne$, ^riga$, abv, loc,
       reason, motif, motivo, grund, reden, remark*, comment*, bemerkung*, observa*, provenance, provenienza, country,
       gross weight, poids brut, peso bruto, peso lordo, bruttogewicht, ^retour$, ^returned$, ^returns$`,
@@ -48,7 +48,7 @@ export const COLUMN_HEADINGS: {role: ColumnRole; terms: string}[] = [
   },
   {
     role: 'price',
-    terms: `*price*, *preis*, prix*, precio*, prezz*, preco*, *prijs*, cost, coste, costo, rate, tarif*, pu, puht, pvp,
+    terms: `*price*, *preis*, prix*, precio*, prezz*, preco*, *prijs*, cost, coste, costo, rate, tarif*, tarief, pu, puht, pvp, listino,
       p unit*, pr unit*, px, up, ep, vk, unitario, valor unit*, v unit*, vl unit*, imp unit*, unit value, ^list$`,
   },
   {
@@ -76,7 +76,7 @@ export const COLUMN_HEADINGS: {role: ColumnRole; terms: string}[] = [
   },
   {
     role: 'quantity',
-    terms: `*qty*, quant*, qnty, qte*, qta, qt, qtd*, cant, cantidad*, ctd, *menge, anzahl, anz, aantal, hoeveelheid,
+    terms: `*qty*, quant*, qnty, qte*, qta, qt, qtd*, cant, cantidad*, ctd, *menge, anzahl, anz, aantal, aant, hoev*, quan, mge, udes,
       shipped, shp, ship, supplied, deliver*, deld, invoiced, geliefert, geleverd, livre*, servid*, units, unidades,
       uds, unid, cases, cs, cajas, bultos, colis, colli, bottles, btls, botellas, pieces, pcs, piezas, pezzi, stuck,
       stk, stuks, hours, hrs, nombre, nb, saldo, sale, sold, cartons, ctns, cartoni, caixas, kisten, singles`,

@@ -7,7 +7,7 @@
  */
 export const LABEL_TERMS = {
   // Document types.
-  invoice: `invoice, tax invoice, sales invoice, vat invoice, cash invoice, cash inv, gst invoice, invoiced, original invoice, inv, bill, proforma,
+  invoice: `invoice, tax invoice, sales invoice, vat invoice, cash invoice, cash inv, gst invoice, invoiced, original invoice, inv, inv no, bill, proforma,
     factura, fra, fact, fac, facture, facturation, rechnung, rechnungs, rechn, rg, re nr, faktura, fattura, fatt,
     fatura, factuur, verkoopfactuur, nota fiscal, nf-e, danfe, nota, fatura-recibo, factura-recibo`,
   creditNote: `credit note, credit memo, credit invoice, credit advice, credit no, credit number, rectificativa,
@@ -18,10 +18,10 @@ export const LABEL_TERMS = {
   deliveryNote: `delivery note, delivery ticket, delivery docket, docket, despatch note, packing slip, d/o, albaran,
     nota de entrega, remito, bon de livraison, bordereau de livraison, bl, lieferschein, lieferscheins, ddt,
     documento di trasporto, bolla, guia de remessa, guia de transporte, guia, pakbon, leverbon, afleverbon`,
-  document: 'document, doc, documento, piece, beleg, dokument',
+  document: 'document, doc, doc no, documento, piece, beleg, dokument',
 
   // Header fields.
-  number: `number, no, nr, num, nbr, n, #, id, numero, nro, nummer, nummers, folio, re nr, credit no,
+  number: `number, no, nr, num, nbr, n, #, id, numero, nro, nummer, nummers, folio, inv no, doc no, re nr, credit no,
     credit number`,
   reference: 'reference, ref, our ref, referencia, referenz, riferimento, referentie, kenmerk',
   date: 'date, dated, dt, tax point, fecha, datum, data, dd',
@@ -57,7 +57,7 @@ export const LABEL_TERMS = {
   item: `description, item, items, product, details, descripcion, concepto, articulo, articulos, producto,
     designation, libelle, article, articles, produit, bezeichnung, beschreibung, artikel, art, descrizione, articolo,
     articoli, prodotto, descricao, designacao, artigo, artigos, omschrijving, artikelen`,
-  quantity: `quantity, qty, quan, pieces, pcs, cases, units, weight, wgt, kg, points, cantidad, cant, unidades, bultos, peso,
+  quantity: `quantity, qty, quan, supplied, pieces, pcs, cases, units, weight, wgt, kg, points, cantidad, cant, unidades, bultos, peso,
     quantite, qte, colis, poids, volume, nombre de, menge, anzahl, gewicht, punkte, quantita, qta, colli, pezzi,
     quantidade, qtd, aantal`,
   price: 'price, precio, prix, preis, einzelpreis, prezzo, preco, prijs',
@@ -109,7 +109,7 @@ export const LABEL_TERMS = {
     uhrzeit, empfangsschein, zahlteil, indirizzo, sede, sede legale, valuta, ora, codice, dados, morada, moeda, adres`,
 
   /** Words that add no meaning to a label. */
-  filler: `of, the, to, and, for, in, is, now, our, sales, sale, copy, original, duplicate, adjustment, adj, plus, less, de, la,
+  filler: `of, the, to, and, for, in, is, now, our, sales, sale, copy, original, duplicate, adjustment, adj, add, plus, less, de, la,
     y, a, venta, des, d, l, et, der, zzgl, di, e, da, do, dos, vendita, accompagnatoria, immediata, differita, venda, en,
     kopie, eur, euro, euros, gbp, usd, chf, cad, aud, nzd, rm, myr`,
 } as const;

@@ -2,7 +2,7 @@ export const DOZEN_NAMES = 'dozen|doz|dzn?|docenas?|douzaines?|dutzend|dtz|duzia
 export const PIECE_NAMES =
   'ct|cnt|count|ea|pcs?|pces|pieces|uds?|unidades|pz|pezzi|stk?|stuck|stuks|rol|rolls';
 
-const CONTAINER_NAMES = 'case|box|pack|tray|ctn|carton|caja|colis|boite|caixa|doos';
+const CONTAINER_NAMES = 'case|cs|box|pack|tray|ctn|carton|caja|colis|boite|caixa|doos';
 const US_MEASURE_NAMES = 'lbs?|oz|gal|qt|pt|ltr?|l|kg|g|gr|ml|ct|ea|dz|pk';
 
 /** Replacements on lower-case text, applied in order. */
@@ -18,6 +18,7 @@ export const PACK_NOTATIONS: {pattern: RegExp; replacement: string}[] = [
   {pattern: /(?<=\d ?)z\b/g, replacement: 'oz'},
   {pattern: /(?<=\d)k(?=\b|x)/g, replacement: 'kg'},
   {pattern: /(?<=\d ?)litr\b/g, replacement: 'l'},
+  {pattern: /(?<![\d/])1\/2 ?(?=gal\b|lb\b|kg\b)/g, replacement: '0.5'},
   // Italian prints the measure first: `kg 2,5 x 6`.
   {pattern: /(?<!\d ?)\b(kg|gr|lt|ml|cl)\.? ?(\d+(?:[.,]\d+)?)(?![\d.,/-]| ?[a-wyz%])/g, replacement: '$2$1'},
   // Drinks omit the litre sign: `20x0,5`.

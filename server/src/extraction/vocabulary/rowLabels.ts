@@ -12,6 +12,11 @@ export const isSummaryLabel = createTermMatcher(`
   ^mastercard, credit card, debit card, ^tender*, ^paid, ^payment*, ^efectivo, ^tarjeta, ^cambio, ^especes,
   carte bancaire, ^contant*, ^resto, ^bar$, ^gegeben, ^ruckgeld, ^troco, ^rounding, ^dont, ^davon, ^of which`);
 
+/** `Tax invoice` stands directly above a receipt's column headings without being one. */
+export const isInvoiceTitle = createTermMatcher(
+  '*invoice$, *receipt$, ^factura, ^facture, ^fattura, ^fatura',
+);
+
 /** A running total that is repeated at a page break. */
 export const isCarriedForwardLabel = createTermMatcher(`
   carried forward, brought forward, carry forward, balance forward, carried over, c fwd, b fwd, ^c f$, ^b f$, ubertrag,
@@ -27,7 +32,7 @@ export const isBatchLabel = createTermMatcher('^lot$, ^lote$, ^lotto$, ^batch$, 
 
 /** Traceability data and references that are printed under or between descriptions. */
 export const isNoteText = createTermMatcher(`
-  ^lot, ^lote, ^lotto, ^lotnr, ^batch, ^charge, ^chargen*, ^ch nr, gtin, ^isbn, ^serial, 
+  ^lot, ^lote, ^lotto, ^lotnr, ^batch, ^partij, ^charge, ^chargen*, ^ch nr, gtin, ^isbn, ^serial, 
   best before, use by, ^bbd, ^bbe, ^exp, ^expiry, ^mhd, haltbar*, verbrauch bis, ^dlc, ^dluo, ^ddm, ^tht, ^cad,
   caducidad, ^scad*, ^validade, ^origin, ^origine, ^origen, ^origem, ^herkunft, ^herkomst, ^coo, country of origin,
   ^fao, ^albaran, ^n albaran, ^s albaran, delivery note, ^lieferschein*, bon de livraison, ^bl, ^ddt, ^pakbon,

@@ -15,6 +15,9 @@ const MIN_CLIPPED_TERM_LENGTH = 7;
 /** Shorter words are never read as compounds, which would turn "and" into a + n + d. */
 const MIN_COMPOUND_LENGTH = 6;
 const MIN_PREFIX_LENGTH = 4;
+/** Three short terms in one word cost more than an unknown word, so that a name is not read as fra + tel + li. */
+const MAX_SYLLABLE_LENGTH = 3;
+const SYLLABLE_COST = 3.5;
 const MISSPELLING_COST = 2.5;
 const UNKNOWN_PREFIX_COST = 8;
 const UNKNOWN_WORD_COST = 10;
@@ -103,7 +106,9 @@ export function readMeaning(text: string, allowsMisspelling = false): Meaning {
         const concepts = conceptsByTerm.get(letters.slice(start, end));
         const isShortPart = end - start < 3 && end < tokenEnd && start === tokenStart && token.length < 8;
         const isInnerLetter = end - start === 1 && end < tokenEnd;
-        if (concepts && !isShortPart && !isInnerLetter) extend(start, end, 1, concepts);
+        const isSyllable = end - start <= MAX_SYLLABLE_LENGTH && (start > tokenStart || end < tokenEnd);
+        if (concepts && !isShortPart && !isInnerLetter)
+          extend(start, end, isSyllable ? SYLLABLE_COST : 1, concepts);
       }
       const similarConcepts =
         allowsMisspelling &&

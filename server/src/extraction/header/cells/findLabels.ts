@@ -105,13 +105,15 @@ const isLineTableHeading = (cells: Cell[]): boolean =>
   cells.some(cell => isText(cell) && hasAny(cell, 'price', 'item') && !hasAny(cell, 'total')) &&
   cells.some(cell => isText(cell) && hasAny(cell, 'quantity', 'price'));
 
+const isItemRow = (cells: Cell[]): boolean => cells.filter(cell => cell.kind === 'amount').length >= 2;
+
 /** Adds the row above label when the two form one label: "INVOICE" over "DATE", "SUB" over "TOTAL". */
 function extendLabelUpwards(label: TextCell, page: CellPage, rowIndex: number, isHeading = false): Meaning {
   if (label.words.length > 1) return label;
   const upperCells = page.cellRows.slice(Math.max(0, rowIndex - 2), rowIndex).flatMap(cells =>
     cells.filter(isText).filter(cell => {
       // Beside its value, the first row of a label has no value of its own.
-      const hasValue = isHeading ? hasInlineValue(cell, cells) : cell !== cells.at(-1);
+      const hasValue = isHeading ? isItemRow(cells) || hasInlineValue(cell, cells) : cell !== cells.at(-1);
       return !hasValue && cell.words.length <= 2 && getHorizontalOverlap(cell, label) > 0;
     }),
   );

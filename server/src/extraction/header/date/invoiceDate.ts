@@ -11,6 +11,7 @@ import {
   isReadReliably,
   scoreReadingOrder,
   selectBest,
+  sumEvidence,
   type FieldReading,
 } from '../fields.ts';
 import {resolveDate} from './dateOrder.ts';
@@ -76,11 +77,14 @@ function scoreProximity(row: Row, numberRow: Row | undefined): number {
   return isNear ? 0.5 : 0;
 }
 
+function hasDateLabel(labelled: LabelledCell): boolean {
+  return getLabels(labelled).some(label => hasAny(label, 'date') && !hasAny(label, 'number'));
+}
+
 function getPrintedDate(labelled: LabelledCell): PrintedDate | null {
   const {cell} = labelled;
   if (cell.kind === 'date') return cell.date;
-  const hasDateLabel = getLabels(labelled).some(label => hasAny(label, 'date') && !hasAny(label, 'number'));
-  return cell.kind === 'code' && hasDateLabel ? parseCompactDate(cell.text) : null;
+  return cell.kind === 'code' && hasDateLabel(labelled) ? parseCompactDate(cell.text) : null;
 }
 
 export function findInvoiceDate(
@@ -97,7 +101,11 @@ export function findInvoiceDate(
   const candidates = datedCells.flatMap(({labelled, printedDate}) => {
     const resolved = resolveDate(printedDate, context);
     if (!resolved) return [];
-    const penalty = (resolved.date > hints.today ? 1.5 : 0) + (tableRows.has(labelled.cell.row) ? 1.5 : 0);
+    const penalty = sumEvidence([
+      [resolved.date > hints.today, 1.5],
+      [tableRows.has(labelled.cell.row), 1.5],
+      [printedDate.isRepaired && !hasDateLabel(labelled), 2],
+    ]);
     return [
       {
         ...labelled,

@@ -18,12 +18,15 @@ describe('supplier', () => {
     expect(header.supplierName).toBe('Farrow Provisions');
   });
 
-  it.each(['MR. FIXIT (M) SDN BHD', '88 QUICK MART S/B', 'MEGAON CO. (M) BHD'])(
-    'is the whole of "%s"',
-    name => {
-      expect(readHeader(`${name}\n12 Jalan Besar`).supplierName).toBe(name);
-    },
-  );
+  it.each([
+    'MR. FIXIT (M) SDN BHD',
+    '88 QUICK MART S/B',
+    'MEGAON CO. (M) BHD',
+    'Rossi Fratelli',
+    'CHEF SUPPLY STORE',
+  ])('is the whole of "%s"', name => {
+    expect(readHeader(`${name}\n12 Jalan Besar`).supplierName).toBe(name);
+  });
 
   it('is not the town of a dateline', () => {
     const header = readHeader(`

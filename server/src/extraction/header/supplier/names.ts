@@ -94,15 +94,19 @@ function isLabelOrSentence(name: string, hasLegalForm: boolean): boolean {
   const words = name.split(' ');
   const lowerCaseCount = words.filter(word => /^\p{Ll}{3}/u.test(word)).length;
   if (lowerCaseCount > 2 || /[:@%=#]/.test(name)) return true;
-  if (hasLegalForm) return false;
+  // "Total inc VAT" seems to have a legal form.
+  if (hasLegalForm) return /^(total|amount|price) inc\.?$/i.test(name);
   if (words.filter(word => word.length > 1).length > MAX_PLAIN_WORD_COUNT) return true;
   const looseMeaning = readMeaning(name, true);
   const isMisreadTitle =
     looseMeaning.unknownCount === 0 && hasAny(looseMeaning, 'invoice', 'receipt', 'deliveryNote');
   if (isMisreadTitle) return true;
   const meaning = words.length === 1 && name.length > 7 ? looseMeaning : readMeaning(name);
+  // "Chef Supply Store" consists mostly of terms too.
+  const isTradeName =
+    SUPPLIER_TRADE.test(normalizeText(name)) && !hasAny(meaning, 'price', 'quantity', 'total');
   const isMostlyTerms =
-    meaning.unknownCount < [...meaning.concepts].filter(concept => concept !== 'on').length;
+    !isTradeName && meaning.unknownCount < [...meaning.concepts].filter(concept => concept !== 'on').length;
   const isField =
     meaning.unknownCount <= 2 && hasAny(meaning, 'invoice', 'creditNote', 'deliveryNote', 'date', 'taxId');
   return meaning.unknownCount === 0 || isMostlyTerms || isField || COURTESY.test(normalizeText(name));

@@ -130,9 +130,20 @@ function weakenRateTotal(amount: Amount, amounts: Amount[]): Amount {
   return isRateTotal ? {...amount, strength: Math.min(RATE_TOTAL_STRENGTH, amount.strength)} : amount;
 }
 
+/** A till calls the change "Balance". It is the payment before it less the total. */
+function markChange(amount: Amount, index: number, amounts: Amount[]): Amount {
+  const payment = amounts[index - 1];
+  const isChange =
+    hasAny(amount.label, 'balance') &&
+    payment?.role === 'payment' &&
+    amounts.slice(0, index - 1).some(({cents}) => cents === payment.cents - amount.cents);
+  return isChange ? {...amount, role: 'other', strength: 5} : amount;
+}
+
 export function findAmounts(pages: readonly PageLayout[]): Amount[] {
   return findLabelledCells(pages)
     .filter((labelled): labelled is LabelledCell<AmountCell> => labelled.cell.kind === 'amount')
     .map(classifyAmount)
+    .map(markChange)
     .map((amount, _, amounts) => weakenRateTotal(amount, amounts));
 }

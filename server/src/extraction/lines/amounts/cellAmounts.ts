@@ -1,7 +1,8 @@
 import {getHorizontalOverlap} from '../../layout/geometry.ts';
 import {classifyHeading} from '../../layout/headings.ts';
 import {isFreeOfChargeText} from '../../vocabulary/rowLabels.ts';
-import {findCellOperand} from '../tables/analyzeTable.ts';
+import {countNameLetters} from '../descriptions/descriptionCells.ts';
+import {findCellOperand, findLeadingCount} from '../tables/analyzeTable.ts';
 import type {LineAmounts, Operand, Table, TableRow} from '../types.ts';
 import {deriveWholeQuantity, MAX_DERIVED_QUANTITY, reconcileQuantity} from './derivedQuantity.ts';
 import {areDistinct} from './equations.ts';
@@ -9,7 +10,7 @@ import {createAmounts} from './lineAmounts.ts';
 import {isAmountOperand} from './operands.ts';
 import {deriveQuantity, repairFactors} from './repairAmounts.ts';
 
-const LEADING_COUNT_PATTERN = /^(\d{1,3}) ?[x×@] \p{L}/iu;
+const LEADING_COUNT_PATTERN = /^\d{1,3} ?[x×@] \S*\p{L}/iu;
 
 function multiplyFactors(quantity: Operand, price: Operand): LineAmounts {
   const total = Number((quantity.value * price.value).toFixed(2));
@@ -75,6 +76,13 @@ function findLabelledCount(tableRow: TableRow, table: Table): Operand | undefine
   return nextRow.operands.find(({value}) => value > 0 && value <= MAX_DERIVED_QUANTITY);
 }
 
+/** True for the grade in `PRAWN 31/40`, which would pass for a misread 31.40. */
+function isInNamePhrase({token, row}: Operand): boolean {
+  return row.phrases.some(
+    phrase => getHorizontalOverlap(phrase, token) > 0 && countNameLetters(phrase.words) > 0,
+  );
+}
+
 function findFactorCells(
   tableRow: TableRow,
   table: Table,
@@ -85,16 +93,18 @@ function findFactorCells(
     priceCell &&
     isAmountOperand(priceCell) &&
     priceCell.token !== total?.token &&
+    (priceCell.cost <= 1 || !isInNamePhrase(priceCell)) &&
     !/^\p{L}{2}/u.test(priceCell.token.suffix);
   const quantityCell = findCellOperand(tableRow, table.quantityColumn);
   // Where `2 x 1.49` is printed under the names, other numbers in that position belong to a name.
   const isInName =
     quantityCell?.column?.role === 'description' ||
     (!table.hasHeading && table.priceColumn !== null && !isPrice);
-  const [, count] = LEADING_COUNT_PATTERN.exec(tableRow.row.text) ?? [];
-  const leadingCount = tableRow.operands.find(
-    ({token, value}) => token.left === tableRow.row.left && value === Number(count),
-  );
+  const firstNumber = findLeadingCount(tableRow);
+  const isCount =
+    LEADING_COUNT_PATTERN.test(tableRow.row.text) ||
+    (firstNumber?.column === table.quantityColumn && !isInName);
+  const leadingCount = isCount ? firstNumber : undefined;
   return {
     quantity: leadingCount ?? (isInName ? undefined : quantityCell) ?? findLabelledCount(tableRow, table),
     price: isPrice ? priceCell : undefined,

@@ -105,7 +105,7 @@ function getDivisorCost({divisor, price, quantity}: Equation): number {
   const isDozen = divisor === 12 && /\b(doz|dz|doc|dna|dtz)/i.test(nearbyText);
   if (isSmallUnit || isDozen || (isPrinted && divisor >= 100)) return DIVISOR_COST - 3;
   // A lost decimal separator also gives a factor of 10 or 100.
-  return divisor >= 100 ? DIVISOR_COST : 2 * DIVISOR_COST;
+  return divisor >= 100 && price.isAmount ? DIVISOR_COST : 2 * DIVISOR_COST;
 }
 
 function getFormulaCost(equation: Equation): number {
@@ -130,9 +130,16 @@ function getFormulaCost(equation: Equation): number {
 
 /** A sign between two numbers makes them factors whatever heading is above them. Their shapes tell which is the price. */
 function getSignedFactorCost({quantity, price}: Equation): number {
-  const isUnlikelyQuantity =
-    quantity.token.currencyMark !== '' || (!Number.isInteger(quantity.value) && !findAdjacentUnit(quantity));
-  return SIGNED_FACTOR_COST + (price.scale < 2 ? 2.5 : 0) + (isUnlikelyQuantity ? 1 : 0);
+  const isBareFraction = !Number.isInteger(quantity.value) && !findAdjacentUnit(quantity);
+  // Of `17.33 x 2.246`, the number with three decimals is the weight.
+  const isWeightAsPrice = isBareFraction && quantity.scale === 2 && price.scale === 3;
+  const isPriceAsQuantity = quantity.token.currencyMark !== '' || isWeightAsPrice;
+  return (
+    SIGNED_FACTOR_COST +
+    (price.scale < 2 ? 2.5 : 0) +
+    (isBareFraction ? 1 : 0) +
+    (isPriceAsQuantity ? 1.5 : 0)
+  );
 }
 
 /** How implausible `equation` is, judged by its row and the column headings alone. */

@@ -274,3 +274,11 @@ it('restores the separators that OCR lost from both the price and the total', as
     'Lemons | 8 unit x 0.30 = 2.40',
   ]);
 });
+
+it('does not take the tax amount times a size for the price of a case', async () => {
+  const lines = await readLineSummaries(`
+    Description   Pack   Unit   Qty   Price   Amount    VAT
+    Flour         5kg    each     1   10.50    10.50   2.10`);
+
+  expect(lines).toEqual(['Flour | 1 unit x 10.50 = 10.50']);
+});

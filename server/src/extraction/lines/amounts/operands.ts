@@ -5,6 +5,7 @@ import {getHeight, mergeExtents} from '../../layout/geometry.ts';
 import {isGroupedInteger, parseNumber} from '../../layout/parseNumber.ts';
 import type {PageLayout, Row, Word} from '../../layout/types.ts';
 import type {NumberFormat, Operand} from '../types.ts';
+import {parseUnit} from '../units/units.ts';
 
 const UNUSUAL_READING_COST = 1;
 const REPAIRED_READING_COST = 1.5;
@@ -135,6 +136,7 @@ export function assignColumns(operands: Operand[], columns: Column[]): Operand[]
 export function restoreDecimalSeparators(operands: Operand[], tableOperands: Operand[]): Operand[] {
   return operands.flatMap(operand => {
     if (operand.scale > 0 || operand.token.readings.length > 1 || operand.token.words.length > 1) return [];
+    if (parseUnit(operand.token.suffix) !== null) return [];
     const columnOperands = tableOperands.filter(other => other.column === operand.column && other.cost === 0);
     const scale = findMode(columnOperands.map(other => other.scale)) ?? 0;
     if (scale < 2 || operand.token.text.replace(/\D/g, '').length <= scale) return [];

@@ -102,7 +102,12 @@ function expandPackPrice(ranked: RankedEquation, candidates: RankedEquation[]): 
       equation.total === total &&
       equation.multiplier?.operand &&
       isAmountOperand(equation.price) &&
-      [equation.price, equation.multiplier.operand].every(operand => areDistinct(operand, price)) &&
+      [equation.price, equation.multiplier.operand].every(
+        operand =>
+          areDistinct(operand, price) &&
+          operand.token.left < total.token.left &&
+          operand.column?.role !== 'tax',
+      ) &&
       Math.abs(equation.multiplier.value * equation.price.value - price.value) <
         0.0101 * Math.max(1, equation.multiplier.value / 2),
   );

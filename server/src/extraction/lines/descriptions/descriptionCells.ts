@@ -25,6 +25,8 @@ export const isCode = (text: string): boolean =>
 /** `5LTR`, `2x500GRS`, `UNITS1`. */
 const isSize = (text: string): boolean =>
   /\d/.test(text) && parseUnit(text.replace(/^\d[\d.,x×/]*|\d+$/gi, '')) !== null;
+/** `4xRM4.70`. */
+const isJoinedFactors = (text: string): boolean => /^[\d.,]+[x×@]\D{0,3}\d+[.,]\d\d/i.test(text);
 const isBarcode = (text: string): boolean => /^\d{8,}$/.test(text);
 
 /** The count of letters in words that could belong to a product's name. */
@@ -34,6 +36,7 @@ export function countNameLetters(words: readonly Word[]): number {
       /\p{L}{3}/u.test(word.text) &&
       !(word.text.length <= 3 && parseUnit(word.text)) &&
       !isSize(word.text) &&
+      !isJoinedFactors(word.text) &&
       !isPricingWord(word.text),
   );
   return sumBy(nameWords, word => word.text.replace(/\P{L}/gu, '').length);
@@ -106,7 +109,11 @@ function selectPhraseWords({words}: Phrase, zone: DescriptionZone): Word[] {
   const isIncluded = (word: Word): boolean => {
     const column = findColumn(zone.otherColumns, word);
     const isName = /^\P{N}+$/u.test(word.text) && countNameLetters([word]) > 0 && !parseUnit(word.text);
-    return isInZone(word) || !column || (isName && (column.role === null || word.left > zone.span.left));
+    if (isInZone(word) || !column) return true;
+    const isAfterName = word.left > zone.span.left;
+    return isName
+      ? column.role === null || isAfterName
+      : isSize(word.text) && column.role === null && isAfterName;
   };
   const zoneIndex = words.findIndex(isInZone);
   const candidates = words.slice(
@@ -121,13 +128,14 @@ export function readDescriptionCell(row: Row, zone: DescriptionZone, usedSpans: 
     usedSpans.some(span => getHorizontalOverlap(span, word) > 0.3 * getWidth(word));
   const isRowNumber = (word: Word): boolean =>
     !zone.isMeasured && /^\d+\.?$/.test(word.text) && row.phrases.some(phrase => phrase.text === word.text);
-  const isPrefix = (word: Word): boolean =>
+  // After the code, a short number starts the name: `9309 100 ISLAND DRESSING`.
+  const isPrefix = (word: Word, index: number): boolean =>
     /^[^\p{L}\p{N}]+$|^[x×]$/iu.test(word.text) ||
     isRowNumber(word) ||
-    (zone.hasLeadingCode && isCode(word.text));
+    (zone.hasLeadingCode && isCode(word.text) && (index === 0 || word.text.length > 3));
   const words = row.phrases
     .flatMap(phrase => selectPhraseWords(phrase, zone))
     .filter(word => !isUsed(word) && !isBarcode(word.text));
-  const startIndex = words.findIndex(word => !isPrefix(word));
+  const startIndex = words.findIndex((word, index) => !isPrefix(word, index));
   return startIndex < 0 ? [] : words.slice(startIndex);
 }

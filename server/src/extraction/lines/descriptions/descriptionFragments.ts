@@ -5,6 +5,7 @@ import type {Row, Word} from '../../layout/types.ts';
 import {
   isBatchLabel,
   isChargeText,
+  isInvoiceTitle,
   isNoteText,
   isPricingWord,
   isReferenceText,
@@ -54,6 +55,7 @@ export function isNote({words}: Fragment): boolean {
   const text = joinWords(words);
   return (
     isNoteText(text) ||
+    isInvoiceTitle(text) ||
     words.every(word => isPricingWord(word.text) || /^[@x×]$/i.test(word.text)) ||
     (isCountText(words) && /^\p{L}/u.test(text)) ||
     isReferenceText(text) ||

@@ -3,7 +3,14 @@ import {selectWordsInSpan, type Column} from '../../layout/columns.ts';
 import {getCenterY, getHeight, getMedian, getWidth, mergeExtents} from '../../layout/geometry.ts';
 import type {Table} from '../types.ts';
 import {isCode, type DescriptionZone} from './descriptionCells.ts';
-import {getPitch, hasName, isName, type Fragment, type FragmentGroup} from './descriptionFragments.ts';
+import {
+  getPitch,
+  hasName,
+  isName,
+  isNote,
+  type Fragment,
+  type FragmentGroup,
+} from './descriptionFragments.ts';
 
 /** How a table arranges its descriptions. */
 export interface DescriptionStyle {
@@ -34,19 +41,27 @@ function measureItemPitch(table: Table, groups: FragmentGroup[]): number {
   return -getMedian(pitches.map(pitch => -pitch)) || 2 * (groups[0]?.own.row.textHeight ?? 0);
 }
 
-function detectNameBelow(groups: FragmentGroup[]): boolean {
+/** Looser than isName, so that one unusual name does not shift the others to their neighbours' amounts. */
+function isTextRow(fragment: Fragment): boolean {
+  const hasAmount = fragment.row.words.some(
+    word => !fragment.words.includes(word) && /\d[.,]\d\d/.test(word.text),
+  );
+  return !isNote(fragment) && !hasAmount && /\p{L}{2}/u.test(joinWords(fragment.words));
+}
+
+function detectNameBelow(groups: FragmentGroup[], hasHeading: boolean): boolean {
   const unnamedGroups = groups.filter(group => !hasName(group.own));
   const getSidePitches = (side: 'above' | 'below'): number[] =>
     unnamedGroups.flatMap(group =>
       group[side]
-        .filter(isName)
+        .filter(isTextRow)
         .slice(0, 1)
         .map(fragment => getPitch(fragment, group.own)),
     );
   const [abovePitches, belowPitches] = [getSidePitches('above'), getSidePitches('below')];
   if (abovePitches.length !== belowPitches.length) return belowPitches.length > abovePitches.length;
-  // At equal pitches, a stray row is likelier above the first item than under the last.
-  const isUniform = unnamedGroups.length > 1 && unnamedGroups.length === groups.length;
+  // At equal pitches, a stray row is likelier above the first item than under the last, unless a heading is there.
+  const isUniform = !hasHeading && unnamedGroups.length > 1 && unnamedGroups.length === groups.length;
   return (
     getMedian(belowPitches) / getMedian(abovePitches) <
     (isUniform ? 1 / TIGHT_PITCH_RATIO : TIGHT_PITCH_RATIO)
@@ -63,7 +78,7 @@ export function detectStyle(table: Table, groups: FragmentGroup[], zone: Descrip
   return {
     columnWidth: Math.min(availableWidth, Math.max(0.6 * availableWidth, widestName)),
     itemPitch: measureItemPitch(table, groups),
-    isNameBelow: detectNameBelow(groups),
+    isNameBelow: detectNameBelow(groups, table.hasHeading),
     hasHeading: table.hasHeading,
     codeColumn: table.columns.find(
       column => (column.role === 'code' || column.role === 'other') && column.right <= zone.span.left,

@@ -73,15 +73,38 @@ function findQuantityColumnByHeading(columns: Column[], rows: TableRow[]): Colum
     .find(column => column !== undefined);
 }
 
+/** The whole number with which the row starts. */
+export function findLeadingCount({row, operands}: TableRow): Operand | undefined {
+  const [digits] = /^\d+(?![\d.,])/.exec(row.text) ?? [];
+  return operands.find(({token, value}) => token.left === row.left && value === Number(digits));
+}
+
 /** On a receipt that prints `2 Espresso 5.00`, the first column counts the items, unless it numbers the rows. */
 function findLeadingCountColumn([column]: Column[], rows: TableRow[]): Column | undefined {
   if (!column || column.role !== null) return undefined;
-  const values = rows.map(row => findCellOperand(row, column)?.value ?? NaN);
+  const values = rows.map(row => findLeadingCount(row)?.value ?? NaN);
   const isRowNumber =
     values.length > 2 && values.every((value, index) => index === 0 || value > (values[index - 1] ?? 0));
   return getFraction(values, value => Number.isInteger(value) && value < 100) >= 0.7 && !isRowNumber
     ? column
     : undefined;
+}
+
+/** A column of small integers before the totals counts the items when each of them divides its total. */
+function findDividingCountColumn(
+  columns: Column[],
+  totalColumn: Column,
+  rows: TableRow[],
+): Column | undefined {
+  const column = columns[columns.indexOf(totalColumn) - 1];
+  if (!column || column.role !== null) return undefined;
+  const counts = rows.map(row => findCellOperand(row, column)?.value ?? NaN);
+  const dividesTotal = (row: TableRow, index: number): boolean => {
+    const cents = Math.round(100 * (findCellOperand(row, totalColumn)?.value ?? NaN));
+    return Number.isInteger(counts[index]) && cents % (counts[index] ?? NaN) === 0;
+  };
+  // A column of one repeated number is a tax rate or a code.
+  return new Set(counts).size > 1 && rows.every(dividesTotal) ? column : undefined;
 }
 
 /** Measures the region's columns, and decides by arithmetic and headings which hold totals, prices and quantities. */
@@ -138,6 +161,7 @@ export function analyzeTable(
       itemRows,
     ) ??
     findLeadingCountColumn(columns, itemRows) ??
+    findDividingCountColumn(columns, totalColumn, itemRows) ??
     null;
   return {
     page,

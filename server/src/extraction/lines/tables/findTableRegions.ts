@@ -170,7 +170,9 @@ function findRegion(rows: CandidateRow[], headingRows: Row[]): TableRegion[] {
   const itemCandidates = [
     ...seedBlocks,
     ...(seedBlocks.length === 0 || headingRows.length === 0 ? [startBlock] : []),
-  ].flat();
+  ]
+    .flat()
+    .filter(({row}) => !isFactorRow(row));
   const itemRows = tableRows.filter(({row}) => itemCandidates.some(candidate => candidate.row === row));
   return [{headingRows, rows: tableRows.slice(startIndex), itemRows, equationCount: seedRows.length}];
 }

@@ -1,6 +1,19 @@
-import {readMeaning} from '../../header/cells/concepts.ts';
+import {hasAny, readMeaning} from '../../header/cells/concepts.ts';
 import type {Row} from '../../layout/types.ts';
+import type {Concept} from '../../vocabulary/labelTerms.ts';
 import {isCarriedForwardLabel, isSummaryLabel} from '../../vocabulary/rowLabels.ts';
+
+const MIN_COMPOSED_LABEL_LENGTH = 7;
+const SUMMARY_CONCEPTS: Concept[] = ['total', 'subtotal', 'tax', 'payable', 'change', 'rounding'];
+
+/** True for a label whose words are all terms of a totals block: `Add GST`, `Gross amount`. */
+function isComposedSummaryLabel(text: string): boolean {
+  if (text.length < MIN_COMPOSED_LABEL_LENGTH) return false;
+  const label = readMeaning(text);
+  const isSum =
+    hasAny(label, ...SUMMARY_CONCEPTS) || (hasAny(label, 'gross', 'net') && hasAny(label, 'amount'));
+  return label.unknownCount === 0 && isSum && !hasAny(label, 'fee', 'discount', 'delivery', 'quantity');
+}
 
 /** True for a subtotal, tax, payment or carried-forward row, and for the heading of a totals block. */
 export function isSummaryRow(row: Row): boolean {
@@ -10,7 +23,7 @@ export function isSummaryRow(row: Row): boolean {
   return labels.some(
     ({text}, index) =>
       (index === 0 || text.length > 8 || text.length === longestLength || /total/i.test(text)) &&
-      (isSummaryLabel(text) || isCarriedForwardLabel(text)),
+      (isSummaryLabel(text) || isCarriedForwardLabel(text) || isComposedSummaryLabel(text)),
   );
 }
 
@@ -27,7 +40,11 @@ export function isAfterGap(row: Row, previousRow: Row | undefined): boolean {
   return previousRow !== undefined && row.top - previousRow.bottom > MAX_ITEM_PITCH * previousRow.textHeight;
 }
 
-/** `2 x 1.49` with nothing after it: a price, even where it lies under the totals. */
+const FACTORS = String.raw`@?[\d.,]+ ?\p{L}{0,3} ?[x×@] ?\D{0,2}\d+[.,]\d+\D{0,8}$`;
+const FACTOR_ROW_PATTERN = new RegExp(`^${FACTORS}`, 'iu');
+const TRAILING_FACTORS_PATTERN = new RegExp(`(?:^| )${FACTORS}`, 'iu');
+
+/** True when the row ends with `2 x 1.49`: its last amount is a price, even where it lies under the totals. */
 export function isFactorRow(row: Row): boolean {
-  return /^@?[\d.,]+ ?\p{L}{0,3} ?[x×@] ?\D{0,2}\d+[.,]\d+\D{0,8}$/iu.test(row.text);
+  return FACTOR_ROW_PATTERN.test(row.text) || TRAILING_FACTORS_PATTERN.test(row.phrases.at(-1)?.text ?? '');
 }

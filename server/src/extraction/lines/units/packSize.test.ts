@@ -22,6 +22,8 @@ it.each([
   ['AGUA 50CL PET C-24', '12000', 'ml'],
   ['Kopfsalat 12er', '12', 'unit'],
   ['12/1 QT', '3', 'gal'],
+  ['Buttermilk 1/2 GAL', '0.5', 'gal'],
+  ['Liner 45GAL 100/CS', '100', 'unit'],
   ['8oz ripple cup x 500', '500', 'unit'],
 ])('reads %s as %s %s', (text, quantity, unit) => {
   expect(readPack(text)).toMatchObject({quantity, unit});
