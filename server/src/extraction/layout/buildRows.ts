@@ -3,7 +3,7 @@ import {findMinimum} from './collections.ts';
 import {getCenterY, getHeight, getHorizontalOverlap, getMedian, getWidth, mergeExtents} from './geometry.ts';
 import {createRectifier, selectAlignedBoxes} from './rectify.ts';
 import {splitWords} from './splitWords.ts';
-import type {Extent, PageLayout, Phrase, Row, Word} from './types.ts';
+import type {Extent, PageLayout, Phrase, Rectifier, Row, Word} from './types.ts';
 
 /** The words of one text box. */
 interface Run extends Extent {
@@ -79,17 +79,33 @@ function groupRuns(runs: Run[]): RunGroup[] {
   return groups.sort((first, second) => first.centerY - second.centerY);
 }
 
-export function buildRows(page: PageText, pageIndex: number): PageLayout {
-  const rectify = createRectifier(page);
-  const runs = selectAlignedBoxes(page)
-    .map(box => splitWords(box, rectify))
-    .filter(words => words.length > 0)
-    .map(createRun);
-  const rows = groupRuns(runs).map(group =>
+function createRows(runs: Word[][], pageIndex: number): Row[] {
+  return groupRuns(runs.filter(words => words.length > 0).map(createRun)).map(group =>
     createRow(
       group.runs.flatMap(run => run.words),
       pageIndex,
     ),
+  );
+}
+
+/** The page with everything right of `splitX` moved down by `offsetY`, and its rows grouped again. */
+export function shiftRightSide(page: PageLayout, splitX: number, offsetY: number): PageLayout {
+  const shiftWord = (word: Word): Word => ({...word, top: word.top + offsetY, bottom: word.bottom + offsetY});
+  const runs = page.rows
+    .flatMap(row => row.phrases)
+    .map(({left, words}) => (left > splitX ? words.map(shiftWord) : words));
+  const rectify: Rectifier = point => {
+    const {x, y} = page.rectify(point);
+    return {x, y: x > splitX ? y + offsetY : y};
+  };
+  return {...page, rows: createRows(runs, page.pageIndex), rectify};
+}
+
+export function buildRows(page: PageText, pageIndex: number): PageLayout {
+  const rectify = createRectifier(page);
+  const rows = createRows(
+    selectAlignedBoxes(page).map(box => splitWords(box, rectify)),
+    pageIndex,
   );
   const {source, width, height} = page;
   return {pageIndex, source, width, height, rows, rectify};

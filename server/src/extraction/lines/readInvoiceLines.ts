@@ -10,13 +10,13 @@ import {rereadCells, type RegionReader} from '../validation/rereadCells.ts';
 import {createLine} from './createLine.ts';
 import {readItems} from './readItems.ts';
 import {findTables} from './tables/findTables.ts';
-import type {Table} from './types.ts';
+import type {Item, Table} from './types.ts';
 
 export async function readInvoiceLines(
   pages: PageLayout[],
   {subtotals, totals, isCreditNote}: TotalsCandidates,
   readRegions?: RegionReader,
-): Promise<{lines: ExtractedLine[]; summary: TableSummary}> {
+): Promise<{lines: ExtractedLine[]; items: Item[]; summary: TableSummary}> {
   const targets = {subtotals: subtotals.map(Number), totals: totals.map(Number)};
   const reconcileTables = (tables: Table[]): Reconciliation =>
     reconcileItems(tables, tables.flatMap(readItems), targets);
@@ -35,5 +35,5 @@ export async function readInvoiceLines(
     verifiedLineCount: items.filter(isVerified).length,
     rows: new Set(items.flatMap(item => item.rows)),
   };
-  return {lines, summary};
+  return {lines, items, summary};
 }

@@ -140,7 +140,7 @@ export function attachDescriptions(table: Table, amountRows: AmountRow[]): Item[
     const isDescriptionDisplaced =
       table.numberFormat.isOcr &&
       !hasName(own) &&
-      nameParts.filter(isName).length < (isOneRowPerItem ? 2 : 1);
+      nameParts.filter(hasName).length < (isOneRowPerItem ? 2 : 1);
     return {...amountRow, table, rows, descriptionWords, isDescriptionDisplaced};
   });
 }

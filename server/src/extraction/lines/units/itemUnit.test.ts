@@ -109,3 +109,11 @@ it('does not bill a few grams when OCR reads a case sign as g', async () => {
 
   expect(lines).toEqual(['Tomate | 2 case x 21.00 = 42.00', 'Arroz | 4 unit x 19.00 = 76.00']);
 });
+
+it('takes the unit from a description that ends with it', async () => {
+  const lines = await readLineSummaries(`
+    Description              Qty    Rate   Amount
+    Sea scallops, per lb      16   27.50   440.00`);
+
+  expect(lines).toEqual(['Sea scallops, per lb | 16 lb x 27.50 = 440.00']);
+});

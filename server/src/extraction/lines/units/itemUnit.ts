@@ -1,11 +1,12 @@
 import {getDisplayUnit, type Unit} from '../../../domain/units.ts';
+import {joinWords} from '../../layout/buildRows.ts';
 import {getFraction} from '../../layout/collections.ts';
 import {DOZEN_NAMES} from '../../vocabulary/packNotations.ts';
 import type {Equation, Item, Operand} from '../types.ts';
 import {readItemPack, usesImperialGallon} from './itemPack.ts';
 import {getPiece, getPricedContent, type PrintedPack} from './packSize.ts';
 import {findUsualUnit, isUnitUnread, listCellUnits} from './unitCells.ts';
-import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume} from './units.ts';
+import {findAdjacentUnit, findHeadingUnit, findPriceUnit, isMassOrVolume, parseUnit} from './units.ts';
 
 export interface ItemUnit {
   unit: Unit;
@@ -55,6 +56,12 @@ function findMultipliedUnit(item: Item, {price, multiplier}: Equation, pack: Pri
   };
 }
 
+/** The unit in a description such as `Sea scallops, per lb`. */
+function findDescribedUnit({descriptionWords}: Item): Unit | null {
+  const [, name = ''] = /\bper (lb|kg|kilo|pound)\W*$/i.exec(joinWords(descriptionWords)) ?? [];
+  return parseUnit(name);
+}
+
 function findPrintedUnit(item: Item): Unit | null {
   const {table, amounts} = item;
   const {quantity, price} = amounts.operands;
@@ -65,6 +72,7 @@ function findPrintedUnit(item: Item): Unit | null {
     ...listCellUnits(item),
     quantityColumn?.role === 'pack' ? null : findHeadingUnit(quantityColumn?.heading ?? ''),
     findOperandHeadingUnit(price),
+    findDescribedUnit(item),
   ].filter(unit => unit !== null);
   // The recogniser reads `CJ` (caja) as `g`. Nobody is billed for a few grams at several euros each.
   if (
