@@ -15,6 +15,7 @@ import {attachDescriptions} from './descriptions/descriptions.ts';
 import {findCellOperand} from './tables/analyzeTable.ts';
 import {isFactorRow, isPossibleProductRow, isSummaryRow} from './tables/summaryRows.ts';
 import type {AmountRow, Item, Operand, Table, TableRow} from './types.ts';
+import {findAdjacentUnit} from './units/units.ts';
 
 /** The cost of an equation that takes a number from another row. */
 const NEIGHBOR_COST = 1;
@@ -83,10 +84,12 @@ function findNeighborEquations(
     .map(ranked => ({...ranked, cost: ranked.cost + NEIGHBOR_COST}));
 }
 
-/** With a total of zero any number would do as the quantity, so it has to be in a column of quantities. */
+/** With a total of zero any number would do as the quantity, so it has to be in their column or before a unit. */
 function hasDeterminedQuantity({equation: {quantity, total}}: RankedEquation, table: Table): boolean {
   const isQuantityCell = quantity.column === table.quantityColumn || quantity.column?.role === 'quantity';
-  return total.value > 0 || table.quantityColumn === null || isQuantityCell;
+  const hasUnit =
+    !quantity.column?.role && quantity.token.suffix === '' && findAdjacentUnit(quantity) !== null;
+  return total.value > 0 || table.quantityColumn === null || isQuantityCell || hasUnit;
 }
 
 function readAmountRows(table: Table): AmountRow[] {

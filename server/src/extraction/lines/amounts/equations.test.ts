@@ -282,3 +282,13 @@ it('does not take the tax amount times a size for the price of a case', async ()
 
   expect(lines).toEqual(['Flour | 1 unit x 10.50 = 10.50']);
 });
+
+it('keeps free goods whose quantity lies beside the column of the others', async () => {
+  const lines = await readLineSummaries(`
+    Description   Quantity     Price   Amount
+    Sea bass      4 boxes      10.30    41.20
+    Avocado       3 boxes       1.03     3.09
+    Cream                2 l    0.00     0.00`);
+
+  expect(lines.at(-1)).toBe('Cream | 2 l x 0.00 = 0.00');
+});
