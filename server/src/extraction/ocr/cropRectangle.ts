@@ -3,7 +3,7 @@ import {getPoint, type Rectangle} from './rectangle.ts';
 
 /** Coordinates are fixed-point integers, which interpolate several times faster than floats. */
 const FRACTION_BITS = 8;
-const ONE = 1 << FRACTION_BITS;
+const FIXED_POINT_SCALE = 1 << FRACTION_BITS;
 
 /** Linear interpolation between evenly spaced values. `fraction` is at least 0 and below 1. */
 function interpolateValues(values: number[], fraction: number): number {
@@ -13,7 +13,10 @@ function interpolateValues(values: number[], fraction: number): number {
 }
 
 function convertToFixedPoint(coordinate: number, size: number): number {
-  return Math.max(0, Math.min(((coordinate - 0.5) * ONE) | 0, (size - 1) * ONE - 1));
+  return Math.max(
+    0,
+    Math.min(((coordinate - 0.5) * FIXED_POINT_SCALE) | 0, (size - 1) * FIXED_POINT_SCALE - 1),
+  );
 }
 
 /** Writes the bilinear sample at the fixed-point position (x, y) to `target`. */
@@ -24,18 +27,23 @@ function samplePixel(
   target: Uint8Array,
   targetIndex: number,
 ): void {
-  const weightX = x & (ONE - 1);
-  const weightY = y & (ONE - 1);
+  const weightX = x & (FIXED_POINT_SCALE - 1);
+  const weightY = y & (FIXED_POINT_SCALE - 1);
   const firstIndex = ((y >> FRACTION_BITS) * width + (x >> FRACTION_BITS)) * CHANNEL_COUNT;
   for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
     const upperIndex = firstIndex + channel;
     const lowerIndex = upperIndex + width * CHANNEL_COUNT;
     const upper =
-      (data[upperIndex] ?? 0) * (ONE - weightX) + (data[upperIndex + CHANNEL_COUNT] ?? 0) * weightX;
+      (data[upperIndex] ?? 0) * (FIXED_POINT_SCALE - weightX) +
+      (data[upperIndex + CHANNEL_COUNT] ?? 0) * weightX;
     const lower =
-      (data[lowerIndex] ?? 0) * (ONE - weightX) + (data[lowerIndex + CHANNEL_COUNT] ?? 0) * weightX;
+      (data[lowerIndex] ?? 0) * (FIXED_POINT_SCALE - weightX) +
+      (data[lowerIndex + CHANNEL_COUNT] ?? 0) * weightX;
     target[targetIndex + channel] =
-      (upper * (ONE - weightY) + lower * weightY + (ONE * ONE) / 2) >> (2 * FRACTION_BITS);
+      (upper * (FIXED_POINT_SCALE - weightY) +
+        lower * weightY +
+        (FIXED_POINT_SCALE * FIXED_POINT_SCALE) / 2) >>
+      (2 * FRACTION_BITS);
   }
 }
 

@@ -33,7 +33,7 @@ function findBestEmission(characters: string[], steps: number[], getProbability:
     for (const character of characters) {
       const score = getProbability(character, step);
       if (score > best.score) best = {character, step, score};
-      // The probabilities of one step add up to 1.
+      // The probabilities of one step add up to 1, so no other character can score higher.
       if (score > 0.5) break;
     }
   }

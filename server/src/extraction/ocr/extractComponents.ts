@@ -24,7 +24,7 @@ export interface Component {
 }
 
 /** Adds the run around (x, y) to `component`, and sets its values to 0. Returns the column after the run. */
-function moveRun(
+function extractRun(
   {data, width}: FloatMap,
   component: Component,
   x: number,
@@ -59,12 +59,12 @@ function extractComponent(map: FloatMap, seedX: number, seedY: number, threshold
     pixelCount: 0,
     valueSum: 0,
   };
-  moveRun(map, component, seedX, seedY, threshold);
+  extractRun(map, component, seedX, seedY, threshold);
   // The array grows during the iteration: it is the queue of a breadth-first search.
   for (const run of component.runs) {
     for (let y = Math.max(0, run.y - 1); y <= run.y + 1 && y < height; y++) {
       for (let x = run.left; x < run.right; x++) {
-        if ((data[y * width + x] ?? 0) > threshold) x = moveRun(map, component, x, y, threshold);
+        if ((data[y * width + x] ?? 0) > threshold) x = extractRun(map, component, x, y, threshold);
       }
     }
   }

@@ -57,6 +57,23 @@ it('reads the value of a form field', async () => {
   expect(texts).toEqual(['21.00']);
 });
 
+it('keeps the words of slanted text whole', async () => {
+  expect(await readTexts(document => document.text('Whole milk 12.50', 50, 50, {oblique: 22}))).toEqual([
+    'Whole milk 12.50',
+  ]);
+});
+
+it('keeps the size of a page that has a link and an inherited MediaBox', async () => {
+  const {width, height} = await readPage(document => {
+    document.text(SENTENCE).link(50, 50, 100, 20, 'https://supplier.example');
+    const page = document.page.dictionary.data;
+    page.Parent.data.MediaBox = page.MediaBox;
+    delete page.MediaBox;
+  });
+
+  expect(height / width).toBeCloseTo(Math.SQRT2);
+});
+
 it('gives each character the position of its glyph', async () => {
   const {boxes} = await readPage(document => document.text('iiiW', 50, 50).text(SENTENCE, 50, 700));
 

@@ -4,7 +4,7 @@ import type {OcrEngine} from '../ocr/createOcrEngine.ts';
 import {decodeImage} from './decodeImage.ts';
 import {detectMimeType} from './detectMimeType.ts';
 import {closePage, loadPage, openPdf} from './pdf/openPdf.ts';
-import {getViewport, readTextLayer, renderPage} from './pdf/pdfPage.ts';
+import {getViewport, readUprightTextLayer, renderPage} from './pdf/pdfPage.ts';
 import {MAX_PAGE_PIXELS, type RasterImage} from './rasterImage.ts';
 import type {PageText, TextBox} from './types.ts';
 
@@ -45,7 +45,7 @@ async function readPdfPages(
   const pages: Page[] = [];
   for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
     const page = loadPage(document, pageIndex);
-    const textLayer = readTextLayer(page, TEXT_LAYER_PAGE_PIXELS);
+    const textLayer = readUprightTextLayer(page, TEXT_LAYER_PAGE_PIXELS);
     const image = renderPage(page, textLayer?.viewport ?? getViewport(page, MAX_PAGE_PIXELS));
     closePage(page);
     pages.push(

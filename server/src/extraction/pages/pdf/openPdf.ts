@@ -1,5 +1,5 @@
 import {DocumentError} from '../../DocumentError.ts';
-import {createPdfium, type Pdfium} from './pdfium.ts';
+import {createPdfium, readFloats, type Pdfium} from './pdfium.ts';
 
 export interface PdfDocument {
   pdfium: Pdfium;
@@ -19,8 +19,8 @@ const FLATTEN_SUCCESS = 1;
 /** Throws a DocumentError when `content` is damaged, has no pages or needs a password. */
 export async function openPdf(content: Uint8Array): Promise<PdfDocument> {
   const pdfium = await createPdfium();
-  const pointer = pdfium.pdfium.wasmExports.malloc(content.length);
-  pdfium.pdfium.HEAPU8.set(content, pointer);
+  const pointer = pdfium.runtime.wasmExports.malloc(content.length);
+  pdfium.runtime.HEAPU8.set(content, pointer);
   const handle = pdfium.FPDF_LoadMemDocument(pointer, content.length, '');
   const pageCount = pdfium.FPDF_GetPageCount(handle);
   if (pageCount > 0) return {pdfium, handle, pageCount};
@@ -37,17 +37,28 @@ function loadPageHandle({pdfium, handle}: PdfDocument, pageIndex: number): numbe
   return pageHandle;
 }
 
-/** Form fields and other annotations become part of the page's content, so that their text is read too. */
-export function loadPage(document: PdfDocument, pageIndex: number): PdfPage {
-  const {pdfium} = document;
-  const handle = loadPageHandle(document, pageIndex);
+/** Makes form fields and other annotations part of the page's content. Returns false when it has none. */
+function flattenAnnotations({pdfium, handle: documentHandle}: PdfDocument, handle: number): boolean {
   // A form environment draws the fields that have a value but no appearance.
-  const form = pdfium.PDFiumExt_InitFormFillEnvironment(document.handle, pdfium.PDFiumExt_OpenFormFillInfo());
+  const form = pdfium.PDFiumExt_InitFormFillEnvironment(documentHandle, pdfium.PDFiumExt_OpenFormFillInfo());
   pdfium.FORM_OnAfterLoadPage(handle, form);
   pdfium.FORM_OnBeforeClosePage(handle, form);
   pdfium.PDFiumExt_ExitFormFillEnvironment(form);
-  const isChanged = pdfium.FPDFPage_Flatten(handle, FLAT_NORMALDISPLAY) === FLATTEN_SUCCESS;
-  return {pdfium, handle: isChanged ? loadPageHandle(document, pageIndex) : handle};
+  // FPDFPage_Flatten crops a page to US Letter when its MediaBox is inherited.
+  const [left = 0, top = 0, right = 0, bottom = 0] = readFloats(pdfium, 4, box =>
+    pdfium.FPDF_GetPageBoundingBox(handle, box),
+  );
+  pdfium.FPDFPage_SetMediaBox(handle, left, bottom, right, top);
+  return pdfium.FPDFPage_Flatten(handle, FLAT_NORMALDISPLAY) === FLATTEN_SUCCESS;
+}
+
+/** The page's text and image include its form fields and other annotations. */
+export function loadPage(document: PdfDocument, pageIndex: number): PdfPage {
+  const {pdfium} = document;
+  const handle = loadPageHandle(document, pageIndex);
+  if (!flattenAnnotations(document, handle)) return {pdfium, handle};
+  pdfium.FPDF_ClosePage(handle);
+  return {pdfium, handle: loadPageHandle(document, pageIndex)};
 }
 
 /** Releases the page's decoded images, which are large in a scan. */

@@ -1,3 +1,4 @@
+import {getOffsets, getPoint} from '../../ocr/rectangle.ts';
 import type {Point} from '../types.ts';
 import type {PdfPage} from './openPdf.ts';
 import {readFloats, readPoint, type Pdfium} from './pdfium.ts';
@@ -15,6 +16,14 @@ export interface PdfGlyph {
 const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
 /** PostgreSQL stores neither NUL nor half of a surrogate pair, and PDFium reports both for some symbols. */
 const UNSTORABLE_PATTERN = /\0|\p{Surrogate}/u;
+/** An accent starts near the start of its letter; the next letter starts further along its advance. */
+const MIN_ADVANCE_SHARE = 0.2;
+/** In multiples of the font size. */
+const MAX_BASELINE_OFFSET = 0.01;
+
+export function getGlyphAngle({start, end}: PdfGlyph): number {
+  return Math.atan2(end.y - start.y, end.x - start.x);
+}
 
 /** PDFium adds characters of its own between words and lines, also inside letter-spaced words. */
 function isDrawn(pdfium: Pdfium, textPage: number, index: number): boolean {
@@ -35,7 +44,7 @@ function readGlyph(pdfium: Pdfium, textPage: number, index: number): PdfGlyph {
   const [a = 1, b = 0, c = 0, d = 1] = readFloats(pdfium, 6, matrix =>
     pdfium.FPDFText_GetMatrix(textPage, index, matrix),
   );
-  // The loose box spans the glyph's advance, where the tight box spans its ink.
+  // The loose box spans both the glyph's advance and its ink.
   const [left = 0, top = 0, right = 0, bottom = 0] = readFloats(pdfium, 4, box =>
     pdfium.FPDFText_GetLooseCharBox(textPage, index, box),
   );
@@ -51,6 +60,17 @@ function readGlyph(pdfium: Pdfium, textPage: number, index: number): PdfGlyph {
     end: {x: start.x + advance * cosine, y: start.y + advance * sine},
     fontSize: Math.abs(fontSize) * Math.hypot(c, d),
   };
+}
+
+/** Ink overhangs the advance in slanted text and in a substituted font. The next glyph's start gives the true end. */
+function removeOverhang(glyph: PdfGlyph, next: PdfGlyph | undefined): PdfGlyph {
+  if (!next) return glyph;
+  const frame = {center: glyph.start, angle: getGlyphAngle(glyph)};
+  const advance = getOffsets(frame, glyph.end).u;
+  const {u, v} = getOffsets(frame, next.start);
+  const isOverhanging =
+    Math.abs(v) < MAX_BASELINE_OFFSET * glyph.fontSize && u > MIN_ADVANCE_SHARE * advance && u < advance;
+  return isOverhanging ? {...glyph, end: getPoint(frame, u, 0)} : glyph;
 }
 
 export function readGlyphs({pdfium, handle}: PdfPage): PdfGlyph[] {
@@ -70,5 +90,5 @@ export function readGlyphs({pdfium, handle}: PdfPage): PdfGlyph[] {
     }
   }
   pdfium.FPDFText_ClosePage(textPage);
-  return glyphs;
+  return glyphs.map((glyph, index) => removeOverhang(glyph, glyphs[index + 1]));
 }

@@ -59,8 +59,8 @@ function rotatePage({pdfium, handle}: PdfPage, degrees: number): void {
   pdfium.FPDFPage_SetRotation(handle, (pdfium.FPDFPage_GetRotation(handle) + degrees / 90) % 4);
 }
 
-/** Turns `page` upright and reads its text. Returns null when it has no usable text layer. */
-export function readTextLayer(page: PdfPage, pixelCount: number): TextLayer | null {
+/** Turns `page` upright, also for renderPage, and reads its text. Returns null when it has no usable text layer. */
+export function readUprightTextLayer(page: PdfPage, pixelCount: number): TextLayer | null {
   const readPixelGlyphs = (): PdfGlyph[] =>
     mapToViewport(readGlyphs(page), page, getViewport(page, pixelCount));
   let glyphs = readPixelGlyphs();
@@ -76,11 +76,11 @@ export function readTextLayer(page: PdfPage, pixelCount: number): TextLayer | nu
 
 export function renderPage({pdfium, handle}: PdfPage, {width, height}: Viewport): RasterImage {
   const byteCount = width * height * CHANNEL_COUNT;
-  const pointer = pdfium.pdfium.wasmExports.malloc(byteCount);
-  pdfium.pdfium.HEAPU8.fill(WHITE, pointer, pointer + byteCount);
+  const pointer = pdfium.runtime.wasmExports.malloc(byteCount);
+  pdfium.runtime.HEAPU8.fill(WHITE, pointer, pointer + byteCount);
   const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGR, pointer, width * CHANNEL_COUNT);
   pdfium.FPDF_RenderPageBitmap(bitmap, handle, 0, 0, width, height, NO_ROTATION, FPDF_REVERSE_BYTE_ORDER);
-  const data = pdfium.pdfium.HEAPU8.slice(pointer, pointer + byteCount);
-  pdfium.pdfium.wasmExports.free(pointer);
+  const data = pdfium.runtime.HEAPU8.slice(pointer, pointer + byteCount);
+  pdfium.runtime.wasmExports.free(pointer);
   return {data, width, height};
 }

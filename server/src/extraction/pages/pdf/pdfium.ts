@@ -4,7 +4,11 @@ import {init, type WrappedPdfiumModule} from '@embedpdf/pdfium';
 import type {Point} from '../types.ts';
 
 /** PDFium's C API, compiled to WebAssembly. Handles and pointers are offsets into its memory. */
-export type Pdfium = WrappedPdfiumModule & {outputPointer: number};
+export type Pdfium = Omit<WrappedPdfiumModule, 'pdfium'> & {
+  /** Emscripten's access to that memory. */
+  runtime: WrappedPdfiumModule['pdfium'];
+  outputPointer: number;
+};
 
 /** Holds the largest output of any call: a matrix of six floats. */
 const OUTPUT_BYTE_COUNT = 24;
@@ -15,32 +19,32 @@ const compiledModule = await WebAssembly.compile(
 
 /** Each instance has its own memory, which is garbage-collected with it, so its handles need not be closed. */
 export async function createPdfium(): Promise<Pdfium> {
-  const library = await init({
+  const {pdfium: runtime, ...functions} = await init({
     instantiateWasm(imports, receiveInstance) {
       void WebAssembly.instantiate(compiledModule, imports).then(receiveInstance);
       return undefined;
     },
   });
-  library.PDFiumExt_Init();
-  return {...library, outputPointer: library.pdfium.wasmExports.malloc(OUTPUT_BYTE_COUNT)};
+  functions.PDFiumExt_Init();
+  return {...functions, runtime, outputPointer: runtime.wasmExports.malloc(OUTPUT_BYTE_COUNT)};
 }
 
 /** Calls a function that writes a struct of `count` floats to `pointer`. */
 export function readFloats(
-  {pdfium, outputPointer}: Pdfium,
+  {runtime, outputPointer}: Pdfium,
   count: number,
   writeOutput: (pointer: number) => void,
 ): Float32Array {
   writeOutput(outputPointer);
-  return new Float32Array(pdfium.HEAPU8.buffer, outputPointer, count).slice();
+  return new Float32Array(runtime.HEAPU8.buffer, outputPointer, count).slice();
 }
 
 /** Calls a function that writes one double to each of its pointers. */
 export function readPoint(
-  {pdfium, outputPointer}: Pdfium,
+  {runtime, outputPointer}: Pdfium,
   writeOutput: (xPointer: number, yPointer: number) => void,
 ): Point {
   const yPointer = outputPointer + Float64Array.BYTES_PER_ELEMENT;
   writeOutput(outputPointer, yPointer);
-  return {x: pdfium.getValue(outputPointer, 'double'), y: pdfium.getValue(yPointer, 'double')};
+  return {x: runtime.getValue(outputPointer, 'double'), y: runtime.getValue(yPointer, 'double')};
 }

@@ -1,6 +1,6 @@
 import {getQuantile} from '../../statistics.ts';
 import {getOffsets, getPoint, type Frame} from '../../ocr/rectangle.ts';
-import type {PdfGlyph} from './pdfGlyphs.ts';
+import {getGlyphAngle, type PdfGlyph} from './pdfGlyphs.ts';
 import type {TextBox} from '../types.ts';
 
 interface RunGlyph {
@@ -40,10 +40,6 @@ function getFrame(angle: number): Frame {
   return {center: {x: 0, y: 0}, angle};
 }
 
-function getAngle({start, end}: PdfGlyph): number {
-  return Math.atan2(end.y - start.y, end.x - start.x);
-}
-
 function isOnSameBaseline(first: Run, second: Run): boolean {
   return (
     Math.abs(first.angle - second.angle) < MAX_ANGLE_DIFFERENCE &&
@@ -75,7 +71,7 @@ function joinAdjacentRuns(runs: Run[], maxGap: number): Run[] {
 
 function createSingleGlyphRuns(glyphs: PdfGlyph[]): Run[] {
   return glyphs.flatMap((glyph, index) => {
-    const angle = getAngle(glyph);
+    const angle = getGlyphAngle(glyph);
     const {u: start, v: baseline} = getOffsets(getFrame(angle), glyph.start);
     const end = getOffsets(getFrame(angle), glyph.end).u;
     if (glyph.text.trim() === '' || end <= start || glyph.fontSize <= 0) return [];
@@ -164,7 +160,7 @@ export function buildTextBoxes(glyphs: PdfGlyph[]): TextBox[] {
 /** Returns the clockwise rotation (0, 90, 180 or 270 degrees) that makes most of `glyphs`, in pixels, upright. */
 export function findUprightRotation(glyphs: PdfGlyph[]): number {
   const countUpright = (degrees: number): number =>
-    glyphs.filter(glyph => Math.cos(getAngle(glyph) + (degrees * Math.PI) / 180) > Math.SQRT1_2).length;
+    glyphs.filter(glyph => Math.cos(getGlyphAngle(glyph) + (degrees * Math.PI) / 180) > Math.SQRT1_2).length;
   return [0, 90, 180, 270].reduce((best, degrees) =>
     countUpright(degrees) > countUpright(best) ? degrees : best,
   );
