@@ -19,7 +19,7 @@ const MAX_WORD_COUNT = 4;
 const CONTINUATION_RULES = [
   {text: /^\D?-?\d{1,3}( \d{3})*$/, next: /^\d{3}([.,]\d{2}\D*)?$/, separator: ' ', maxGap: MAX_INNER_GAP},
   {text: /\d[.,]$/, next: /^\d{2,4}\D*$/, separator: '', maxGap: MAX_INNER_GAP},
-  {text: /\d$/, next: /^[.,]\d{2,4}\D*$/, separator: '', maxGap: MAX_INNER_GAP},
+  {text: /\d$/, next: /^[.,](\d{2,4}\D*)?$/, separator: '', maxGap: MAX_INNER_GAP},
   {text: /\d[.,]\d$/, next: /^\d$/, separator: '', maxGap: MAX_INNER_GAP / 2},
   {text: /^[-−]?[€£$]?$/, next: /^[€£$]?-?\d[\d.,']*[.,]\d\d/, separator: '', maxGap: MAX_INNER_GAP},
   {text: /\d$/, next: /^(%|€|CR)$/, separator: '', maxGap: MAX_MARK_GAP},

@@ -1,5 +1,6 @@
 import type {AmountCheck, LineAmounts, Operand} from '../types.ts';
 import {computeTotal, type Variant} from './equations.ts';
+import {isRepairedOperand} from './operands.ts';
 import type {RankedEquation} from './rankEquations.ts';
 
 /** The largest difference between quantity × price and the total that Review accepts without a warning. */
@@ -48,8 +49,10 @@ export function convertEquation({equation, cost, packCount}: RankedEquation): Li
   const isSignDoubtful = quantity.token.isNegative && !total.token.isNegative && quantity.token.score < 1;
   // On a photo, a few cents of difference are as likely a misread digit as a rounded price.
   const isDigitDoubtful = !equation.isExact && total.token.score < 1;
-  const check =
-    cost <= MAX_USUAL_COST && !isSignDoubtful && !isDigitDoubtful ? 'equation' : 'unusualEquation';
+  // A total that is wrong by a power of ten still fits a price that is repaired or divided by the same power.
+  const isScaleDoubtful = isRepairedOperand(total) && (isRepairedOperand(price) || divisor !== 1);
+  const isDoubtful = isSignDoubtful || isDigitDoubtful || isScaleDoubtful;
+  const check = cost <= MAX_USUAL_COST && !isDoubtful ? 'equation' : 'unusualEquation';
   return {
     ...createAmounts(check, values, {quantity, price, total}),
     equation,

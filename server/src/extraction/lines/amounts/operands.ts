@@ -126,6 +126,8 @@ export function readOperands(words: Word[], row: Row, format: NumberFormat): Ope
   ];
 }
 
+export const isRepairedOperand = (operand: Operand): boolean => operand.cost >= REPAIRED_READING_COST;
+
 export const isAmountOperand = (operand: Operand): boolean => operand.isAmount;
 
 export function assignColumns(operands: Operand[], columns: Column[]): Operand[] {

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {createTextPage, readLineSummaries} from '../../../../test/support/textPages.ts';
+import {createTextPage, readLines, readLineSummaries} from '../../../../test/support/textPages.ts';
 
 it('derives a quantity that the detector missed', async () => {
   const lines = await readLineSummaries(
@@ -86,4 +86,20 @@ it('restores a lost minus sign from the subtotal', async () => {
   );
 
   expect(lines).toEqual(['Lager | 2 unit x 80.00 = 160.00', 'Keg returned | 1 unit x 30.00 = -30.00']);
+});
+
+it('flags a line whose price and total both lost their separator, when no sum confirms it', async () => {
+  const lines = await readLines(
+    createTextPage(
+      `
+    Description   Qty   Price   Amount
+    Leeks           3    2.10     6.30
+    Onions          4    1.10     4.40
+    Gin             2    1020     2040
+    Lemons          8    0.30     2.40`,
+      {source: 'ocr'},
+    ),
+  );
+
+  expect(lines.map(line => line.confidence < 0.7)).toEqual([false, false, true, false]);
 });
