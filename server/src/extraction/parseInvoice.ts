@@ -3,18 +3,20 @@ import {extractHeader} from './header/extractHeader.ts';
 import {findTotalsCandidates} from './header/totals.ts';
 import {buildRows} from './layout/buildRows.ts';
 import type {PageLayout} from './layout/types.ts';
-import {readInvoiceLines} from './lines/readInvoiceLines.ts';
+import {readInvoiceLines, type InvoiceLines} from './lines/readInvoiceLines.ts';
 import type {PageText} from './pages/types.ts';
 import type {ExtractedInvoice, ExtractionHints} from './types.ts';
 import {realignRows} from './validation/realignRows.ts';
 import type {RegionReader} from './validation/rereadCells.ts';
 
-async function readLinesAndPages(pages: PageLayout[], readRegions?: RegionReader) {
+type LinesAndPages = InvoiceLines & {pages: PageLayout[]};
+
+async function readLinesAndPages(pages: PageLayout[], readRegions?: RegionReader): Promise<LinesAndPages> {
   return {pages, ...(await readInvoiceLines(pages, findTotalsCandidates(pages), readRegions))};
 }
 
 /** Reads the lines, and again from realigned rows where the amounts had slipped. */
-async function readAlignedLines(pages: PageLayout[], readRegions?: RegionReader) {
+async function readAlignedLines(pages: PageLayout[], readRegions?: RegionReader): Promise<LinesAndPages> {
   const reading = await readLinesAndPages(pages, readRegions);
   const realignedPages = pages.map(page =>
     realignRows(

@@ -12,11 +12,17 @@ import {readItems} from './readItems.ts';
 import {findTables} from './tables/findTables.ts';
 import type {Item, Table} from './types.ts';
 
+export interface InvoiceLines {
+  lines: ExtractedLine[];
+  items: Item[];
+  summary: TableSummary;
+}
+
 export async function readInvoiceLines(
   pages: PageLayout[],
   {subtotals, totals, isCreditNote}: TotalsCandidates,
   readRegions?: RegionReader,
-): Promise<{lines: ExtractedLine[]; items: Item[]; summary: TableSummary}> {
+): Promise<InvoiceLines> {
   const targets = {subtotals: subtotals.map(Number), totals: totals.map(Number)};
   const reconcileTables = (tables: Table[]): Reconciliation =>
     reconcileItems(tables, tables.flatMap(readItems), targets);
