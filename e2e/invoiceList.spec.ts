@@ -123,7 +123,7 @@ test.describe('a swiped row', () => {
     await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
 
     await expect(page.getByRole('heading', {name: 'No invoices yet'})).toBeVisible();
-    expect((await api.get('/invoices')).items).toEqual([]);
+    await expect.poll(async () => (await api.get('/invoices')).items).toEqual([]);
   });
 
   test('opens for editing', async ({page}) => {
